@@ -31,6 +31,7 @@ export const messageSchema = z
     id: idSchema,
     sessionId: idSchema,
     seq: z.int().describe("The message's place in its session, from 1."),
+    revision: z.int().describe("The session's revision when the message was written, opened or ended."),
     senderId: z.string().describe('A user id, or "teller".'),
     role: z.enum(['user', 'teller']),
     kind: z
@@ -84,7 +85,7 @@ export const sessionSchema = sessionSummarySchema
       .nullable()
       .describe("Null while a room waits, and after its partner's data is deleted."),
     room: roomSchema.nullable(),
-    revision: z.int().describe('Rises with every change to the messages.'),
+    revision: z.int().describe('Rises with every change to the session or its messages.'),
     erasedRevision: z
       .int()
       .describe('Messages held from before this revision must be dropped and read again.'),

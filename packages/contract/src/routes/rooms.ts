@@ -8,6 +8,10 @@ import type { Route } from './route';
 const invitePreviewSchema = z.object({
   state: z.enum(['open', 'own', 'member', 'full', 'expired', 'closed', 'deleted', 'malformed']),
   inviterName: z.string().nullable(),
+  inviteCode: z
+    .string()
+    .nullable()
+    .describe("The inviter's code, for a partner who signs up before joining."),
   tellerId: tellerIdSchema.nullable(),
   sessionId: idSchema.nullable().describe('Only for those who are in the room.'),
 });
