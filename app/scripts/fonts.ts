@@ -1,0 +1,55 @@
+import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import subsetFont from 'subset-font';
+import { assetPath, ROOT } from './paths';
+
+const SOURCES_WITH_HANJA = ['app/src', 'server/src', 'packages/saju/src'];
+
+function range(first: number, last: number): number[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
+
+/** The 2,350 syllables of KS X 1001, which are rows B0 to C8 of EUC-KR. */
+function commonSyllables(): string {
+  const bytes = range(0xb0, 0xc8).flatMap((row) => range(0xa1, 0xfe).flatMap((cell) => [row, cell]));
+  return new TextDecoder('euc-kr').decode(Uint8Array.from(bytes));
+}
+
+/** Every Hanja that our source can put on a screen. */
+async function hanjaInUse(): Promise<string> {
+  const found = new Set<string>();
+  for (const folder of SOURCES_WITH_HANJA) {
+    const files = await readdir(path.join(ROOT, folder), { recursive: true });
+    for (const file of files.filter((name) => /(?<!\.test)\.tsx?$/.test(name))) {
+      const source = await readFile(path.join(ROOT, folder, file), 'utf8');
+      source.match(/\p{Script=Han}/gu)?.forEach((character) => found.add(character));
+    }
+  }
+  return [...found].sort().join('');
+}
+
+async function cut(source: string, characters: string, name: string): Promise<void> {
+  const font = await readFile(require.resolve(source));
+  await writeFile(assetPath('fonts', name), await subsetFont(font, characters, { targetFormat: 'sfnt' }));
+}
+
+export async function makeFonts(): Promise<void> {
+  // Pretendard's licence reserves its name for unchanged files, so it is copied whole.
+  for (const name of ['Pretendard-Regular.otf', 'Pretendard-Bold.otf']) {
+    await copyFile(require.resolve(`pretendard/dist/public/static/${name}`), assetPath('fonts', name));
+  }
+
+  const syllables = commonSyllables();
+  const latin = String.fromCodePoint(...range(0x20, 0x17f), ...range(0x2010, 0x2027));
+  await writeFile(assetPath('fonts/headingSyllables.json'), `${JSON.stringify(syllables)}\n`);
+  await cut(
+    '@expo-google-fonts/gowun-batang/700Bold/GowunBatang_700Bold.ttf',
+    latin + syllables,
+    'GowunBatang-Bold.ttf',
+  );
+  await cut(
+    '@expo-google-fonts/noto-serif-kr/700Bold/NotoSerifKR_700Bold.ttf',
+    await hanjaInUse(),
+    'NotoSerifKR-Bold.ttf',
+  );
+}

@@ -1,0 +1,4 @@
+import { makeFonts } from './fonts';
+import { makePortraits } from './portraits';
+
+void Promise.all([makeFonts(), makePortraits()]);

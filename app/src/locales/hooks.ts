@@ -1,0 +1,13 @@
+import type { Locale, Localized } from '@dalmasil/saju/types';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function useLocale(): Locale {
+  return useTranslation().i18n.language === 'en' ? 'en' : 'ko';
+}
+
+/** Gives a function that picks the current language's text from the engine's or the server's words. */
+export function useLocalized(): (text: Localized) => string {
+  const locale = useLocale();
+  return useCallback((text) => text[locale], [locale]);
+}

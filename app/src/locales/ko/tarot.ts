@@ -1,0 +1,1 @@
+export const tarot = {} as const;
