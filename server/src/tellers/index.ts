@@ -1,0 +1,23 @@
+import type { ModelMessage } from '../platform/model';
+import type { ReplyBrief } from './brief';
+import { citableFindings } from './citable';
+import { Draft, type ReplyDraft } from './draft/replyDraft';
+import { buildPrompt } from './prompt/buildPrompt';
+import { completeSuggestions } from './suggestions';
+
+export type { ReplyBrief, Turn } from './brief';
+export { careReplyFor } from './care/careReply';
+export type { FinishedReply, ReplyDraft } from './draft/replyDraft';
+
+/** The prompt for one reply, and the draft that turns the model's raw chunks into what people read. */
+export function prepareReply(brief: ReplyBrief): { prompt: ModelMessage[]; draft: ReplyDraft } {
+  const findings = citableFindings(brief);
+  return {
+    prompt: buildPrompt(brief, findings),
+    draft: new Draft({
+      findings,
+      check: { mayClaim: () => false, faultIn: () => null },
+      completeSuggestions: (given) => completeSuggestions(given, brief),
+    }),
+  };
+}

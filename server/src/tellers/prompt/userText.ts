@@ -1,0 +1,55 @@
+const EMAIL = /[\p{L}\p{N}._%+-]{1,64} ?[@＠] ?[\p{L}\p{N}-]{1,63}(?:\.[a-z\d-]{1,63})+/giu;
+
+const MONTH_NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\\.?';
+const DAY = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
+const DATE = [
+  String.raw`\d{2,4} ?년 ?(?:[음양]력 ?)?윤?\d{1,2} ?월 ?\d{1,2} ?일`,
+  String.raw`(?:\d{4}|\d{1,2})[./-] ?\d{1,2}[./-] ?(?:\d{4}|\d{1,2})`,
+  String.raw`(?:19|20)?\d\d(?:0[1-9]|1[0-2])(?:0[1-9]|[12]\d|3[01])(?:-\d{7})?(?! ?원| won)`,
+  String.raw`${MONTH_NAME} ${DAY},? \d{4}`,
+  String.raw`${DAY} (?:of )?${MONTH_NAME},? \d{4}`,
+].join('|');
+const TIME = String.raw`(?:(?:오전|오후|새벽|아침|낮|저녁|밤) ?)?\d{1,2}(?::\d\d(?: ?[ap]m)?| ?[ap]m| ?시(?: ?\d{1,2} ?분| ?반)?)`;
+const DATE_AND_TIME = new RegExp(String.raw`(?<!\d)(${DATE})(?!\d)(?:생?,? (?:at )?${TIME})?`, 'gi');
+const BIRTH_TIME = new RegExp(
+  String.raw`(?<=born (?:at|around) |birth time is |(?:태어난|출생) ?시[간각]?[은는이]? )${TIME}|${TIME}(?=(?:쯤|경)?에? ?(?:태어|출생|생(?!각)))`,
+  'gi',
+);
+const BIRTH_WORD = /born|birth|생일|생년|태어|출생|\d ?일? ?생(?!각)/i;
+
+/** Nobody asks about the luck of a day this long ago, so such a date is taken for a birthday. */
+const RECENT_YEARS = 5;
+
+const MARKER_OPENING = /[[(【][[(【^ ]*(?=F ?\d|Q ?\d?[\]】:])/gi;
+
+function yearOf(date: string, thisYear: number): number {
+  const full = /^\d{6}(?!\d)/.test(date) ? null : /(?:19|20)\d\d/.exec(date);
+  if (full) return Number(full[0]);
+  const year = 2000 + Number.parseInt(date.slice(0, 2));
+  return year > thisYear + RECENT_YEARS ? year - 100 : year;
+}
+
+function withoutBirths(text: string, today: string): string {
+  const thisYear = Number(today.slice(0, 4));
+  const lastBirthYear = BIRTH_WORD.test(text) ? thisYear - 1 : thisYear - RECENT_YEARS;
+  return text
+    .replace(DATE_AND_TIME, (whole, date: string) =>
+      yearOf(date, thisYear) <= lastBirthYear ? '(date hidden)' : whole,
+    )
+    .replace(BIRTH_TIME, '(time hidden)');
+}
+
+/** Typed text with no address or birth date in it, and nothing that reads as a tag or a marker of ours. */
+function defuse(typed: string, today: string): string {
+  const withoutAddresses = /[@＠]/.test(typed) ? typed.replace(EMAIL, '(address hidden)') : typed;
+  const masked = /\d/.test(withoutAddresses) ? withoutBirths(withoutAddresses, today) : withoutAddresses;
+  return masked.replace(/[<＜]/g, '‹').replace(/[>＞]/g, '›').replace(MARKER_OPENING, '');
+}
+
+export function quoteName(name: string, today: string): string {
+  return `<name>${defuse(name.replace(/\s+/g, ' '), today)}</name>`;
+}
+
+export function quoteMessage(text: string, today: string): string {
+  return `<message>${defuse(text, today)}</message>`;
+}
