@@ -1,0 +1,78 @@
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import type { Tokens } from '@dalmasil/contract';
+import type { Authenticate, Caller } from '../platform/api';
+import type { Sql } from '../platform/database';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/problem';
+import { readUser } from './users';
+
+const ACCESS_LIFE = '15 minutes';
+const REFRESH_LIFE = '180 days';
+
+/** A pair's place in the line of refreshes that began with one sign-in on one device. */
+interface Lineage {
+  signInId: string;
+  generation: number;
+}
+
+const newToken = (): string => randomBytes(32).toString('base64url');
+const digest = (token: string): Buffer => createHash('sha256').update(token).digest();
+
+export function authenticator({ db, now }: Platform): Authenticate {
+  return async (accessToken) =>
+    (await db.one<Caller>(
+      `select users.id, auth_id is null as "isGuest", locale
+       from tokens join users on users.id = user_id
+       where access_hash = $1 and access_until > $2`,
+      [digest(accessToken), now()],
+    )) ?? null;
+}
+
+export async function issueTokens(
+  sql: Sql,
+  userId: string,
+  now: Date,
+  { signInId, generation }: Lineage = { signInId: randomUUID(), generation: 0 },
+): Promise<Tokens> {
+  const [accessToken, refreshToken] = [newToken(), newToken()];
+  await sql.query(
+    `insert into tokens (access_hash, refresh_hash, user_id, sign_in_id, generation, access_until, refresh_until)
+     values ($1, $2, $3, $4, $5, $6::timestamptz + $7::interval, $6::timestamptz + $8::interval)`,
+    [digest(accessToken), digest(refreshToken), userId, signInId, generation, now, ACCESS_LIFE, REFRESH_LIFE],
+  );
+  return { accessToken, refreshToken, user: await readUser(sql, userId) };
+}
+
+/**
+ * A refresh token stays good until one of its successors is itself refreshed. Only that proves that
+ * the answer arrived and that no other request with the old token is still on its way.
+ */
+export function refreshTokens({ db, now }: Platform, refreshToken: string): Promise<Tokens> {
+  return db.transaction(async (tx) => {
+    const used = await tx.one<Lineage & { userId: string }>(
+      `select user_id as "userId", sign_in_id as "signInId", generation from tokens
+       where refresh_hash = $1 and refresh_until > $2 for key share`,
+      [digest(refreshToken), now()],
+    );
+    if (!used) throw new Refusal('unauthorized', 'The refresh token is wrong, expired or superseded.');
+    const { userId, signInId, generation } = used;
+    await tx.query('delete from tokens where user_id = $1 and sign_in_id = $2 and generation < $3', [
+      userId,
+      signInId,
+      generation,
+    ]);
+    return issueTokens(tx, userId, now(), { signInId, generation: generation + 1 });
+  });
+}
+
+/** Ends one device's sign-in. The first statement waits out a refresh under way, so the second sees its pair. */
+export function signOut({ db }: Platform, refreshToken: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const pair = await tx.one<{ userId: string; signInId: string }>(
+      'delete from tokens where refresh_hash = $1 returning user_id as "userId", sign_in_id as "signInId"',
+      [digest(refreshToken)],
+    );
+    if (!pair) return;
+    await tx.query('delete from tokens where user_id = $1 and sign_in_id = $2', [pair.userId, pair.signInId]);
+  });
+}
