@@ -1,0 +1,55 @@
+import { BirthError } from '../birthError';
+import { DAY, HOUR, dayNumber } from './civil';
+import { type Clock, intlClock } from './intlClock';
+import { periodAt } from './search';
+import { KOREA_CHANGES, KOREA_OFFSETS } from './tables.generated';
+
+export const KOREA: Clock = {
+  name: 'Asia/Seoul',
+  offsetAt: (instant) => KOREA_OFFSETS[periodAt(KOREA_CHANGES, instant)],
+};
+
+/** Runtimes accept these, and guess: BST is Bangladesh to them, and CST is never China. */
+const ABBREVIATION = /^(?!gmt)[a-z]{2}t$/;
+
+/** Keyed in lower case, so it never holds more than one entry for each zone that exists. */
+const clocks = new Map<string, Clock>();
+
+function unknownZone(timeZone: string): BirthError {
+  return new BirthError('bad-time-zone', `"${timeZone}" is not an IANA time zone, such as America/New_York.`);
+}
+
+function openClock(timeZone: string): Clock {
+  let clock: Clock;
+  try {
+    clock = intlClock(timeZone);
+  } catch {
+    throw unknownZone(timeZone);
+  }
+  if (clock.name === KOREA.name) return KOREA;
+  // The runtime may know a zone by an older name (Asia/Calcutta), which the user would not recognise.
+  return clock.name.toLowerCase() === timeZone.toLowerCase() ? clock : { ...clock, name: timeZone };
+}
+
+export function clockOf(timeZone: string | undefined): Clock {
+  const name = timeZone?.trim();
+  if (!name || name === KOREA.name) return KOREA;
+  const key = name.toLowerCase();
+  if (ABBREVIATION.test(key)) throw unknownZone(name);
+  const clock = clocks.get(key) ?? openClock(name);
+  clocks.set(key, clock);
+  return clock;
+}
+
+/** The offset in force at a wall time. One that a change skipped or repeated takes the offset before it. */
+export function offsetOfWallTime(clock: Clock, wallTime: number): number {
+  const before = clock.offsetAt(wallTime - DAY);
+  const after = clock.offsetAt(wallTime - before);
+  return after !== before && clock.offsetAt(wallTime - after) === after ? after : before;
+}
+
+/** UTC+9 for Korea in every era. Abroad, the smaller of the year's January and July offsets. */
+export function standardOffset(clock: Clock, year: number): number {
+  if (clock === KOREA) return 9 * HOUR;
+  return Math.min(clock.offsetAt(dayNumber(year, 1, 15) * DAY), clock.offsetAt(dayNumber(year, 7, 15) * DAY));
+}

@@ -1,0 +1,30 @@
+/** What a manseryeok prints for a date. Each takes a solar date in 1900..2100, or throws a BirthError. */
+import { DAY, HOUR, dayOfDate, splitDate } from '../calendar/civil';
+import { lunarOfDay } from '../calendar/lunar';
+import { sajuMonthAt, sajuMonthBeginningIn, sajuYearOf } from '../calendar/solarTerms';
+import { KOREA, offsetOfWallTime } from '../calendar/zones';
+import { parseSolarDate } from '../input/parseDate';
+import { pillarOfDay, pillarOfMonth, yearPillar } from '../rules/sixty';
+import type { LunarDate, Pillar } from '../types';
+
+export function toLunar(solarDate: string): LunarDate {
+  return lunarOfDay(dayOfDate(parseSolarDate(solarDate)));
+}
+
+/** The Saju month that begins in a calendar month, given as YYYY-MM. */
+export function monthPillar(yearMonth: string): Pillar {
+  const { year, month } = splitDate(parseSolarDate(`${yearMonth}-01`));
+  return pillarOfMonth(sajuMonthBeginningIn(year, month));
+}
+
+export function dayPillar(date: string): Pillar {
+  return pillarOfDay(dayOfDate(parseSolarDate(date)));
+}
+
+/** The pillars in force at noon in Korea. */
+export function pillarsOn(date: string): { year: Pillar; month: Pillar; day: Pillar } {
+  const day = dayOfDate(parseSolarDate(date));
+  const noon = day * DAY + 12 * HOUR;
+  const sajuMonth = sajuMonthAt(noon - offsetOfWallTime(KOREA, noon));
+  return { year: yearPillar(sajuYearOf(sajuMonth)), month: pillarOfMonth(sajuMonth), day: pillarOfDay(day) };
+}

@@ -1,0 +1,52 @@
+import { sajuMonthAt } from '../calendar/solarTerms';
+import { hiddenStemsOf, lifeStageOf, tenGodOf } from '../rules/characters';
+import { type PlacedPillar, mapPillars, placedPillars } from '../rules/positions';
+import { relationsWithin } from '../rules/relations';
+import { voidBranchesOf } from '../rules/sixty';
+import { starsOf } from '../rules/stars';
+import type { Birth, Chart, FourPillars } from '../types';
+import { balanceOf } from './balance';
+import { luckCyclesOf } from './luckCycles';
+import { momentOf } from './moment';
+import { pillarsAt } from './pillars';
+import { structureOf } from './structure';
+
+function starsWithin(pillars: FourPillars, placed: PlacedPillar[]): Chart['stars'] {
+  const stars: Chart['stars'] = [];
+  for (const pillar of placed) {
+    for (const star of starsOf(pillars, pillar, pillar.position))
+      stars.push({ star, position: pillar.position });
+  }
+  return stars;
+}
+
+/** The full chart. It takes and refuses what computePillars does. */
+export function computeChart(birth: Birth, today: string): Chart {
+  const moment = momentOf(birth, today);
+  const sajuMonth = sajuMonthAt(moment.instant);
+  const pillars = pillarsAt(moment, sajuMonth);
+  const { year, month, day, hour, elements } = pillars;
+  const placed = placedPillars(pillars);
+  const { strength, helpfulElement } = balanceOf(placed);
+  return {
+    year,
+    month,
+    day,
+    hour,
+    elements,
+    gender: birth.gender,
+    tenGods: mapPillars(pillars, ({ stem, branch }, position) => ({
+      stem: position === 'day' ? 'dayMaster' : tenGodOf(day.stem, stem),
+      branch: tenGodOf(day.stem, branch),
+    })),
+    hiddenStems: mapPillars(pillars, ({ branch }) => hiddenStemsOf(branch)),
+    lifeStages: mapPillars(pillars, ({ branch }) => lifeStageOf(day.stem, branch)),
+    relations: relationsWithin(placed),
+    voidBranches: voidBranchesOf(day),
+    stars: starsWithin(pillars, placed),
+    strength,
+    structure: structureOf(pillars),
+    helpfulElement,
+    luck: luckCyclesOf(moment, sajuMonth, birth.gender),
+  };
+}

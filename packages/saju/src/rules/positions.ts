@@ -1,0 +1,28 @@
+import type { ByPosition, Pillar, Position } from '../types';
+
+export interface PlacedPillar extends Pillar {
+  position: Position;
+}
+
+function placed({ stem, branch }: Pillar, position: Position): PlacedPillar {
+  return { stem, branch, position };
+}
+
+/** A chart's three or four pillars as a list, year first. */
+export function placedPillars({ year, month, day, hour }: ByPosition<Pillar>): PlacedPillar[] {
+  const pillars = [placed(year, 'year'), placed(month, 'month'), placed(day, 'day')];
+  if (hour) pillars.push(placed(hour, 'hour'));
+  return pillars;
+}
+
+export function mapPillars<T>(
+  { year, month, day, hour }: ByPosition<Pillar>,
+  read: (pillar: Pillar, position: Position) => T,
+): ByPosition<T> {
+  return {
+    year: read(year, 'year'),
+    month: read(month, 'month'),
+    day: read(day, 'day'),
+    hour: hour && read(hour, 'hour'),
+  };
+}

@@ -1,0 +1,110 @@
+import { type Branch, type Chart, type Element, type Pillar, type RelationKind, type Stem } from '../types';
+import { orderOf } from './characters';
+import type { PlacedPillar } from './positions';
+import { RELATIONS } from './tables';
+
+export interface Relation {
+  kind: RelationKind;
+  /** The element that a combination forms. */
+  element: Element | null;
+}
+
+/** A trine or a season. `branches` has one bit for each of its three. */
+interface Triad extends Relation {
+  branches: number;
+}
+
+function entriesOf(kinds: RelationKind[]): { relation: Relation; orders: number[] }[] {
+  return kinds.flatMap((kind) =>
+    Object.entries(RELATIONS[kind]).map(([characters, element]) => ({
+      relation: Object.freeze({ kind, element }),
+      orders: (characters.split('') as (Stem | Branch)[]).map(orderOf),
+    })),
+  );
+}
+
+function pairGrid(kinds: RelationKind[]): Relation[][] {
+  const grid = Array.from({ length: 12 * 12 }, (): Relation[] => []);
+  for (const { relation, orders } of entriesOf(kinds)) {
+    const [first, second] = orders;
+    grid[first * 12 + second].push(relation);
+    if (first !== second) grid[second * 12 + first].push(relation);
+  }
+  return grid;
+}
+
+const STEM_KINDS: RelationKind[] = ['stemCombination', 'stemClash'];
+const STEM_PAIRS = pairGrid(STEM_KINDS);
+const BRANCH_PAIRS = pairGrid(['sixCombination', 'halfTrine', 'clash', 'punishment', 'harm', 'break']);
+const TRIADS = entriesOf(['trine', 'seasonal']).map(({ relation, orders }): Triad => ({
+  ...relation,
+  branches: orders.reduce((bits, order) => bits | (1 << order), 0),
+}));
+
+/** Which character of a pillar a relation joins. */
+export function partOf(kind: RelationKind): 'stem' | 'branch' {
+  return STEM_KINDS.includes(kind) ? 'stem' : 'branch';
+}
+
+/** The stems' relation, then the branches', weightiest first. A trine or a season takes three, so is never here. */
+export function relationsBetween(a: Pillar, b: Pillar): readonly Relation[] {
+  const stems = STEM_PAIRS[orderOf(a.stem) * 12 + orderOf(b.stem)];
+  const branches = BRANCH_PAIRS[orderOf(a.branch) * 12 + orderOf(b.branch)];
+  return stems.length === 0 ? branches : [...stems, ...branches];
+}
+
+function branchBit({ branch }: Pillar): number {
+  return 1 << orderOf(branch);
+}
+
+function triadsAmong(pillars: Pillar[]): Triad[] {
+  const present = pillars.reduce((bits, pillar) => bits | branchBit(pillar), 0);
+  return TRIADS.filter(({ branches }) => (present & branches) === branches);
+}
+
+function isIn(triad: Triad, pillar: Pillar): boolean {
+  return (triad.branches & branchBit(pillar)) !== 0;
+}
+
+/** A whole trine is reported once, not with its halves as well. */
+function isHalfOf(triads: Triad[], { kind, element }: Relation): boolean {
+  return kind === 'halfTrine' && triads.some((triad) => triad.kind === 'trine' && triad.element === element);
+}
+
+export function relationsWithin(pillars: PlacedPillar[]): Chart['relations'] {
+  const triads = triadsAmong(pillars);
+  const relations = triads.map((triad) => ({
+    kind: triad.kind,
+    positions: pillars.filter((pillar) => isIn(triad, pillar)).map(({ position }) => position),
+    element: triad.element,
+  }));
+  for (let first = 0; first < pillars.length; first++) {
+    for (let second = first + 1; second < pillars.length; second++) {
+      for (const relation of relationsBetween(pillars[first], pillars[second])) {
+        if (isHalfOf(triads, relation)) continue;
+        const positions = [pillars[first].position, pillars[second].position];
+        relations.push({ kind: relation.kind, positions, element: relation.element });
+      }
+    }
+  }
+  return relations;
+}
+
+export interface PlacedRelation extends Relation {
+  position: PlacedPillar['position'];
+}
+
+/** How a pillar from outside meets a chart's. A trine or season that it completes is listed at each member. */
+export function relationsWith(pillars: PlacedPillar[], visitor: Pillar): PlacedRelation[] {
+  const standing = triadsAmong(pillars);
+  const completed = triadsAmong([...pillars, visitor]).filter((triad) => !standing.includes(triad));
+  const relations: PlacedRelation[] = [];
+  for (const pillar of pillars) {
+    const met = [...completed.filter((triad) => isIn(triad, pillar)), ...relationsBetween(pillar, visitor)];
+    for (const relation of met) {
+      if (isHalfOf(completed, relation)) continue;
+      relations.push({ kind: relation.kind, position: pillar.position, element: relation.element });
+    }
+  }
+  return relations;
+}
