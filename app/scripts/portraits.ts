@@ -6,10 +6,10 @@ const AVATAR_PIXELS = 240;
 
 /** The square that holds each face, in the units of its SVG. */
 const FACES = {
-  cheongsan: { left: 65, top: 70, size: 170 },
-  yeonu: { left: 70, top: 75, size: 160 },
-  dojin: { left: 70, top: 70, size: 160 },
-  bori: { left: 60, top: 65, size: 180 },
+  cheongsan: { left: 65, top: 85, size: 210 },
+  yeonu: { left: 70, top: 86, size: 200 },
+  dojin: { left: 70, top: 84, size: 200 },
+  bori: { left: 60, top: 64, size: 220 },
 };
 
 export async function makePortraits(): Promise<void> {

@@ -28,6 +28,7 @@ export const common: Translation<typeof ko> = {
   undo: 'Undo',
   loading: 'Loading',
   free: 'Free',
+  score: '{{score}} out of 100',
   rights: '{{count}} rights',
   rights_one: '{{count}} right',
   balance: '{{count}} rights',

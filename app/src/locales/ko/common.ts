@@ -25,6 +25,7 @@ export const common = {
   undo: '되돌리기',
   loading: '불러오는 중',
   free: '무료',
+  score: '100점 중 {{score}}점',
   rights: '이용권 {{count}}개',
   balance: '이용권 {{count}}',
   disclaimer: 'AI가 쓴 오락용 풀이예요. 중요한 결정은 전문가와 상의하세요.',
