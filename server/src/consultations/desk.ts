@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import { koreaDay, type Message } from '@dalmasil/contract';
+import { brokenConstraint, type Sql } from '../platform/database';
+import type { Platform } from '../platform/platform';
+import { notFound, Refusal } from '../platform/problem';
+import type { Limit } from '../platform/rateLimits';
+import type { ReplyBrief } from '../tellers';
+import { briefFor } from './brief';
+import { type Asker, type Counters, countersFor, dailyLimitReached } from './freeCalls';
+import type { Hub } from './live/hub';
+import { readSituation, type Situation, type Wanted } from './situation';
+import { refuseIfShort, termsFor } from './terms';
+import { appendMessages, type NewMessage } from './tries';
+import type { ReplyWriter } from './writer';
+
+/** The reply being written and the questions that wait behind it. */
+const OPEN_REPLIES_IN_A_ROOM = 6;
+const TURN_CHECK_MS = 2_000;
+
+/** The session changed between reading and writing, so the decision must be made again. */
+export class Stale extends Error {}
+
+/** Each round that goes stale was beaten by a request that went through, so the rounds end. */
+export async function untilSettled<Result>(round: () => Promise<Result>): Promise<Result> {
+  for (;;) {
+    try {
+      return await round();
+    } catch (error) {
+      if (!(error instanceof Stale) && brokenConstraint(error) !== 'one_use_per_slot') throw error;
+    }
+  }
+}
+
+/** A session as one asker found it. */
+export interface Visit {
+  situation: Situation;
+  asker: Asker;
+  counters: Counters;
+}
+
+export interface ReplyRequest {
+  /** Left out for the opening reading. */
+  question?: Pick<Message, 'id' | 'senderId' | 'text'>;
+  /** The failed reply to try again. Its question is stored already. */
+  failed?: Message;
+  photo?: ReplyBrief['photo'];
+  prepaid?: { id: string; cost: number };
+}
+
+/** Messages that are stored, but perhaps not committed. */
+export interface Stored {
+  messages: Message[];
+  /** Tells listeners and starts any reply. Call it after the commit. */
+  release(): Message[];
+}
+
+/** The one way in which messages enter a session, for every kind of consultation. */
+export class Desk {
+  /** For messages that cost nothing and call no model. */
+  readonly limitFreeMessages: Limit;
+
+  constructor(
+    readonly platform: Platform,
+    readonly hub: Hub,
+    readonly writer: ReplyWriter,
+  ) {
+    this.limitFreeMessages = platform.limits.shared('messages', { times: 120, seconds: 60 });
+  }
+
+  async visit(sql: Sql, sessionId: string, asker: Asker, wanted: Wanted): Promise<Visit | null> {
+    const counters = countersFor(this.platform, asker);
+    const situation = await readSituation(sql, sessionId, asker.id, counters.refunded, wanted);
+    return situation ? { situation, asker, counters } : null;
+  }
+
+  /** Stores messages that need no model. */
+  async note(sql: Sql, { situation }: Visit, drafts: Omit<NewMessage, 'seq'>[]): Promise<Stored> {
+    const messages = await appendMessages(sql, situation, numbered(situation, drafts), this.platform.now());
+    return this.stored(messages);
+  }
+
+  /** Charges for a reply and opens it. */
+  async charge(sql: Sql, visit: Visit, request: ReplyRequest): Promise<Stored> {
+    const { situation, asker, counters } = visit;
+    const { question, prepaid } = request;
+    const now = this.platform.now();
+    const terms = { id: randomUUID(), ...termsFor(situation, asker, !question), ...prepaid };
+    refuseIfNotReady(situation, request);
+    if (situation.refundLimitReached && !prepaid) throw dailyLimitReached(now);
+
+    const drafts = draftsFor(situation, request);
+    const attempt = {
+      ...terms,
+      messageId: drafts[drafts.length - 1].id,
+      counters,
+      prepaid: Boolean(prepaid),
+    };
+    const messages = await appendMessages(sql, situation, drafts, now, attempt).catch((error: unknown) => {
+      if (brokenConstraint(error) === 'free_calls_within_cap') throw dailyLimitReached(now);
+      return refuseIfShort(error, terms.cost);
+    });
+    return this.stored(messages, (reply) =>
+      this.writer.start(attempt.id, reply, async (signal) => {
+        const current =
+          situation.openTries.length > 0 ? await this.awaitTurn(visit, reply, signal) : situation;
+        return briefFor(current, request, asker.locale, koreaDay(this.platform.now()));
+      }),
+    );
+  }
+
+  private stored(messages: Message[], start?: (reply: Message) => void): Stored {
+    const last = messages.at(-1);
+    if (!last) throw new Stale();
+    const release = (): Message[] => {
+      start?.(last);
+      this.hub.announce(last.sessionId, messages);
+      return messages;
+    };
+    return { messages, release };
+  }
+
+  /** Waits until the replies opened before this one have ended, and gives the session with their text. */
+  private async awaitTurn(
+    { situation, counters }: Visit,
+    reply: Message,
+    signal: AbortSignal,
+  ): Promise<Situation> {
+    const { id, ownerId } = situation;
+    let wake = (): void => {};
+    const stop = this.hub.listen(id, { changed: () => wake() });
+    const timer = setInterval(() => wake(), TURN_CHECK_MS);
+    try {
+      for (;;) {
+        signal.throwIfAborted();
+        const woken = new Promise<void>((resolve) => (wake = resolve));
+        const current = await readSituation(this.platform.db, id, ownerId, counters.refunded, reply);
+        if (!current?.openTries.some((opened) => opened < reply.revision))
+          return current ?? notFound('session');
+        await woken;
+      }
+    } finally {
+      stop();
+      clearInterval(timer);
+    }
+  }
+}
+
+export function refuseIfClosed({ status }: Situation): void {
+  if (status !== 'open') throw new Refusal('room_not_open', `The room is ${status}.`);
+}
+
+function refuseIfNotReady(situation: Situation, { question, photo }: ReplyRequest): void {
+  const { type, openTries, opening } = situation;
+  refuseIfClosed(situation);
+  if (openTries.length >= (type === 'compatRoom' ? OPEN_REPLIES_IN_A_ROOM : 1)) {
+    throw new Refusal('reply_in_progress', 'The teller is still answering.');
+  }
+  if (type === 'face' && !(question ? opening : photo)) {
+    throw new Refusal('photo_required', 'The photo was not kept. Send it to /face again, with the same id.');
+  }
+}
+
+function numbered({ lastSeq }: Situation, drafts: Omit<NewMessage, 'seq'>[]): NewMessage[] {
+  return drafts.map((draft, index) => ({ ...draft, seq: lastSeq + 1 + index }));
+}
+
+function draftsFor(situation: Situation, { question, failed }: ReplyRequest): NewMessage[] {
+  if (failed) return [{ ...failed, senderId: null }];
+  const reply = { id: randomUUID(), senderId: null, text: '' };
+  if (!question) return numbered(situation, [{ ...reply, kind: 'opening', replyTo: null }]);
+  return numbered(situation, [
+    { ...question, kind: 'question', replyTo: null },
+    { ...reply, kind: 'answer', replyTo: question.id },
+  ]);
+}

@@ -1,0 +1,38 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import compression from 'compression';
+import express, { type RequestHandler } from 'express';
+import helmet from 'helmet';
+
+/** The app as browsers get it. */
+export interface WebBuild {
+  /** Serves the build's files, and passes every other request on. */
+  files: RequestHandler;
+  /** The HTML that starts the app. */
+  page(): string | Promise<string>;
+}
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      // SQLite runs as WebAssembly, and picked photos and share cards are blobs.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'data:', 'blob:'],
+      // TLS ends at the operator's proxy, and a trial on a local network has none.
+      upgradeInsecureRequests: null,
+    },
+  },
+});
+
+/** The output of `expo export`. Files in its two folders have a hash in their names. */
+export function exportedWebBuild(folder: string): WebBuild {
+  const files = express.Router().use(securityHeaders, compression());
+  for (const hashed of ['/_expo', '/assets']) {
+    files.use(hashed, express.static(join(folder, hashed), { immutable: true, maxAge: '1y' }));
+  }
+  return {
+    files: files.use(express.static(folder, { index: false })),
+    page: () => readFile(join(folder, 'index.html'), 'utf8'),
+  };
+}
