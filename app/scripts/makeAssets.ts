@@ -1,4 +1,6 @@
 import { makeFonts } from './fonts';
+import { makeIcons } from './icons';
 import { makePortraits } from './portraits';
+import { makePreview } from './preview';
 
-void Promise.all([makeFonts(), makePortraits()]);
+void Promise.all([makeFonts().then(makePreview), makePortraits(), makeIcons()]);
