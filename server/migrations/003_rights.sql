@@ -56,14 +56,14 @@ create table purchases (
   amount_krw integer not null,
   is_test boolean not null,
   status text not null check (status in ('pending', 'paid', 'failed', 'refunded')),
-  -- When the store said so. An older notice that comes late changes nothing.
-  status_at timestamptz(3) not null,
+  -- When the store signed its latest word. An older notice that comes late changes nothing.
+  signed_at timestamptz(3),
   rights integer not null,
   -- What becoming paid would grant: all of it at first, and after a refund what that took back.
   withheld integer not null check (withheld between 0 and rights),
   -- How often it has become paid. Each time is a cause in the ledger.
   grants integer not null default 0,
-  -- Granted, and the store has yet to be told.
+  -- The store still waits to hear that the pack was granted.
   unfinished boolean not null default false,
   created_at timestamptz(3) not null,
   unique (store, store_id)
