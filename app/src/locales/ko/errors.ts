@@ -1,1 +1,52 @@
-export const errors = {} as const;
+export const errors = {
+  codes: {
+    unreachable: '연결이 고르지 않아요. 확인한 뒤 다시 시도해 주세요.',
+    invalid_input: '입력한 내용을 다시 확인해 주세요.',
+    wrong_code: '인증번호가 맞지 않아요. 메일을 다시 확인해 주세요.',
+    code_expired: '만료된 인증번호예요. 새 번호를 받아 주세요.',
+    invalid_invite_code: '없는 초대 코드예요. 다시 확인해 주세요.',
+    own_invite_code: '내 초대 코드는 쓸 수 없어요.',
+    invalid_receipt: '결제 내역을 확인하지 못했어요.',
+    unauthorized: '다시 로그인해 주세요.',
+    insufficient_rights: '이용권이 부족해요.',
+    signup_required: '가입하면 이어서 이용할 수 있어요.',
+    question_limit: '이 방에서 할 수 있는 질문을 모두 썼어요.',
+    not_found: '삭제되었거나 찾을 수 없어요.',
+    already_checked_in: '오늘은 이미 출석했어요.',
+    room_full: '방이 가득 찼어요.',
+    room_not_open: '지금은 이야기를 나눌 수 없는 방이에요.',
+    reply_in_progress: '답변이 끝나면 이어서 물어봐 주세요.',
+    photo_required: '사진은 보관하지 않아요. 사진을 다시 골라 주세요.',
+    too_many_profiles: '프로필이 가득 찼어요. 하나를 지운 뒤 추가해 주세요.',
+    invite_expired: '초대 링크가 만료되었어요.',
+    too_large: '용량이 너무 커서 보낼 수 없어요.',
+    rate_limited: '요청이 너무 많아요. 잠시 뒤에 다시 시도해 주세요.',
+    internal: '문제가 생겼어요. 다시 시도해 주세요.',
+    unavailable: '지금은 이용할 수 없어요. 잠시 뒤에 다시 시도해 주세요.',
+  },
+  waitMinutes: '요청이 너무 많아요. {{count}}분 뒤에 다시 시도해 주세요.',
+  waitHours: '요청이 너무 많아요. {{count}}시간 뒤에 다시 시도해 주세요.',
+  prompts: {
+    signUp: {
+      title: '가입하고 이어서 이야기해요',
+      message: '이메일만 있으면 돼요. 지금까지 본 풀이와 쓰던 질문은 그대로 남아요.',
+      confirm: '가입하기',
+    },
+    expired: {
+      title: '다시 로그인해 주세요',
+      message: '이 기기의 로그인이 끝났어요. 가입한 이메일로 로그인하면 이어서 볼 수 있어요.',
+      confirm: '로그인',
+    },
+    later: '나중에',
+  },
+  crash: {
+    title: '달이 잠깐 구름에 가렸어요',
+    message: '화면을 그리다 문제가 생겼어요. 풀이와 이용권은 그대로 있어요.',
+    action: '다시 열기',
+  },
+  update: {
+    title: '새 달마실이 나왔어요',
+    message: '지금 버전은 더 쓸 수 없어요. 업데이트해도 풀이와 이용권은 그대로 있어요.',
+    action: '업데이트',
+  },
+} as const;

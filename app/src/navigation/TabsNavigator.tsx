@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { ScreenBoundary } from '../components/layouts/ScreenBoundary';
+import { FortuneScreen } from '../screens/fortune/FortuneScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TabBar } from './TabBar';
+import type { TabParams } from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TabsNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Fortune" component={FortuneScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,38 @@
+import { tellerIdSchema } from '@dalmasil/contract';
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { intentFromLink, intentToLink } from './intent';
+import type { StackParams } from './types';
+
+const withIntent = { parse: { intent: intentFromLink }, stringify: { intent: intentToLink } };
+const withTeller = { parse: { tellerId: (text: string) => tellerIdSchema.catch('daily').parse(text) } };
+
+/** The web build shares its origin with the API, so no path here may be one of the API's. */
+export const linking: LinkingOptions<StackParams> = {
+  // The system hands the app only the https links of the domain in its config.
+  prefixes: [createURL('/'), 'dalmasil://', 'https://*'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '', Fortune: 'today', History: 'history', Settings: 'settings' } },
+      SignIn: 'sign-in',
+      Join: 'join/:token?',
+      Legal: 'legal/:page',
+      ProfileSetup: { path: 'birth', ...withIntent },
+      TellerPicker: { path: 'tellers', ...withIntent },
+      SajuResult: 'saju/:sessionId',
+      Chat: 'chat/:sessionId',
+      CompatibilitySetup: 'compatibility',
+      CompatibilityResult: 'compatibility/:sessionId',
+      RoomWaiting: 'waiting/:sessionId',
+      Tarot: { path: 'tarot/with/:tellerId', ...withTeller },
+      TarotResult: 'tarot/:sessionId',
+      Face: { path: 'face-reading/with/:tellerId', ...withTeller },
+      FaceResult: 'face-reading/:sessionId',
+      RightsStore: { path: 'store', parse: { cost: Number } },
+      Ledger: 'store/activity',
+      Profiles: 'settings/profiles',
+      WidgetGuide: 'widget',
+    },
+  },
+};

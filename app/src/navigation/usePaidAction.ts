@@ -1,0 +1,52 @@
+import { COSTS } from '@dalmasil/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { errorText } from '../helpers/errorText';
+import { isApiError } from '../services/api/ApiError';
+import { useStores } from '../store/StoreProvider';
+import type { Purpose } from './types';
+
+interface PaidAction {
+  /** Resolves to undefined when the action failed, which the user has then been told. */
+  run<Result>(purpose: Purpose, action: () => Promise<Result>): Promise<Result | undefined>;
+  busy: boolean;
+}
+
+/**
+ * Runs one action at a time that the server may refuse. The store and sign-in open on top of
+ * the current screen, so the user comes back to it as they left it.
+ */
+export function usePaidAction(): PaidAction {
+  const navigation = useNavigation();
+  const { account, snackbar } = useStores();
+  const [busy, setBusy] = useState(false);
+  const running = useRef(false);
+
+  function explain(error: unknown, purpose: Purpose): void {
+    if (isApiError(error, 'insufficient_rights')) {
+      void account.refresh();
+      navigation.navigate('RightsStore', { ...purpose, cost: error.problem?.cost ?? COSTS[purpose.item] });
+    } else if (isApiError(error, 'signup_required')) {
+      account.setPrompt('signUp');
+    } else if (!isApiError(error, 'unauthorized')) {
+      snackbar.show(errorText(error));
+    }
+  }
+
+  async function run<Result>(purpose: Purpose, action: () => Promise<Result>): Promise<Result | undefined> {
+    if (running.current) return undefined;
+    running.current = true;
+    setBusy(true);
+    try {
+      return await action();
+    } catch (error) {
+      explain(error, purpose);
+      return undefined;
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+
+  return { run, busy };
+}

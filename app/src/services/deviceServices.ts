@@ -1,0 +1,60 @@
+import { routes } from '@dalmasil/contract';
+import NetInfo from '@react-native-community/netinfo';
+import * as SecureStore from 'expo-secure-store';
+import * as SQLite from 'expo-sqlite';
+import { fetch } from 'expo/fetch';
+import { AppState, Platform } from 'react-native';
+import type { AppServices } from './AppServices';
+import { Cache } from './cache/Cache';
+import type { NetworkMonitor } from './NetworkMonitor';
+import { type TextStorage, Vault } from './Vault';
+
+const CACHE_FILE = 'cache.db';
+
+// The widget refreshes while the phone is locked.
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const secureStorage: TextStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN),
+  setItem: (key, text) => SecureStore.setItemAsync(key, text, KEYCHAIN),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
+};
+
+function configuredApiUrl(): string {
+  const url = process.env.EXPO_PUBLIC_API_URL;
+  if (url) return url.replace(/\/+$/, '');
+  if (Platform.OS === 'web') return window.location.origin;
+  throw new Error('Set EXPO_PUBLIC_API_URL to the address of the Dalmasil server, and build again.');
+}
+
+function monitorNetwork(apiUrl: string): NetworkMonitor {
+  NetInfo.configure({
+    useNativeReachability: false,
+    reachabilityUrl: apiUrl + routes.health.path,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.ok,
+  });
+  return {
+    onChange: (listener) => NetInfo.addEventListener(listener),
+    onForeground: (listener) =>
+      AppState.addEventListener('change', (state) => listener(state !== 'background')),
+  };
+}
+
+/** The real services of the phone or the browser that the app runs on. */
+export function createDeviceServices(apiUrl = configuredApiUrl()): AppServices {
+  return {
+    apiUrl,
+    fetch: (url, init) => fetch(url, init),
+    vault: new Vault(Platform.OS === 'web' ? window.localStorage : secureStorage),
+    cache: new Cache({
+      open: () => SQLite.openDatabaseAsync(CACHE_FILE),
+      destroy: () => SQLite.deleteDatabaseAsync(CACHE_FILE),
+    }),
+    network: monitorNetwork(apiUrl),
+    ads: null,
+    billing: null,
+    push: null,
+    widget: null,
+  };
+}

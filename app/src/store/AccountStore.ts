@@ -1,0 +1,125 @@
+import { type RouteInput, routes, type Tokens, type User } from '@dalmasil/contract';
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import type { ApiClient } from '../services/api/ApiClient';
+import type { Cache } from '../services/cache/Cache';
+import type { Vault } from '../services/Vault';
+import type { PreferencesStore } from './PreferencesStore';
+
+type Proof = Omit<RouteInput<typeof routes.signUp>['body'], 'locale'>;
+
+export type SignInPrompt = 'signUp' | 'expired';
+
+export class AccountStore {
+  user: User | null = null;
+  /** Why the user is being asked to sign in, while they are. */
+  prompt: SignInPrompt | null = null;
+  /** Rises with each change, so that a slow answer never replaces a newer one. */
+  private turn = 0;
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly vault: Vault,
+    private readonly cache: Cache,
+    private readonly preferences: PreferencesStore,
+  ) {
+    makeAutoObservable<this, 'turn'>(this, { user: observableRef, turn: false }, { autoBind: true });
+    reaction(() => preferences.locale, this.refresh);
+  }
+
+  get userId(): string | null {
+    return this.user?.id ?? null;
+  }
+
+  get isMember(): boolean {
+    return this.user?.authId != null;
+  }
+
+  get rights(): number {
+    return this.user?.rights ?? 0;
+  }
+
+  async restore(): Promise<void> {
+    const [credentials, user] = await Promise.all([this.vault.read('credentials'), this.vault.read('user')]);
+    const restored = credentials && user;
+    void this.cache.assignTo(restored?.id ?? null);
+    runInAction(() => (this.user = restored));
+  }
+
+  /** Starts a guest, unless somebody is signed in. */
+  async ensureUser(): Promise<void> {
+    if (this.user) return;
+    await this.enter(await this.api.call(routes.createGuest, { body: { locale: this.preferences.locale } }));
+  }
+
+  async requestCode(email: string): Promise<void> {
+    await this.api.call(routes.requestCode, { body: { email, locale: this.preferences.locale } });
+  }
+
+  /** Signs in or up. A guest's data comes along. */
+  async signIn(proof: Proof): Promise<void> {
+    await this.enter(
+      await this.api.call(routes.signUp, { body: { ...proof, locale: this.preferences.locale } }),
+    );
+  }
+
+  /** Clears the phone even when the server can't be told. */
+  async signOut(): Promise<void> {
+    const credentials = await this.vault.read('credentials');
+    await this.leave();
+    if (!credentials) return;
+    this.api.call(routes.logOut, { body: { refreshToken: credentials.refreshToken } }).catch(() => null);
+  }
+
+  async deleteData(): Promise<void> {
+    await this.api.call(routes.deleteMe);
+    await this.leave();
+  }
+
+  expire(): void {
+    if (!this.user) return;
+    this.prompt = 'expired';
+    void this.leave();
+  }
+
+  setPrompt(prompt: SignInPrompt | null): void {
+    this.prompt = prompt;
+  }
+
+  /** Reads the balance and allowance again, and has the tellers follow the app's language. Never rejects. */
+  async refresh(): Promise<void> {
+    if (!this.user) return;
+    const turn = ++this.turn;
+    const { locale } = this.preferences;
+    const request =
+      this.user.locale === locale
+        ? this.api.call(routes.getMe)
+        : this.api.call(routes.updateMe, { body: { locale } });
+    const user = await request.catch(() => null);
+    if (user && turn === this.turn) await this.hold(user);
+  }
+
+  /** Takes the balance from an answer that carries it. */
+  setRights(rights: number): void {
+    if (this.user) void this.hold({ ...this.user, rights });
+  }
+
+  private async enter({ user, ...credentials }: Tokens): Promise<void> {
+    await this.vault.write('credentials', credentials);
+    this.setPrompt(null);
+    await this.hold(user);
+  }
+
+  private async hold(user: User): Promise<void> {
+    this.turn++;
+    if (user.id !== this.userId) void this.cache.assignTo(user.id);
+    this.user = user;
+    await this.vault.write('user', user);
+  }
+
+  private async leave(): Promise<void> {
+    this.turn++;
+    this.user = null;
+    this.preferences.update({ consented: false });
+    await Promise.all([this.vault.erase('credentials'), this.vault.erase('user'), this.cache.assignTo(null)]);
+  }
+}

@@ -1,0 +1,115 @@
+import { type RouteInput, routes, type Session, type TellerId } from '@dalmasil/contract';
+import { reaction } from 'mobx';
+import type { ApiClient } from '../services/api/ApiClient';
+import { isApiError } from '../services/api/ApiError';
+import type { Cache } from '../services/cache/Cache';
+import type { AccountStore } from './AccountStore';
+import type { ConnectivityStore } from './ConnectivityStore';
+import { Conversation, type ConversationContext } from './conversation/Conversation';
+import type { ProfilesStore } from './ProfilesStore';
+import { RequestIds } from './RequestIds';
+
+type WithOptionalId<Body> = Body extends unknown ? Omit<Body, 'id'> & { id?: string } : never;
+export type ReadingRequest = WithOptionalId<RouteInput<typeof routes.createSession>['body']>;
+
+/** Starts and deletes sessions, and keeps one live model for each that has been opened. */
+export class ConversationsStore {
+  private readonly live = new Map<string, Conversation>();
+  private readonly requestIds = new RequestIds();
+  private readonly context: ConversationContext;
+
+  constructor(
+    private readonly api: ApiClient,
+    cache: Cache,
+    private readonly account: AccountStore,
+    connectivity: ConnectivityStore,
+    private readonly profiles: ProfilesStore,
+  ) {
+    this.context = {
+      api,
+      account,
+      connectivity,
+      snapshots: cache.shelf('conversations'),
+      unsent: cache.shelf('unsent'),
+    };
+    reaction(
+      () => account.userId,
+      (userId) => (userId ? this.carryOver() : this.clear()),
+    );
+  }
+
+  get(id: string): Conversation {
+    const conversation = this.live.get(id) ?? new Conversation(id, this.context);
+    this.live.set(id, conversation);
+    return conversation;
+  }
+
+  /** Pays for a reading. Sending the same request again after a failure never pays twice. */
+  async start(request: ReadingRequest): Promise<Session> {
+    return this.adopt(
+      await this.requestIds.send(request, (body) => this.api.call(routes.createSession, { body })),
+    );
+  }
+
+  async createRoom(request: { tellerId: TellerId; profileId: string }): Promise<Session> {
+    const session = await this.requestIds.send(request, async (body) => {
+      const { id } = await this.api.call(routes.createRoom, { body });
+      return this.api.call(routes.getSession, { params: { id } });
+    });
+    return this.adopt(session);
+  }
+
+  async joinRoom(token: string, profileId: string): Promise<Session> {
+    return this.adopt(await this.api.call(routes.joinRoom, { params: { token }, body: { profileId } }));
+  }
+
+  /** Takes in a session that a request has just made or changed, so that its screen shows it at once. */
+  adopt(session: Session): Session {
+    if (this.live.get(session.id)?.gone) this.live.delete(session.id);
+    this.get(session.id).setSession(session);
+    this.refreshOwner();
+    return session;
+  }
+
+  /** Deletes a session. A room's partner leaves it. */
+  async remove(id: string): Promise<void> {
+    try {
+      await this.api.call(routes.deleteSession, { params: { id } });
+    } catch (error) {
+      if (!isApiError(error, 'not_found')) throw error;
+    }
+    this.get(id).discard();
+    this.refreshOwner();
+  }
+
+  /** Drops the cached conversations that were deleted elsewhere. Never rejects. */
+  async prune(): Promise<void> {
+    const ids = (await this.context.snapshots.ids()).slice(0, 1_000);
+    if (ids.length === 0) return;
+    const missing = await this.api.call(routes.findMissingSessions, { body: { ids } }).catch(() => null);
+    for (const id of missing?.ids ?? []) this.get(id).discard();
+  }
+
+  /** A session's coming or going moves the balance, and a profile's list of readings. */
+  private refreshOwner(): void {
+    void this.account.refresh();
+    void this.profiles.list.load();
+  }
+
+  /** A guest's open conversations, and what was typed in them, follow them into their account. */
+  private carryOver(): void {
+    for (const [id, conversation] of this.live) {
+      if (conversation.gone) {
+        this.live.delete(id);
+      } else {
+        conversation.outbox.save();
+        conversation.reload();
+      }
+    }
+  }
+
+  private clear(): void {
+    for (const conversation of this.live.values()) conversation.discard();
+    this.live.clear();
+  }
+}

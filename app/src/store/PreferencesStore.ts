@@ -1,0 +1,35 @@
+import type { Locale } from '@dalmasil/saju/types';
+import { makeAutoObservable, runInAction } from 'mobx';
+import type { Preferences, Vault } from '../services/Vault';
+
+export class PreferencesStore {
+  private chosen: Preferences = { language: null, theme: 'system', consented: false };
+
+  constructor(
+    private readonly vault: Vault,
+    private readonly deviceLocale: Locale,
+  ) {
+    makeAutoObservable(this, {}, { autoBind: true });
+  }
+
+  get locale(): Locale {
+    return this.chosen.language ?? this.deviceLocale;
+  }
+
+  get theme(): Preferences['theme'] {
+    return this.chosen.theme;
+  }
+
+  get consented(): boolean {
+    return this.chosen.consented;
+  }
+
+  async restore(): Promise<void> {
+    const stored = await this.vault.read('preferences');
+    runInAction(() => Object.assign(this.chosen, stored));
+  }
+
+  update(change: Partial<Preferences>): void {
+    void this.vault.write('preferences', Object.assign(this.chosen, change));
+  }
+}

@@ -1,0 +1,62 @@
+import { type Config, routes } from '@dalmasil/contract';
+import type { Locale } from '@dalmasil/saju/types';
+import { reaction } from 'mobx';
+import { ApiClient } from '../services/api/ApiClient';
+import type { AppServices } from '../services/AppServices';
+import { AccountStore } from './AccountStore';
+import { ConnectivityStore } from './ConnectivityStore';
+import { ConversationsStore } from './ConversationsStore';
+import { PreferencesStore } from './PreferencesStore';
+import { ProfilesStore } from './ProfilesStore';
+import { Resource } from './Resource';
+import { SnackbarStore } from './SnackbarStore';
+
+/** Builds the stores, and hands each the ones that it needs. */
+export class RootStore {
+  readonly api: ApiClient;
+  readonly snackbar = new SnackbarStore();
+  readonly preferences: PreferencesStore;
+  readonly connectivity: ConnectivityStore;
+  readonly account: AccountStore;
+  readonly config: Resource<Config>;
+  readonly profiles: ProfilesStore;
+  readonly conversations: ConversationsStore;
+
+  constructor(
+    readonly services: AppServices,
+    deviceLocale: Locale,
+  ) {
+    const { vault, cache, network } = services;
+    const api = new ApiClient({
+      ...services,
+      onUnreachable: () => void this.connectivity.check(),
+      onSignedOut: () => this.account.expire(),
+    });
+    this.api = api;
+    this.preferences = new PreferencesStore(vault, deviceLocale);
+    this.connectivity = new ConnectivityStore(api, network);
+    this.account = new AccountStore(api, vault, cache, this.preferences);
+    this.config = new Resource(cache.shelf('config'), 'current', () => api.call(routes.config));
+    this.profiles = new ProfilesStore(api, cache, this.account);
+    this.conversations = new ConversationsStore(api, cache, this.account, this.connectivity, this.profiles);
+  }
+
+  /** Resolves once the first screen can be drawn, which needs no network. */
+  async start(): Promise<void> {
+    // A keychain that can't be read leaves the user signed out, not stuck on the splash screen.
+    await Promise.allSettled([this.preferences.restore(), this.account.restore()]);
+    this.catchUp();
+    reaction(
+      () => this.connectivity.active && (this.account.userId ?? 'signed out'),
+      (active) => active && this.catchUp(),
+    );
+  }
+
+  private catchUp(): void {
+    void this.config.load();
+    if (!this.account.user) return;
+    void this.account.refresh();
+    void this.profiles.list.load();
+    void this.conversations.prune();
+  }
+}
