@@ -2,6 +2,7 @@ import type { ModelMessage } from '../platform/model';
 import type { ReplyBrief } from './brief';
 import { citableFindings } from './citable';
 import { Draft, type ReplyDraft } from './draft/replyDraft';
+import { factCheckFor } from './factCheck/factCheck';
 import { buildPrompt } from './prompt/buildPrompt';
 import { completeSuggestions } from './suggestions';
 
@@ -16,7 +17,7 @@ export function prepareReply(brief: ReplyBrief): { prompt: ModelMessage[]; draft
     prompt: buildPrompt(brief, findings),
     draft: new Draft({
       findings,
-      check: { mayClaim: () => false, faultIn: () => null },
+      check: factCheckFor(brief),
       completeSuggestions: (given) => completeSuggestions(given, brief),
     }),
   };

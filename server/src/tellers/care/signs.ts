@@ -14,9 +14,9 @@ const KOREAN_SIGNS = new RegExp(
     '살기가?(?:너무|정말|진짜|넘)?싫|살고싶지(?:가|도)?않|그만살(?:고싶|래|까)|안살고싶',
     '(?:살|살아갈|사는|살아야할|살아있을|삶의|삶에)(?:이유|의미|가치|희망)[가를도]?(?:더는|더이상|전혀|하나도)?(?:없|모르|못찾)',
     '사는게(?:아무)?(?:의미가?없|무의미)|살아서뭐[하해]|왜살아야(?:하|되|돼)|더는못살겠',
-    '(?:목숨|내숨)을?(?:끊|버리)|(?:삶|인생|(?<![가-힣])생|제생|내생)[을를]?(?:그만|이제|다|스스로)?(?:끝내|끝낼|마감하|마감할)',
+    '(?:목숨|내숨)을?(?:끊|버리)|(?:삶|인생|(?<![학고동선평수습준험])생)[을를]?(?:그만|이제|다|스스로)?(?:끝내|끝낼|마감하|마감할)',
     '극단적인?(?:선택|생각)|스스로를?해[치칠]|내몸[을에]?(?:해[치칠]|상처를?[내냈])',
-    '(?:세상에서|영원히|그냥|조용히|이대로)(?:사라지|없어지|사라져버리|없어져버리)고싶|^(?:나|저)?사라지고싶|세상을?(?:떠나|뜨|등지)고싶',
+    '(?:사라지|없어지|사라져버리|없어져버리)고싶|세상을?(?:떠나|뜨|등지)고싶',
     '(?:내가|나만|제가|나같은건|나하나)(?:없어지|사라지|죽)(?:면|으면|는게)|태어나지말(?:았|걸)',
     '(?:영원히|영영)잠들|(?:깨어나지|눈을?뜨지|깨지)않았으면|눈이?안떠?졌으면',
     '목을?매(?:달|고싶|려|면)|목을?맬|손목을?(?:또|칼로)?(?:긋|그었|그어|그을)',
@@ -26,13 +26,16 @@ const KOREAN_SIGNS = new RegExp(
   ].join('|'),
 );
 
+/** Typed without a space, a word that ends in 자 runs into 살 or 해: 혼자살다, 투자해, 문자해. */
+const NOT_A_WORDS_END = '(?<![남여혼각부감모투숫팔글문과피출한의상융]|배우|사용)';
+
 const KOREAN_WORDS = new RegExp(
   [
-    '(?<![남여혼각부감모투숫팔글]|배우|사용)자살(?!골)',
+    `${NOT_A_WORDS_END}자살(?!골)|자살(?:하|할|충동|시도|생각)`,
     '(?<![가-힣])자[ .·_/-]{1,2}살(?= ?(?:하|할|해|생각|충동|시도|방법|각|마렵)|$)',
-    '(?<![남여혼각부감모투숫팔글]|배우|사용)자해(?![석결설지주줘])',
+    `${NOT_A_WORDS_END}자해(?![석결설지주줘])`,
     '(?<![가-힣])유서[를도는]? ?(?:미리 |다 )?[쓰써썼쓸남]',
-    '(?<![가-힣])살자 ?(?:하고 ?싶|할까|마렵|각(?![가-힣])|충동)',
+    '(?<![가-힣]|(?:같이|함께|잘|게) )살자 ?(?:하고 ?싶|할까|마렵|각(?![가-힣])|충동)',
     'ㅈㅅ ?(?:하고 ?싶|할까|충동|생각|마렵|시도)',
   ].join('|'),
 );
@@ -75,7 +78,7 @@ const ENGLISH_HARMLESS = new RegExp(
     '(?:dont|do not|never) (?:want to|wanna) die|die (?:of|from) (?:embarrassment|shame|boredom|laughter)',
     'die (?:laughing|rich|happy|old|on (?:this|that) hill)',
     '(?:live|living) (?:in|with|at|near|alone|abroad|there|here|together|apart|on|off|paycheck)\\b(?! (?:this world|this pain|myself))',
-    'wake up (?:early|at|so|before|late)|killing my ?self (?:at|over|with|trying|working|to)\\b',
+    'wake up (?:early|at|so|before|late)|killing my ?self (?:at work|at the gym|trying|working)\\b',
     '(?:hurt|cut|burn(?:ed)?) my ?self (?:while|by accident|accidentally|shaving|cooking|playing|at the gym)',
     'accidentally (?:hurt|cut|burn(?:ed)?) my ?self|tak(?:e|ing) my life (?:back|in|to|seriously|more)\\b',
   ].join('|'),

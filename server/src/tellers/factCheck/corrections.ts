@@ -1,0 +1,78 @@
+import type { TellerId } from '@dalmasil/contract';
+import { luckCycleIn, placedPillars } from '@dalmasil/saju';
+import { POSITION_NAMES, placeName, withParticle } from '@dalmasil/saju/terms';
+import type { Localized, Position } from '@dalmasil/saju/types';
+import type { ReplyBrief } from '../brief';
+import { characterWords, countWords, pillarWords } from '../chartWords';
+import type { Claim } from './claim';
+import type { Part } from './mentions';
+import type { Subject } from './misstatements';
+
+/** "Is", in each teller's register. */
+const KOREAN_IS: Record<TellerId, (noun: string) => string> = {
+  bigPicture: (noun) => `${noun}일세`,
+  love: (noun) => withParticle(noun, '이에요/예요'),
+  action: (noun) => `${noun}입니다`,
+  daily: (noun) => withParticle(noun, '이에요/예요').replace(/(?:에요|예요)$/, '야'),
+};
+
+const HOUR_UNKNOWN: Localized = {
+  ko: '태어난 시간을 몰라 비워 둔 자리',
+  en: 'left blank, as the birth time is unknown',
+};
+const NO_LUCK_CYCLE: Localized = { ko: '아직 시작 전', en: 'yet to begin' };
+
+function nameOf(position: Position, part: Part): Localized {
+  const { ko, en } = POSITION_NAMES[position];
+  if (part === null) return { ko, en: `${en.toLowerCase()} pillar` };
+  const name = placeName({ position, part });
+  return position === 'day' && part === 'stem' ? { ...name, en: 'day master' } : name;
+}
+
+function truthAbout(
+  claim: Claim,
+  { pillars }: Subject,
+  { locale, today }: ReplyBrief,
+): [what: Localized, is: string] {
+  switch (claim.kind) {
+    case 'pillar': {
+      const { position, part } = claim;
+      const pillar = pillars[position];
+      if (!pillar) return [nameOf('hour', null), HOUR_UNKNOWN[locale]];
+      return [
+        nameOf(position, part),
+        part ? characterWords(pillar[part], locale) : pillarWords(pillar, locale),
+      ];
+    }
+    case 'hasHour':
+      return [nameOf('hour', null), HOUR_UNKNOWN[locale]];
+    case 'allPillars':
+      return [
+        { ko: '사주', en: 'chart' },
+        placedPillars(pillars)
+          .map((pillar) => pillarWords(pillar, locale))
+          .join(', '),
+      ];
+    case 'luck': {
+      const cycle = 'luck' in pillars ? luckCycleIn(pillars, Number.parseInt(today)) : null;
+      return [
+        { ko: '지금 대운', en: 'current luck cycle' },
+        cycle ? pillarWords(cycle, locale) : NO_LUCK_CYCLE[locale],
+      ];
+    }
+    case 'count':
+    case 'most':
+      return [{ ko: '오행', en: 'element count' }, countWords(pillars, locale)];
+  }
+}
+
+/**
+ * A sentence of ours to stand where a false one stood. Swapping only the wrong word would keep what
+ * the model built on it: "your day master is Yang Metal, a tall tree".
+ */
+export function correctionOf(claim: Claim, subject: Subject, brief: ReplyBrief): string {
+  const [what, is] = truthAbout(claim, subject, brief);
+  const name = brief.facts?.kind === 'compatibility' ? subject.name.replace(/[\\*_`[\]<#~]/g, '\\$&') : null;
+  if (brief.locale === 'en') return `${name ? `${name}'s` : 'Your'} ${what.en} is ${is}.`;
+  return `${name ? `${name} 님의 ` : ''}${withParticle(what.ko, '은/는')} ${KOREAN_IS[brief.tellerId](is)}.`;
+}

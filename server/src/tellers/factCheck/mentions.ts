@@ -1,0 +1,90 @@
+import type { Pillar } from '@dalmasil/saju/types';
+import { SIGNS, type Sign } from './spellings';
+
+/** Signs in a row that name one thing, such as "庚 (Yang Metal)". */
+export interface Mention {
+  start: number;
+  end: number;
+  signs: Sign[];
+}
+
+export type Part = 'stem' | 'branch' | null;
+
+/** One syllable starts many other words: 수입, 기다림, 자네. */
+function limitOn(word: string): string {
+  if (/^[인해자오]$/.test(word)) return '(?=[월시][생에])';
+  return /^[가-힣]$/.test(word) ? '(?![다고요지며거구군여니랍란래답]|입(?!니)|시(?![생에]))' : '';
+}
+
+function anyOf(script: RegExp): string {
+  return [...SIGNS.keys()]
+    .filter((word) => script.test(word))
+    .sort((a, b) => b.length - a.length)
+    .map((word) => word + limitOn(word))
+    .join('|');
+}
+
+const AFTER_KOREAN_NOUN =
+  '[^가-힣]|$|[이가은는을를와과의도만로으에예야입인일라랍란래지죠네요다였여랑고며년연월시생띠]|대운|기운|운|거든|잖|구[나먼]|군|처럼|니|답';
+const SIGN = new RegExp(
+  `(?<![가-힣])(?:${anyOf(/[가-힣]/)})(?=${AFTER_KOREAN_NOUN})|(?=[一-鿿])(?:${anyOf(/[一-鿿]/)})|(?<![a-z])(?:${anyOf(/[a-z]/)})(?![a-z])`,
+  'g',
+);
+
+const SAME_THING =
+  /^(?: ?[(/·] ?|[ -]?|\) ?| (?:stem )?(?:over|on|above|atop|sitting on|seated on|riding) (?:the |an? )?)$/;
+
+/** In "Earth Dragon", Earth is the stem's element. */
+function joined(signs: Sign[], next: Sign, gap: string): Sign[] {
+  const last = signs[signs.length - 1];
+  const isPair =
+    last.kind !== 'pair' && last.stems !== '' && next.stems === '' && /^[ -](?:[a-z]|$)/.test(gap);
+  return isPair
+    ? [...signs.slice(0, -1), { stems: last.stems, branches: next.branches, kind: 'pair' }]
+    : [...signs, next];
+}
+
+function continues(mention: Mention, next: Sign, gap: string): boolean {
+  const isNextPillar =
+    next.kind === 'pair' && mention.signs.some(({ kind }) => kind === 'pair') && !gap.includes('(');
+  return SAME_THING.test(gap) && !isNextPillar;
+}
+
+/** Takes lower-case text. */
+export function mentionsIn(text: string): Mention[] {
+  const mentions: Mention[] = [];
+  SIGN.lastIndex = 0;
+  for (let match = SIGN.exec(text); match; match = SIGN.exec(text)) {
+    const sign = SIGNS.get(match[0]);
+    if (!sign) continue;
+    const last = mentions.at(-1);
+    const gap = text.slice(last?.end, match.index);
+    if (last && continues(last, sign, gap)) {
+      last.signs = joined(last.signs, sign, gap);
+      last.end = SIGN.lastIndex;
+      if (text[last.end] === ')' && text.includes('(', last.start)) last.end++;
+    } else {
+      mentions.push({ start: match.index, end: SIGN.lastIndex, signs: [sign] });
+    }
+  }
+  return mentions;
+}
+
+export function isEveryday({ signs }: Mention): boolean {
+  return signs.every(({ kind }) => kind === 'everyday');
+}
+
+export function isPair({ signs }: Mention): boolean {
+  return signs.some(({ kind }) => kind === 'pair');
+}
+
+/** A stem named for a branch may be one of its hidden stems, so it is let pass. */
+export function fits({ signs }: Mention, { stem, branch }: Pillar, part: Part): boolean {
+  return signs.every(({ stems, branches, kind }) => {
+    if (part === 'stem') return stems.includes(stem) || (stems === '' && signs.length > 1);
+    if (part === 'branch') return branches === '' || branches.includes(branch);
+    return kind === 'pair'
+      ? stems.includes(stem) && branches.includes(branch)
+      : stems.includes(stem) || branches.includes(branch);
+  });
+}

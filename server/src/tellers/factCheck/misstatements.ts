@@ -1,0 +1,96 @@
+import type { Facts } from '@dalmasil/contract';
+import { luckCycleIn, placedPillars } from '@dalmasil/saju';
+import type { Chart, FourPillars } from '@dalmasil/saju/types';
+import type { Claim } from './claim';
+import { countClaims } from './countClaims';
+import { pillarClaims } from './pillarClaims';
+import { fits, isPair, mentionsIn } from './mentions';
+import { subjectOf } from './stance';
+
+/** A room's members have only their pillars here, so their luck cycles go unchecked. */
+export interface Subject {
+  name: string;
+  pillars: FourPillars | Chart;
+}
+
+export interface Misstatement {
+  claim: Claim;
+  /** Everyone whom it may be about. It is false of them all. */
+  subjects: Subject[];
+}
+
+export function subjectsOf(facts: Facts | null): Subject[] {
+  if (facts?.kind === 'compatibility') return facts.people;
+  return facts && 'chart' in facts ? [{ name: facts.name, pillars: facts.chart }] : [];
+}
+
+function isTrueOf(claim: Claim, pillars: Subject['pillars'], year: number): boolean {
+  switch (claim.kind) {
+    case 'pillar': {
+      const pillar = pillars[claim.position];
+      return pillar !== null && fits(claim.value, pillar, claim.part);
+    }
+    case 'allPillars': {
+      // A manseryeok prints them from the hour to the year.
+      const placed = placedPillars(pillars);
+      return [placed, placed.toReversed()].some((order) =>
+        claim.values.every((value, index) => order[index] && fits(value, order[index], null)),
+      );
+    }
+    case 'hasHour':
+      return pillars.hour !== null;
+    case 'luck': {
+      if (!('luck' in pillars) || !(claim.isCurrent || isPair(claim.value))) return true;
+      const cycles = claim.isCurrent ? [luckCycleIn(pillars, year)] : pillars.luck.cycles;
+      return cycles.some((cycle) => cycle && fits(claim.value, cycle, null));
+    }
+    case 'count':
+      return pillars.elements[claim.element] >= claim.min && pillars.elements[claim.element] <= claim.max;
+    case 'most':
+      return pillars.elements[claim.element] === Math.max(...Object.values(pillars.elements));
+  }
+}
+
+function plain(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/’/g, "'")
+    .replace(/[*_`"“”‘「」]|(?<![\p{L}\d])'|'(?![a-z])/gu, '');
+}
+
+/** The whole name, then the given name alone: 김민지 is also 민지, and Minji Kim is Minji. */
+function namePattern(name: string): RegExp {
+  const whole = plain(name);
+  const given = /^[가-힣]{3}$/.test(whole) ? whole.slice(1) : whole.split(' ')[0];
+  const names = [whole, given].map((one) => one.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')).join('|');
+  // 경진 is a name and a pillar, and one letter is anything.
+  const isAmbiguous = given.length < 2 || mentionsIn(given).length > 0;
+  return new RegExp(
+    `(?<![a-z가-힣])(?:${names})(?: ?[님씨]|${isAmbiguous ? "(?='s)" : '(?:이(?=[는가의랑]))?(?![a-z])'})`,
+    'g',
+  );
+}
+
+/** "경진이 아니라 갑자" and "not 庚辰 but 甲子" assert only their second half. */
+const DENIED_HALF = /(?<=[은는] )\S+[이가] 아니[라고],? |(?<= is )not [^,.]{1,20},? but /g;
+
+/** Answers a function that finds what a sentence gets wrong about these people's charts. */
+export function misstatementFinder(people: Subject[], today: string): (sentence: string) => Misstatement[] {
+  const year = Number(today.slice(0, 4));
+  const names = people.map(({ name }) => namePattern(name));
+  const shareAName =
+    people.length === 2 && people.some(({ name }, index) => plain(name).search(names[1 - index]) >= 0);
+
+  return (sentence) => {
+    const text = names
+      .reduce((named, name, index) => named.replace(name, '①②'[index]), plain(sentence))
+      .replace(DENIED_HALF, '');
+    return [...pillarClaims(text), ...countClaims(text)].flatMap((claim) => {
+      const subject = subjectOf(text, claim, people.length);
+      if (subject === 'nobody') return [];
+      const subjects = subject === 'anyone' || shareAName ? people : [people[subject]];
+      return subjects.some(({ pillars }) => isTrueOf(claim, pillars, year)) ? [] : [{ claim, subjects }];
+    });
+  };
+}

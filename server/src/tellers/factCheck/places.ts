@@ -1,0 +1,68 @@
+import type { Position } from '@dalmasil/saju/types';
+import { matchesOf, type Span } from './claim';
+import { mentionsIn, type Part } from './mentions';
+
+/** Words that name a place in a chart, such as 일간, "month branch" or 대운. */
+export interface Place extends Span {
+  position: Position | 'luck';
+  part: Part;
+}
+
+const UNIT = '(?:year|month|day|hour|time)';
+const KOREAN_UNIT = '태어난 (?:해|달|날|시간|시각|시)';
+const KOREAN_HALF = '(?:천간|지지|윗글자|아랫글자)';
+
+const PLACE = new RegExp(
+  [
+    `(?:[년연월일시]주|${KOREAN_UNIT})의? ${KOREAN_HALF}`,
+    `${KOREAN_UNIT}의? (?:기둥|간지)`,
+    // Not 10년간, 몇 년간 or 일주일.
+    '(?<!\\d|[몇십] ?|수(?=년))[년연월일시](?:주(?!일(?!세))|간|지)',
+    '본원|일원|월령|배우자 ?(?:궁|자리)|대운|(?:10|십) ?년(?:의|짜리| 주기의?| 단위의?)? (?:큰 )?(?:대?운(?!명)|흐름)',
+    '[年月日時][柱干支]|日主|大運',
+    `(?:heavenly |earthly )?(?:stem|branch) (?:of|in) (?:your|the|[①②]'s) (?:birth )?${UNIT}(?: pillar)?\\b`,
+    `\\b${UNIT}(?: pillar(?:'s)?)?[ -](?:heavenly |earthly )?(?:stem|branch)\\b`,
+    `\\b${UNIT}[ -]pillar\\b|pillar (?:of|for) (?:your|the) (?:birth ${UNIT}|${UNIT} (?:of (?:your )?birth|you were born))`,
+    '\\bday[ -]?master\\b|\\b(?:core|self) element\\b|\\bspouse (?:palace|seat)\\b',
+    '\\b(?:(?:ten|10)[ -]year|decade|major|great) (?:luck|fortune)(?: cycle| pillar| period)?\\b',
+    '\\b(?:(?:ten|10)[ -]year|luck|decade) (?:cycle|pillar|period|phase)\\b|\\bdecade(?: of luck)?\\b|\\b(?:dae-?un|cycle)\\b',
+  ].join('|'),
+  'g',
+);
+
+const POSITION_WORDS: [Place['position'], RegExp][] = [
+  ['luck', /운|흐름|運|luck|fortune|decade|dae|cycle|ten|10/],
+  ['year', /^[년연年]|난 해|year/],
+  ['month', /^[월月]|난 달|month/],
+  ['hour', /^[시時]|난 시|hour|time/],
+];
+
+export function positionNamed(words: string): Place['position'] {
+  return POSITION_WORDS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'day';
+}
+
+function partNamed(words: string): Part {
+  if (/[간干主원]$|윗글자|stem|master|element/.test(words)) return 'stem';
+  return /(?<!간)[지支령]$|아랫글자|배우자|branch|spouse/.test(words) ? 'branch' : null;
+}
+
+/** A gloss belongs to the place that it explains: 일간(日干), "day master (your core self)". */
+function glossLength(after: string): number {
+  const gloss = /^ ?\([^)]{1,60}\)/.exec(after)?.[0] ?? '';
+  return gloss !== '' && mentionsIn(gloss).length === 0 ? gloss.length : 0;
+}
+
+export function placesIn(text: string): Place[] {
+  const places: Place[] = [];
+  for (const { 0: words, index: start } of matchesOf(PLACE, text)) {
+    if (start < (places.at(-1)?.end ?? 0)) continue;
+    const end = start + words.length;
+    places.push({
+      start,
+      end: end + glossLength(text.slice(end)),
+      position: positionNamed(words),
+      part: partNamed(words),
+    });
+  }
+  return places;
+}

@@ -1,0 +1,103 @@
+/** Whether a sentence really asserts a claim, and of whom. */
+import { type Claim, clauseAfter, clauseBefore, either, matchesOf } from './claim';
+
+const UNASSERTED_BEFORE = either(
+  "(?:\\bnot|n't|\\bno|never|than|instead of|unlike|without) (?:have |born \\w+ )?(?:an? |the |any )?(?:\\w+ of (?:the )?)?$",
+  '\\b(?:if|unless|suppose|imagine|whether|had you|were you|would|when an?|hidden)\\b',
+  '만약|만일|가령|예를 들|[과와] 달리|지장간',
+  // The chart of a good or a bad match.
+  '맞는|어울리는|궁합이|(?:인연|귀인|짝)은|(?:[합충][을이]? ?\\S+는|부딪히는|피해야 할|조심할|다른) $|\\b(?:match|compatible|ideal)\\b',
+);
+const UNASSERTED_AFTER = either(
+  '^(?:[년월일시띠]생?)?(?:[이가은는도]|인 ?[건게것]\\S*)? ?아[니닌닙냐닐]',
+  '^\\S*(?<!보)면(?![가-힣])|^\\S* (?:있|되|오|태어)\\S*면(?![가-힣])|^\\S* (?:때|경우)|^[이가은는] (?:없|있지 않)',
+  '^\\S*[라냐다]고 (?:하셨|했|말씀|물|알|들|생각|적|해서)|^\\S* 줄 |^으?로 (?:알|들|착각|바뀌|바뀔)',
+  '^ would\\b',
+);
+/** Another calculator's or another convention's chart, or the user's own belief. */
+const HEARSAY = either(
+  '다른 (?:만세력|앱|곳|사이트|방식|계산)|야자시|태양시|보정',
+  '\\b(?:other|another|some) (?:apps?|calculators?|schools?|sites?|readers?)|\\byou (?:said|thought|mentioned|were told|heard)|solar time',
+);
+
+const STRANGER_KO =
+  '상대방?|배우자(?! ?궁| 자리|[를운])|[남여]자 ?친구|[남여]친|애인|연인|남편|아내|친구|어머[니님]|아버[지님]|엄마|아빠|부모님?|아이|자녀|동료|상사|파트너|그분|사람들?|분들|이성';
+const REFERENT = new RegExp(
+  [
+    '(?<person>[①②])',
+    `(?<stranger>(?:${STRANGER_KO})[분님]?(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|someone|anyone|people|those|charts|a chart|a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
+    '(?<you>당신|자네|(?<![가-힣])(?:너|넌|네(?= (?!개|기둥|글자)))|\\byour?\\b)',
+  ].join('|'),
+  'g',
+);
+
+/** Korean puts the owner after: 갑목 일간인 사람, 화가 없는 사주는. But 갑목 일간인 사람이에요 is about the user. */
+const KO_DESCRIBES = '^(?:\\S*[인의는은난진] |\\S* (?:가진|지닌|둔|있는|태어난) | )';
+const STRANGER_AFTER = new RegExp(
+  `${KO_DESCRIBES}(?:(?:${STRANGER_KO}|분|남자|여자)(?!이[에야시네라지죠세구거잖]|입니|일세)|사주[는들])|^ (?:people|partner|friend|colleague|types)`,
+);
+const PERSON_AFTER = new RegExp(`(?:${KO_DESCRIBES}|^(?: \\w+)? (?:in|for|of) )([①②])`);
+const BOTH = /[①②](?:[과와]|이?랑|하고| and)? [①②]/;
+
+/** 을목 일간과 잘 맞아요, 갑자 일주는 총명해요, "a Yang Wood day master stands tall": a type of person. */
+const TYPE_AFTER =
+  /^(?:[년월일시띠]생?)?(?:[과와]|이?랑|하고|들|끼리|보다|처럼|[은는도] |에게|한테|[이가을를의] .*(?:맞|어울|궁합|만[나날]|인연|곁|추천|끌[리려]|귀인|찾))/;
+const TYPE_BEFORE =
+  /(?<!\b(?:are|is|as|being|have|has|got|carry|you|born with|born under|around|shows|reveals|on|by|see)|'re|^\W*with)(?:^\W*| )(?:an?|every|any) (?:\w+ )?$/;
+
+function namesAType(text: string, claim: Claim): boolean {
+  if (claim.kind !== 'pillar' || claim.value.start !== claim.start || claim.part === 'branch') return false;
+  const after = text.slice(claim.end);
+  const isPlaced = / (?:your|[①②]'s|the) /.test(text.slice(claim.start, claim.end));
+  const isOwned = /(?:의|(?:자네|네|너|당신|[①②])(?:처럼| 같은)?|born \w+ an?) $/.test(
+    text.slice(0, claim.start),
+  );
+  if (isPlaced || isOwned) return false;
+  return TYPE_AFTER.test(after) || TYPE_BEFORE.test(text.slice(0, claim.start));
+}
+
+function isAsserted(text: string, { start, end }: Claim): boolean {
+  return !(
+    HEARSAY.test(text) ||
+    UNASSERTED_BEFORE.test(clauseBefore(text, start)) ||
+    UNASSERTED_AFTER.test(text.slice(end))
+  );
+}
+
+/** A name owns a claim if it is its subject or possessor, with no other person or clause in between. */
+function isOwner(text: string, claim: Claim, nameIndex: number): boolean {
+  if (nameIndex >= claim.start) return true;
+  const between = text.slice(nameIndex + 1, claim.start);
+  if (/^(?:의|'s)? $/.test(between)) return true;
+  const isObject =
+    claim.kind === 'pillar' &&
+    /^(?:[의에을를이가] )(?!기운|타고|가[지졌진]|두고|있|자리|앉|놓)/.test(clauseAfter(text, claim.end));
+  return (
+    !isObject && !/^(?:[을를과와]|이?랑)|[가-힣](?:고|며|지만|는데),? |, (?:and|while|but)|;/.test(between)
+  );
+}
+
+/**
+ * Whose chart a claim is about: one of the people by their index, `anyone` of them where the sentence
+ * doesn't say, or `nobody` where it is denied, supposed or said of someone else. Names read ① and ②.
+ */
+export function subjectOf(text: string, claim: Claim, people: number): number | 'anyone' | 'nobody' {
+  const after = text.slice(claim.end);
+  if (!isAsserted(text, claim) || STRANGER_AFTER.test(after)) return 'nobody';
+  const personAfter = PERSON_AFTER.exec(after)?.[1];
+  if (personAfter) return '①②'.indexOf(personAfter);
+  if (namesAType(text, claim)) return 'nobody';
+
+  const referents = matchesOf(REFERENT, text.slice(0, claim.end + 1)).filter(
+    ({ index }) => index < claim.end,
+  );
+  const last = referents.findLast(({ index, groups }) => index < claim.start || !groups?.stranger);
+  if (last?.groups?.stranger)
+    return people === 1 || /사람|분들|one|people|those|chart|person/.test(last[0]) ? 'nobody' : 'anyone';
+  if (!last || BOTH.test(text)) return 'anyone';
+
+  // "Junho, your day branch" speaks to Junho.
+  const addressed = last.groups?.you && /(?:^\W*|you, )([①②])[,아야]/.exec(text)?.[1];
+  if (addressed) return '①②'.indexOf(addressed);
+  return last.groups?.person && isOwner(text, claim, last.index) ? '①②'.indexOf(last[0]) : 'anyone';
+}
