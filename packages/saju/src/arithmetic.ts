@@ -10,3 +10,8 @@ export function clamp(value: number, least: number, most: number): number {
 export function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
+
+/** Bends any number into a score from 0 to 100, so that extremes crowd together and never overflow. 0 gives 50. */
+export function toScore(value: number): number {
+  return Math.round(100 / (1 + Math.exp(-value)));
+}

@@ -1,0 +1,33 @@
+import type { TermId } from '../terms';
+import type { Finding, Tone } from '../types';
+
+/** A finding with no dates of its own, and how much it matters beside the others. */
+export interface Weighed extends Omit<Finding, 'terms' | 'timing'> {
+  terms: TermId[];
+  weight: number;
+}
+
+const NOTICEABLE = 0.25;
+
+export function toneOf(favour: number): Tone {
+  if (favour > NOTICEABLE) return 'good';
+  return favour < -NOTICEABLE ? 'hard' : 'mixed';
+}
+
+export function heaviestFirst<T extends { weight: number }>(items: T[]): T[] {
+  return [...items].sort((a, b) => b.weight - a.weight);
+}
+
+export function rank(candidates: Weighed[], most: number): Finding[] {
+  return heaviestFirst(candidates)
+    .slice(0, most)
+    .map(({ id, label, text, tone, evidence, terms }) => ({
+      id,
+      label,
+      text,
+      tone,
+      evidence,
+      terms,
+      timing: null,
+    }));
+}
