@@ -1,0 +1,56 @@
+import { relationTitle } from '../evidence/relationTitle';
+import { type Weighed, toneOf } from '../evidence/weighed';
+import { characterName, placeName, withParticle } from '../terms';
+import type { Localized } from '../types';
+import type { Couple } from './couple';
+import type { Link } from './links';
+import { LINK_WORDS, MEANINGS } from './words/links';
+
+export function linkLabel([a, b]: Couple, { kind, part, from, to }: Link): Localized {
+  const positions = [...new Set([from, to])];
+  const places = positions.map((position) => placeName({ position, part }).ko).join('·');
+  const meanings = positions.map((position) => MEANINGS[position][part].en).join(' and ');
+  return {
+    ko: `${places} ${relationTitle(kind, a.pillars[from], b.pillars[to])}`,
+    en: `Your ${meanings} ${LINK_WORDS[kind].verb.en}`,
+  };
+}
+
+function subjectOf([a, b]: Couple, { part, from, to }: Link): Localized {
+  const [mine, theirs] = [MEANINGS[from][part], MEANINGS[to][part]];
+  if (from === to) return { ko: `두 사람의 ${mine.ko}`, en: `your ${mine.en}` };
+  return {
+    ko: `${a.name.ko}의 ${withParticle(mine.ko, '와/과')} ${b.name.ko}의 ${theirs.ko}`,
+    en: `${a.name.en}’s ${mine.en} and ${b.name.en}’s ${theirs.en}`,
+  };
+}
+
+export function linkFinding(couple: Couple, link: Link): Weighed {
+  const [a, b] = couple;
+  const { kind, part, from, to } = link;
+  const evidence = [
+    { position: from, part, person: a.person },
+    { position: to, part, person: b.person },
+  ];
+  const [myPlace, theirPlace] = evidence.map(placeName);
+  const [mine, theirs] = [characterName(a.pillars[from][part]), characterName(b.pillars[to][part])];
+  const title = relationTitle(kind, a.pillars[from], b.pillars[to]);
+  const subject = subjectOf(couple, link);
+  const { verb, advice } = LINK_WORDS[kind];
+  const dayTerm = part === 'stem' ? 'dayMaster' : 'spousePalace';
+  return {
+    id: `${kind}-${from}-${to}`,
+    label: linkLabel(couple, link),
+    text: {
+      ko:
+        `${a.name.ko}의 ${myPlace.ko} ${withParticle(mine.ko, '와/과')} ` +
+        `${b.name.ko}의 ${theirPlace.ko} ${withParticle(theirs.ko, '이/가')} ${withParticle(title, '을/를')} 이뤄요. ` +
+        `${withParticle(subject.ko, '은/는')} ${verb.ko}. ${advice.ko}`,
+      en: `${a.name.en}’s ${mine.en} meets ${b.name.en}’s ${theirs.en}, so ${subject.en} ${verb.en}. ${advice.en}`,
+    },
+    tone: toneOf(link.favour),
+    evidence,
+    terms: [kind, from === 'day' || to === 'day' ? dayTerm : from],
+    weight: link.weight,
+  };
+}

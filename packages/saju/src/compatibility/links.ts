@@ -1,0 +1,52 @@
+import { sum } from '../arithmetic';
+import { RELATION_FAVOUR } from '../chart/luck';
+import { heaviestFirst } from '../evidence/weighed';
+import { type PlacedPillar, placedPillars } from '../rules/positions';
+import { partOf, relationsBetween } from '../rules/relations';
+import type { FourPillars, Position, RelationKind } from '../types';
+
+/** Two characters, one from each chart, named by the weightiest relation between them. */
+export interface Link {
+  kind: RelationKind;
+  part: 'stem' | 'branch';
+  from: Position;
+  to: Position;
+  /** All their relations together: 巳 and 申 combine, but also punish and break. */
+  favour: number;
+  /** How much these two positions count. */
+  reach: number;
+  weight: number;
+}
+
+const SAME_POSITION_REACH: Record<Position, number> = { year: 0.45, month: 0.55, day: 1, hour: 0.3 };
+const DAY_TO_OTHER_REACH = 0.2;
+
+/** Like is read with like, and each day pillar, which is the person, with the whole of the other chart. */
+function reachOf(from: Position, to: Position): number {
+  if (from === to) return SAME_POSITION_REACH[from];
+  return from === 'day' || to === 'day' ? DAY_TO_OTHER_REACH : 0;
+}
+
+function linksOfPair(mine: PlacedPillar, theirs: PlacedPillar): Link[] {
+  const [from, to] = [mine.position, theirs.position];
+  const reach = reachOf(from, to);
+  return (['stem', 'branch'] as const).flatMap((part) => {
+    const relations = relationsBetween(mine, theirs).filter(({ kind }) => partOf(kind) === part);
+    if (reach === 0 || relations.length === 0) return [];
+    const favour = sum(relations.map(({ kind }) => RELATION_FAVOUR[kind]));
+    return [
+      { kind: relations[0].kind, part, from, to, favour, reach, weight: reach * (1 + Math.abs(favour)) },
+    ];
+  });
+}
+
+export function linksBetween(a: FourPillars, b: FourPillars): Link[] {
+  const others = placedPillars(b);
+  return heaviestFirst(
+    placedPillars(a).flatMap((mine) => others.flatMap((theirs) => linksOfPair(mine, theirs))),
+  );
+}
+
+export function linkAt(links: Link[], position: Position, part: Link['part']): Link | undefined {
+  return links.find((link) => link.from === position && link.to === position && link.part === part);
+}
