@@ -16,7 +16,8 @@ function charactersOf({ person, pillars }: Partner, element: Element): Character
 
 /** The helpful element, or else a missing one, that the second has plenty of for the first. */
 function supplied([receiver, giver]: Couple): Weighed[] {
-  const isHelpful = giver.pillars.elements[receiver.helpfulElement] >= PLENTY;
+  const [held, offered] = [receiver, giver].map(({ pillars }) => pillars.elements[receiver.helpfulElement]);
+  const isHelpful = offered >= PLENTY && offered > held;
   if (!isHelpful && receiver.filled.length === 0) return [];
   const element = isHelpful ? receiver.helpfulElement : receiver.filled[0];
   const name = ELEMENT_NAMES[element];

@@ -1,4 +1,4 @@
-import { rank, toneOf } from '../evidence/weighed';
+import { oneOfEachKind, rank, toneOf } from '../evidence/weighed';
 import type { Compatibility, Finding } from '../types';
 import { type Couple, type Person, coupleOf } from './couple';
 import { dayMasterFinding, homeFinding, rolesFinding, starFindings } from './dayFindings';
@@ -13,7 +13,7 @@ const MOST_FINDINGS = 8;
 function findingsOf(couple: Couple, links: Link[]): Finding[] {
   const [a, b] = couple;
   const candidates = [
-    ...links.map((link) => linkFinding(couple, link)),
+    ...oneOfEachKind(links).map((link) => linkFinding(couple, link)),
     ...elementFindings(couple),
     ...starFindings([a, b]),
     ...starFindings([b, a]),
@@ -33,10 +33,10 @@ export function compatibilityOf(a: Person, b: Person): Compatibility {
     headline: headlineOf(a.pillars.day.stem, b.pillars.day.stem),
     links: links.map((link) => ({
       kind: link.kind,
-      from: link.from,
-      to: link.to,
+      from: link.from.position,
+      to: link.to.position,
       tone: toneOf(link.favour),
-      label: linkLabel(couple, link),
+      label: linkLabel(link),
     })),
     findings: findingsOf(couple, links),
   };

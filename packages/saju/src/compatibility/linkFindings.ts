@@ -3,22 +3,22 @@ import { type Weighed, toneOf } from '../evidence/weighed';
 import { characterName, placeName, withParticle } from '../terms';
 import type { Localized } from '../types';
 import type { Couple } from './couple';
-import type { Link } from './links';
+import { type Link, touchesDay } from './links';
 import { LINK_WORDS, MEANINGS } from './words/links';
 
-export function linkLabel([a, b]: Couple, { kind, part, from, to }: Link): Localized {
-  const positions = [...new Set([from, to])];
+export function linkLabel({ kind, part, from, to }: Link): Localized {
+  const positions = [...new Set([from.position, to.position])];
   const places = positions.map((position) => placeName({ position, part }).ko).join('·');
   const meanings = positions.map((position) => MEANINGS[position][part].en).join(' and ');
   return {
-    ko: `${places} ${relationTitle(kind, a.pillars[from], b.pillars[to])}`,
+    ko: `${places} ${relationTitle(kind, from, to)}`,
     en: `Your ${meanings} ${LINK_WORDS[kind].verb.en}`,
   };
 }
 
 function subjectOf([a, b]: Couple, { part, from, to }: Link): Localized {
-  const [mine, theirs] = [MEANINGS[from][part], MEANINGS[to][part]];
-  if (from === to) return { ko: `두 사람의 ${mine.ko}`, en: `your ${mine.en}` };
+  const [mine, theirs] = [MEANINGS[from.position][part], MEANINGS[to.position][part]];
+  if (mine === theirs) return { ko: `두 사람의 ${mine.ko}`, en: `your ${mine.en}` };
   return {
     ko: `${a.name.ko}의 ${withParticle(mine.ko, '와/과')} ${b.name.ko}의 ${theirs.ko}`,
     en: `${a.name.en}’s ${mine.en} and ${b.name.en}’s ${theirs.en}`,
@@ -29,18 +29,18 @@ export function linkFinding(couple: Couple, link: Link): Weighed {
   const [a, b] = couple;
   const { kind, part, from, to } = link;
   const evidence = [
-    { position: from, part, person: a.person },
-    { position: to, part, person: b.person },
+    { position: from.position, part, person: a.person },
+    { position: to.position, part, person: b.person },
   ];
   const [myPlace, theirPlace] = evidence.map(placeName);
-  const [mine, theirs] = [characterName(a.pillars[from][part]), characterName(b.pillars[to][part])];
-  const title = relationTitle(kind, a.pillars[from], b.pillars[to]);
+  const [mine, theirs] = [characterName(from[part]), characterName(to[part])];
+  const title = relationTitle(kind, from, to);
   const subject = subjectOf(couple, link);
   const { verb, advice } = LINK_WORDS[kind];
   const dayTerm = part === 'stem' ? 'dayMaster' : 'spousePalace';
   return {
-    id: `${kind}-${from}-${to}`,
-    label: linkLabel(couple, link),
+    id: `${kind}-${from.position}-${to.position}`,
+    label: linkLabel(link),
     text: {
       ko:
         `${a.name.ko}의 ${myPlace.ko} ${withParticle(mine.ko, '와/과')} ` +
@@ -50,7 +50,7 @@ export function linkFinding(couple: Couple, link: Link): Weighed {
     },
     tone: toneOf(link.favour),
     evidence,
-    terms: [kind, from === 'day' || to === 'day' ? dayTerm : from],
+    terms: [kind, touchesDay(link) ? dayTerm : from.position],
     weight: link.weight,
   };
 }

@@ -9,8 +9,8 @@ import type { FourPillars, Position, RelationKind } from '../types';
 export interface Link {
   kind: RelationKind;
   part: 'stem' | 'branch';
-  from: Position;
-  to: Position;
+  from: PlacedPillar;
+  to: PlacedPillar;
   /** All their relations together: 巳 and 申 combine, but also punish and break. */
   favour: number;
   /** How much these two positions count. */
@@ -27,11 +27,10 @@ function reachOf(from: Position, to: Position): number {
   return from === 'day' || to === 'day' ? DAY_TO_OTHER_REACH : 0;
 }
 
-function linksOfPair(mine: PlacedPillar, theirs: PlacedPillar): Link[] {
-  const [from, to] = [mine.position, theirs.position];
-  const reach = reachOf(from, to);
+function linksOfPair(from: PlacedPillar, to: PlacedPillar): Link[] {
+  const reach = reachOf(from.position, to.position);
   return (['stem', 'branch'] as const).flatMap((part) => {
-    const relations = relationsBetween(mine, theirs).filter(({ kind }) => partOf(kind) === part);
+    const relations = relationsBetween(from, to).filter(({ kind }) => partOf(kind) === part);
     if (reach === 0 || relations.length === 0) return [];
     const favour = sum(relations.map(({ kind }) => RELATION_FAVOUR[kind]));
     return [
@@ -48,5 +47,11 @@ export function linksBetween(a: FourPillars, b: FourPillars): Link[] {
 }
 
 export function linkAt(links: Link[], position: Position, part: Link['part']): Link | undefined {
-  return links.find((link) => link.from === position && link.to === position && link.part === part);
+  return links.find(
+    (link) => link.from.position === position && link.to.position === position && link.part === part,
+  );
+}
+
+export function touchesDay({ from, to }: Link): boolean {
+  return from.position === 'day' || to.position === 'day';
 }

@@ -18,6 +18,12 @@ export function heaviestFirst<T extends { weight: number }>(items: T[]): T[] {
   return [...items].sort((a, b) => b.weight - a.weight);
 }
 
+/** The heaviest of each kind, so that a reading never gives the same advice twice. */
+export function oneOfEachKind<T extends { kind: string; weight: number }>(items: T[]): T[] {
+  const sorted = heaviestFirst(items);
+  return sorted.filter((item) => item === sorted.find(({ kind }) => kind === item.kind));
+}
+
 export function rank(candidates: Weighed[], most: number): Finding[] {
   return heaviestFirst(candidates)
     .slice(0, most)

@@ -9,8 +9,9 @@ import {
   relationFavour,
 } from '../chart/luck';
 import { relationTitle } from '../evidence/relationTitle';
-import { type Weighed, heaviestFirst, rank, toneOf } from '../evidence/weighed';
+import { type Weighed, oneOfEachKind, rank, toneOf } from '../evidence/weighed';
 import { elementOf } from '../rules/characters';
+import { placedPillars } from '../rules/positions';
 import { partOf } from '../rules/relations';
 import {
   ELEMENT_NAMES,
@@ -63,7 +64,7 @@ function theme({ scope, luck }: Period): Weighed {
       ko: `${period.ko}의 ${withParticle(stem.ko, '은/는')} 나에게 ${withParticle(name.ko, '이에요/예요')}. ${withParticle(about.ko, '이/가')} 주제가 돼요.`,
       en: `For you, this ${period.en}’s ${stem.en} plays the ${name.en}. Its theme is ${about.en}.`,
     },
-    tone: 'mixed',
+    tone: toneOf(luck.favour),
     evidence: [DAY_MASTER],
     terms: [god, `${scope}Luck`],
     weight: THEME_WEIGHT,
@@ -99,19 +100,17 @@ function elements({ chart, scope, luck }: Period): Weighed[] {
 
 /** One reason for each kind of relation, told at the position where it counts most. */
 function relations({ chart, scope, luck }: Period): Weighed[] {
-  const weighed = heaviestFirst(
-    luck.relations.map((met) => ({
-      kind: met.kind,
-      position: met.position,
-      weight: Math.abs(relationFavour(met)),
-    })),
+  const weighed = placedPillars(chart).flatMap((pillar) =>
+    luck.relations
+      .filter(({ position }) => position === pillar.position)
+      .map((met) => ({ kind: met.kind, pillar, weight: Math.abs(relationFavour(met)) })),
   );
-  const leading = weighed.filter((met) => met === weighed.find(({ kind }) => kind === met.kind));
-  return leading.map(({ kind, position, weight }) => {
+  return oneOfEachKind(weighed).map(({ kind, pillar, weight }) => {
+    const { position } = pillar;
     const part = partOf(kind);
     const place = placeName({ position, part }).ko;
-    const title = relationTitle(kind, chart[position], luck.pillar);
-    const [theirs, mine] = [characterName(luck.pillar[part]), characterName(chart[position][part])];
+    const title = relationTitle(kind, pillar, luck.pillar);
+    const [theirs, mine] = [characterName(luck.pillar[part]), characterName(pillar[part])];
     const [period, area, effect] = [PERIODS[scope], LIFE_AREAS[position], RELATION_EFFECTS[kind]];
     const birthPart = `birth ${POSITION_NAMES[position].en.toLowerCase()}`;
     const verb = RELATION_FAVOUR[kind] > 0 ? 'joins' : 'rubs against';
@@ -123,7 +122,9 @@ function relations({ chart, scope, luck }: Period): Weighed[] {
         en: `This ${period.en}’s ${theirs.en} ${verb} the ${mine.en} of your ${birthPart}. In ${area.en}, ${effect.en}`,
       },
       tone: toneOf(RELATION_FAVOUR[kind]),
-      evidence: weighed.filter((met) => met.kind === kind).map((met) => ({ position: met.position, part })),
+      evidence: weighed
+        .filter((met) => met.kind === kind)
+        .map((met) => ({ position: met.pillar.position, part })),
       terms: [kind],
       weight,
     };

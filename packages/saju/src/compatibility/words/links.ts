@@ -2,19 +2,19 @@ import type { Localized, Position, RelationKind } from '../../types';
 
 /** What each character stands for between two people. */
 export const MEANINGS: Record<Position, Record<'stem' | 'branch', Localized>> = {
-  year: { stem: { ko: '가치관', en: 'values' }, branch: { ko: '자라 온 배경', en: 'roots' } },
+  year: { stem: { ko: '가치관', en: 'values' }, branch: { ko: '성장 배경', en: 'roots' } },
   month: {
-    stem: { ko: '일하는 방식', en: 'ways of working' },
-    branch: { ko: '생활 리듬', en: 'daily rhythms' },
+    stem: { ko: '일하는 방식', en: 'work styles' },
+    branch: { ko: '활동 리듬', en: 'rhythms' },
   },
-  day: { stem: { ko: '속마음', en: 'deepest feelings' }, branch: { ko: '집에서의 모습', en: 'home habits' } },
-  hour: { stem: { ko: '꿈', en: 'hopes' }, branch: { ko: '앞날의 계획', en: 'future plans' } },
+  day: { stem: { ko: '마음', en: 'instincts' }, branch: { ko: '생활 습관', en: 'home habits' } },
+  hour: { stem: { ko: '꿈', en: 'hopes' }, branch: { ko: '미래 계획', en: 'plans' } },
 };
 
 /** `verb` follows two of MEANINGS, and `advice` says what to make of it. */
 export const LINK_WORDS: Record<RelationKind, { verb: Localized; advice: Localized }> = {
   stemCombination: {
-    verb: { ko: '자석처럼 서로를 끌어당겨요', en: 'attract' },
+    verb: { ko: '자석처럼 서로를 끌어당겨요', en: 'align' },
     advice: {
       ko: '길게 설명하지 않아도 마음이 같은 쪽으로 기울어요.',
       en: 'You lean the same way without much explaining.',
@@ -47,7 +47,7 @@ export const LINK_WORDS: Record<RelationKind, { verb: Localized; advice: Localiz
     advice: { ko: '오래 알던 사이처럼 편안해요.', en: 'It feels as though you have long known each other.' },
   },
   clash: {
-    verb: { ko: '정반대 쪽을 향해요', en: 'pull apart' },
+    verb: { ko: '정반대에 가까워요', en: 'are opposites' },
     advice: {
       ko: '똑같이 맞추려 하기보다 각자의 영역을 정해 두면 차이가 활력이 돼요.',
       en: 'Give each other some ground of your own, and the difference becomes energy.',
