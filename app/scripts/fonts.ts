@@ -5,6 +5,12 @@ import { assetPath, ROOT } from './paths';
 
 const SOURCES_WITH_HANJA = ['app/src', 'server/src', 'packages/saju/src'];
 
+/** The vocabulary of Saju, then of face reading, which a teller may use though our source does not. */
+const TRADITIONAL_TERMS =
+  '四柱八字命理天干地支陰陽五行木火土金水年月日時大運歲十神比肩劫財食傷官偏正印格局用喜忌身強弱藏' +
+  '長生沐浴冠帶建祿帝旺衰病死墓絶胎養合沖刑害破三六方半空亡桃花驛馬華蓋貴人文昌羊刃白虎魁罡殺節氣立春宮' +
+  '觀相面上中下停岳額眉眼目鼻口耳顎堂山根準頭顴骨法令閣庭帛田宅兄弟妻妾男女奴僕疾厄遷移福德父母色形';
+
 function range(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
@@ -15,9 +21,9 @@ function commonSyllables(): string {
   return new TextDecoder('euc-kr').decode(Uint8Array.from(bytes));
 }
 
-/** Every Hanja that our source can put on a screen. */
+/** Those terms, and every Hanja in our source. */
 async function hanjaInUse(): Promise<string> {
-  const found = new Set<string>();
+  const found = new Set(TRADITIONAL_TERMS);
   for (const folder of SOURCES_WITH_HANJA) {
     const files = await readdir(path.join(ROOT, folder), { recursive: true });
     for (const file of files.filter((name) => /(?<!\.test)\.tsx?$/.test(name))) {

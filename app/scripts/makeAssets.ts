@@ -1,6 +1,7 @@
 import { makeFonts } from './fonts';
 import { makeIcons } from './icons';
+import { makeLicenses } from './licenses';
 import { makePortraits } from './portraits';
 import { makePreview } from './preview';
 
-void Promise.all([makeFonts().then(makePreview), makePortraits(), makeIcons()]);
+void Promise.all([makeFonts().then(makePreview), makePortraits(), makeIcons(), makeLicenses()]);

@@ -8,6 +8,9 @@ import dojin from '../../assets/tellers/dojin.webp';
 import yeonuAvatar from '../../assets/tellers/yeonu-avatar.webp';
 import yeonu from '../../assets/tellers/yeonu.webp';
 
+/** Width over height. */
+export const PORTRAIT_RATIO = 340 / 500;
+
 /** A portrait is the whole card. An avatar is the face, cut square. */
 export const TELLER_ART: Record<TellerId, { portrait: number; avatar: number }> = {
   bigPicture: { portrait: cheongsan, avatar: cheongsanAvatar },

@@ -1,9 +1,12 @@
 import type { Locale, Localized } from '@dalmasil/saju/types';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { currentLocale } from './i18n';
 
 export function useLocale(): Locale {
-  return useTranslation().i18n.language === 'en' ? 'en' : 'ko';
+  // Subscribes the component to changes of language.
+  useTranslation();
+  return currentLocale();
 }
 
 /** Gives a function that picks the current language's text from the engine's or the server's words. */

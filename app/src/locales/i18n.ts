@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import 'dayjs/locale/ko';
 import { withParticle } from '@dalmasil/saju/terms';
+import type { Locale } from '@dalmasil/saju/types';
 import dayjs from 'dayjs';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
 import { createInstance } from 'i18next';
@@ -34,4 +35,8 @@ void i18n.use(initReactI18next).init({
 
 for (const particle of PARTICLES) {
   i18n.services.formatter?.add(particle, (word: string) => withParticle(word, particle));
+}
+
+export function currentLocale(): Locale {
+  return i18n.language === 'en' ? 'en' : 'ko';
 }

@@ -1,6 +1,6 @@
 export { Icon, IconTile, type IconName } from './basics/Icon';
 export { Rise } from './basics/Rise';
-export { TellerAvatar } from './basics/TellerAvatar';
+export { AllTellers, TellerAvatar } from './basics/TellerAvatar';
 export { Text } from './basics/Text';
 export { Button, type ButtonProps } from './buttons/Button';
 export { Chip } from './buttons/Chip';

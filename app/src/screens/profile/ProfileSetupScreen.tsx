@@ -1,6 +1,29 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { observer } from 'mobx-react-lite';
+import { useEffect, type ReactElement } from 'react';
+import { Screen } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+import { useStores } from '../../store/StoreProvider';
+import { ProfileForm } from './ProfileForm';
+import { ProfilesFallback } from './ProfilesFallback';
 
-export function ProfileSetupScreen(): ReactElement {
-  return <View />;
-}
+export const ProfileSetupScreen = observer(function ProfileSetupScreen({
+  route,
+  navigation,
+}: ScreenProps<'ProfileSetup'>): ReactElement {
+  const { account, profiles } = useStores();
+  const { intent, profileId } = route.params ?? {};
+  const profile = profiles.byId(profileId);
+  const missing = profileId !== undefined && !profile;
+  const deleted = missing && (profiles.list.value !== undefined || !account.user);
+
+  useEffect(() => {
+    if (deleted && navigation.isFocused()) navigation.goBack();
+  }, [deleted, navigation]);
+
+  if (!missing) return <ProfileForm profile={profile} intent={intent} />;
+  return (
+    <Screen>
+      <ProfilesFallback />
+    </Screen>
+  );
+});

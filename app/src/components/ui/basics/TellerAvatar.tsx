@@ -1,7 +1,7 @@
-import type { TellerId } from '@dalmasil/contract';
+import { TELLER_IDS, type TellerId } from '@dalmasil/contract';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TELLER_ART } from '../../../constants/tellers';
 
 interface TellerAvatarProps {
@@ -20,3 +20,17 @@ export function TellerAvatar({ tellerId, size = 40 }: TellerAvatarProps): ReactE
     </View>
   );
 }
+
+export function AllTellers({ size }: { size: number }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {TELLER_IDS.map((tellerId) => (
+        <TellerAvatar key={tellerId} tellerId={tellerId} size={size} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+});

@@ -1,0 +1,3 @@
+export { BirthFields } from './BirthFields';
+export { describeBirth } from './birthWords';
+export { submitBirth, useBirthForm, type BirthForm } from './useBirthForm';

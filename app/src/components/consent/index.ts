@@ -1,0 +1,3 @@
+export { ConsentBlock } from './ConsentBlock';
+export { ProviderFacts } from './ProviderFacts';
+export { useConsent } from './useConsent';
