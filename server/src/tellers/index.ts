@@ -12,11 +12,11 @@ export type { FinishedReply, ReplyDraft } from './draft/replyDraft';
 
 /** The prompt for one reply, and the draft that turns the model's raw chunks into what people read. */
 export function prepareReply(brief: ReplyBrief): { prompt: ModelMessage[]; draft: ReplyDraft } {
-  const findings = citableFindings(brief);
+  const groups = citableFindings(brief);
   return {
-    prompt: buildPrompt(brief, findings),
+    prompt: buildPrompt(brief, groups),
     draft: new Draft({
-      findings,
+      findings: groups.flatMap(({ findings }) => findings),
       check: factCheckFor(brief),
       completeSuggestions: (given) => completeSuggestions(given, brief),
     }),

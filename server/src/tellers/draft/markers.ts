@@ -16,11 +16,13 @@ const WHOLE_MARKER = [
   String.raw`(?<suggestion>[[【] ?Q ?\d?[\]】:])`,
   '(?<reasoningStart><think(?:ing)?>)',
   '(?<reasoningEnd></think(?:ing)?>)',
+  // A model may copy the tags that the prompt puts around users' words.
+  '</?(?:name|message)>',
 ].join('|');
 const CUT_MARKER = [
   String.raw`\[\[${NUMBERS}\]`,
   String.raw`(?:\[\[|[[(【])(?:${NUMBERS}|\^? ?(?:F ?|Q ?\d?)?)`,
-  '</?(?:t|th|thi|thin|think|thinki|thinkin|thinking)?',
+  '</?(?:[tnm][a-z]{0,7})?',
 ].join('|');
 
 const MARKER_MID_STREAM = new RegExp(`${WHOLE_MARKER}|(?<cut>${CUT_MARKER})$`, 'i');
@@ -81,7 +83,7 @@ export class MarkerReader {
     } else if (suggestion) {
       this.mode = 'suggestion';
       this.listener.onSuggestionStart();
-    } else if (this.mode === 'text') {
+    } else if (citation && this.mode === 'text') {
       this.listener.onCitation(Array.from(citation.matchAll(/\d+/g), Number));
     }
   }

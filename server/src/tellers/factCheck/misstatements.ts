@@ -1,6 +1,7 @@
 import type { Facts } from '@dalmasil/contract';
 import { luckCycleIn, placedPillars } from '@dalmasil/saju';
 import type { Chart, FourPillars } from '@dalmasil/saju/types';
+import escapeStringRegexp from 'escape-string-regexp';
 import type { Claim } from './claim';
 import { countClaims } from './countClaims';
 import { pillarClaims } from './pillarClaims';
@@ -63,7 +64,7 @@ function plain(text: string): string {
 function namePattern(name: string): RegExp {
   const whole = plain(name);
   const given = /^[가-힣]{3}$/.test(whole) ? whole.slice(1) : whole.split(' ')[0];
-  const names = [whole, given].map((one) => one.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')).join('|');
+  const names = [whole, given].map(escapeStringRegexp).join('|');
   // 경진 is a name and a pillar, and one letter is anything.
   const isAmbiguous = given.length < 2 || mentionsIn(given).length > 0;
   return new RegExp(

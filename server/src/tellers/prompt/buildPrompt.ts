@@ -1,6 +1,7 @@
-import type { Finding, Localized } from '@dalmasil/saju/types';
+import type { Localized } from '@dalmasil/saju/types';
 import type { ModelMessage } from '../../platform/model';
 import type { ReplyBrief, Turn } from '../brief';
+import type { FindingGroup } from '../citable';
 import { factLines, findingLines } from './factSheet';
 import { rulesFor } from './rules';
 import { openingTask } from './tasks';
@@ -16,7 +17,7 @@ interface TextMessage extends ModelMessage {
   content: string;
 }
 
-function systemMessage(brief: ReplyBrief, findings: Finding[]): ModelMessage {
+function systemMessage(brief: ReplyBrief, findings: FindingGroup[]): ModelMessage {
   const { tellerId, locale } = brief;
   const { name, persona, manner, shape } = VOICES[tellerId];
   const sections = [
@@ -24,7 +25,7 @@ function systemMessage(brief: ReplyBrief, findings: Finding[]): ModelMessage {
     ['# Voice', `Write in ${LANGUAGE[locale]}. ${manner[locale]}`, shape],
     ['# Rules', ...rulesFor(brief, findings.length > 0).map((rule) => `- ${rule}`)],
     ['# Facts', ...factLines(brief)],
-    ...(findings.length > 0 ? [['# Findings', ...findingLines(findings, locale)]] : []),
+    ...(findings.length > 0 ? [['# Findings', ...findingLines(findings, brief)]] : []),
   ];
   return { role: 'system', content: sections.map((lines) => lines.join('\n')).join('\n\n') };
 }
@@ -39,7 +40,7 @@ function userMessage({ speaker, text }: Turn, today: string): TextMessage {
 }
 
 /** Stored replies have lost their markers, and a model would copy that without this. */
-function reminder({ tellerId, locale }: ReplyBrief, findings: Finding[]): TextMessage {
+function reminder({ tellerId, locale }: ReplyBrief, findings: FindingGroup[]): TextMessage {
   const markers = findings.length > 0 ? 'with finding tags, then' : 'then';
   return {
     role: 'user',
@@ -78,7 +79,7 @@ function openingExchange({ opening, type }: ReplyBrief): TextMessage[] {
   return [{ role: 'user', content: 'Give the opening reading.' }, tellerMessage(opening, kept)];
 }
 
-function conversation(brief: ReplyBrief, question: Turn, findings: Finding[]): TextMessage[] {
+function conversation(brief: ReplyBrief, question: Turn, findings: FindingGroup[]): TextMessage[] {
   const { history, today } = brief;
   const latest = history.findLast(({ role }) => role === 'teller');
   return alternating([
@@ -97,7 +98,7 @@ function conversation(brief: ReplyBrief, question: Turn, findings: Finding[]): T
   ]);
 }
 
-export function buildPrompt(brief: ReplyBrief, findings: Finding[]): ModelMessage[] {
+export function buildPrompt(brief: ReplyBrief, findings: FindingGroup[]): ModelMessage[] {
   const turns = brief.question ? conversation(brief, brief.question, findings) : [openingRequest(brief)];
   return [systemMessage(brief, findings), ...turns];
 }

@@ -13,7 +13,6 @@ import {
   BRANCHES,
   type Branch,
   type Chart,
-  type Finding,
   type FourPillars,
   type Locale,
   type LuckCycle,
@@ -22,7 +21,8 @@ import {
 import { readCard, spreadById } from '@dalmasil/tarot';
 import type { ReplyBrief } from '../brief';
 import { characterWords, countWords, pillarWords } from '../chartWords';
-import { quoteMessage, quoteName } from './userText';
+import type { FindingGroup } from '../citable';
+import { nameQuoter, quoteMessage, quoteName } from './userText';
 
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
@@ -157,10 +157,21 @@ function timingFields({ goodMonths, goodYears, hardMonths, hardYears }: Timing):
     .map(([tone, times]) => `${tone} times: ${times.join(', ')}`);
 }
 
-export function findingLines(findings: Finding[], locale: Locale): string[] {
-  return findings.map(({ label, tone, text, timing }, index) =>
-    [`[F${index + 1}] ${label[locale]}`, tone, text[locale], ...(timing ? timingFields(timing) : [])].join(
-      ' | ',
-    ),
+export function findingLines(groups: FindingGroup[], { facts, locale, today }: ReplyBrief): string[] {
+  const quoteNames = nameQuoter(
+    facts?.kind === 'compatibility' ? facts.people.map(({ name }) => name) : [],
+    today,
   );
+  let number = 0;
+  return groups.flatMap(({ about, findings }) => [
+    `## ${about}`,
+    ...findings.map(({ label, tone, text, timing }) =>
+      [
+        `[F${++number}] ${label[locale]}`,
+        tone,
+        quoteNames(text[locale]),
+        ...(timing ? timingFields(timing) : []),
+      ].join(' | '),
+    ),
+  ]);
 }

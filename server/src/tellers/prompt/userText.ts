@@ -1,3 +1,5 @@
+import escapeStringRegexp from 'escape-string-regexp';
+
 const EMAIL = /[\p{L}\p{N}._%+-]{1,64} ?[@＠] ?[\p{L}\p{N}-]{1,63}(?:\.[a-z\d-]{1,63})+/giu;
 
 const MONTH_NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\\.?';
@@ -47,7 +49,15 @@ function defuse(typed: string, today: string): string {
 }
 
 export function quoteName(name: string, today: string): string {
-  return `<name>${defuse(name.replace(/\s+/g, ' '), today)}</name>`;
+  return `<name>${defuse(name.replace(/[\s|]+/g, ' '), today)}</name>`;
+}
+
+/** For our own sentences that have users' names in them. */
+export function nameQuoter(names: string[], today: string): (text: string) => string {
+  if (names.length === 0) return (text) => text;
+  const longestFirst = names.toSorted((a, b) => b.length - a.length).map(escapeStringRegexp);
+  const anyName = new RegExp(`(?<![a-zA-Z가-힣])(?:${longestFirst.join('|')})(?![a-z])`, 'g');
+  return (text) => text.replace(anyName, (name) => quoteName(name, today));
 }
 
 export function quoteMessage(text: string, today: string): string {
