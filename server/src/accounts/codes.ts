@@ -31,7 +31,7 @@ export async function mailCode(
 ): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   await mailer.send({ to: email, ...codeMail(code, CODE_MINUTES, locale) }).catch((err: unknown) => {
-    platform.log.error({ err }, 'a sign-in code could not be mailed');
+    platform.log.warn({ err }, 'a sign-in code could not be mailed');
     throw new Refusal('unavailable', 'The mail could not be sent. Check the address, or try again shortly.');
   });
   await platform.db.query(

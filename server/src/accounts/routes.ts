@@ -19,7 +19,6 @@ export function serveAccounts(api: Api, platform: Platform, mailer: Mailer): voi
   const proofsByNetwork = limits.shared('proofs', { times: 600, seconds: HOUR });
   const codesInARow = limits.shared('codes-in-a-row', { times: 5, seconds: HOUR / 4 });
   const codesInADay = limits.shared('codes-in-a-day', { times: 20, seconds: 24 * HOUR });
-  const usesOfRefreshToken = limits.shared('refreshes', { times: 100, seconds: HOUR });
 
   api.serve(routes.createGuest, async ({ body, req }) => {
     await guestsByNetwork(networkAddress(req));
@@ -41,10 +40,7 @@ export function serveAccounts(api: Api, platform: Platform, mailer: Mailer): voi
     });
   }
 
-  api.serve(routes.refresh, async ({ body }) => {
-    await usesOfRefreshToken(body.refreshToken);
-    return refreshTokens(platform, body.refreshToken);
-  });
+  api.serve(routes.refresh, ({ body }) => refreshTokens(platform, body.refreshToken));
 
   api.serve(routes.logOut, ({ body }) => signOut(platform, body.refreshToken));
 

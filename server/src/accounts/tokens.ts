@@ -8,6 +8,8 @@ import { readUser } from './users';
 
 const ACCESS_LIFE = '15 minutes';
 const REFRESH_LIFE = '180 days';
+/** A token that is sent over and over keeps only its newest successors. */
+const MAX_SUCCESSORS = 100;
 
 /** A pair's place in the line of refreshes that began with one sign-in on one device. */
 interface Lineage {
@@ -43,36 +45,49 @@ export async function issueTokens(
   return { accessToken, refreshToken, user: await readUser(sql, userId) };
 }
 
+/** Finds a token's place under its user's lock, so that refreshes, sign-outs and deletion take turns. */
+async function lockLineage(
+  tx: Sql,
+  refreshToken: string,
+  now: Date,
+): Promise<(Lineage & { userId: string }) | undefined> {
+  await tx.query(
+    'select from users where id = (select user_id from tokens where refresh_hash = $1) for no key update',
+    [digest(refreshToken)],
+  );
+  return tx.one(
+    `select user_id as "userId", sign_in_id as "signInId", generation from tokens
+     where refresh_hash = $1 and refresh_until > $2`,
+    [digest(refreshToken), now],
+  );
+}
+
 /**
  * A refresh token stays good until one of its successors is itself refreshed. Only that proves that
  * the answer arrived and that no other request with the old token is still on its way.
  */
 export function refreshTokens({ db, now }: Platform, refreshToken: string): Promise<Tokens> {
   return db.transaction(async (tx) => {
-    const used = await tx.one<Lineage & { userId: string }>(
-      `select user_id as "userId", sign_in_id as "signInId", generation from tokens
-       where refresh_hash = $1 and refresh_until > $2 for key share`,
-      [digest(refreshToken), now()],
-    );
+    const used = await lockLineage(tx, refreshToken, now());
     if (!used) throw new Refusal('unauthorized', 'The refresh token is wrong, expired or superseded.');
     const { userId, signInId, generation } = used;
-    await tx.query('delete from tokens where user_id = $1 and sign_in_id = $2 and generation < $3', [
-      userId,
-      signInId,
-      generation,
-    ]);
+    await tx.query(
+      `with line as (select * from tokens where user_id = $1 and sign_in_id = $2)
+       delete from tokens where access_hash in (
+         select access_hash from line where generation < $3
+         union all (select access_hash from line where generation > $3 order by access_until desc offset $4)
+       )`,
+      [userId, signInId, generation, MAX_SUCCESSORS - 1],
+    );
     return issueTokens(tx, userId, now(), { signInId, generation: generation + 1 });
   });
 }
 
-/** Ends one device's sign-in. The first statement waits out a refresh under way, so the second sees its pair. */
-export function signOut({ db }: Platform, refreshToken: string): Promise<void> {
+/** Ends one device's sign-in. */
+export function signOut({ db, now }: Platform, refreshToken: string): Promise<void> {
   return db.transaction(async (tx) => {
-    const pair = await tx.one<{ userId: string; signInId: string }>(
-      'delete from tokens where refresh_hash = $1 returning user_id as "userId", sign_in_id as "signInId"',
-      [digest(refreshToken)],
-    );
-    if (!pair) return;
-    await tx.query('delete from tokens where user_id = $1 and sign_in_id = $2', [pair.userId, pair.signInId]);
+    const used = await lockLineage(tx, refreshToken, now());
+    if (!used) return;
+    await tx.query('delete from tokens where user_id = $1 and sign_in_id = $2', [used.userId, used.signInId]);
   });
 }
