@@ -6,8 +6,11 @@ import type { AppServices } from '../services/AppServices';
 import { AccountStore } from './AccountStore';
 import { ConnectivityStore } from './ConnectivityStore';
 import { ConversationsStore } from './ConversationsStore';
+import { EarningStore } from './EarningStore';
+import { LedgerStore } from './LedgerStore';
 import { PreferencesStore } from './PreferencesStore';
 import { ProfilesStore } from './ProfilesStore';
+import { PurchasesStore } from './PurchasesStore';
 import { Resource } from './Resource';
 import { SnackbarStore } from './SnackbarStore';
 
@@ -21,6 +24,9 @@ export class RootStore {
   readonly config: Resource<Config>;
   readonly profiles: ProfilesStore;
   readonly conversations: ConversationsStore;
+  readonly earning: EarningStore;
+  readonly purchases: PurchasesStore;
+  readonly ledger: LedgerStore;
 
   constructor(
     readonly services: AppServices,
@@ -39,6 +45,9 @@ export class RootStore {
     this.config = new Resource(cache.shelf('config'), 'current', () => api.call(routes.config));
     this.profiles = new ProfilesStore(api, cache, this.account);
     this.conversations = new ConversationsStore(api, cache, this.account, this.connectivity, this.profiles);
+    this.earning = new EarningStore(api, cache, this.account, this.config, services.ads);
+    this.purchases = new PurchasesStore(api, cache, this.account, this.config, services.billing);
+    this.ledger = new LedgerStore(api, cache, this.account);
   }
 
   /** Resolves once the first screen can be drawn, which needs no network. */
@@ -58,5 +67,7 @@ export class RootStore {
     void this.account.refresh();
     void this.profiles.list.load();
     void this.conversations.prune();
+    void this.earning.summary.load();
+    this.purchases.catchUp();
   }
 }

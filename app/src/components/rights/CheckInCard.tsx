@@ -1,0 +1,22 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStores } from '../../store/StoreProvider';
+import { Card, Coin, ListRow } from '../ui';
+import { CheckInButton } from './CheckInButton';
+
+export const CheckInCard = observer(function CheckInCard(): ReactElement {
+  const { t } = useTranslation();
+  const count = useStores().earning.summary.value?.checkIns.length;
+
+  return (
+    <Card flush>
+      <ListRow
+        left={<Coin size={32} />}
+        title={t('rights.checkIn.title')}
+        subtitle={count ? t('rights.checkIn.days', { count }) : t('rights.checkIn.invitation')}
+        right={<CheckInButton short />}
+      />
+    </Card>
+  );
+});

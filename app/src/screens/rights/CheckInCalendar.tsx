@@ -1,0 +1,79 @@
+import type { Earnings } from '@dalmasil/contract';
+import dayjs from 'dayjs';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CheckInButton } from '../../components/rights';
+import { Card, Icon, SectionHeading, Text, Touchable } from '../../components/ui';
+import { countFrom, dateIn, firstWeekday, yearMonthOf } from '../../components/ui/datePicker/calendarGrid';
+import { sizes, spacing } from '../../constants/theme';
+import { CalendarDay, DAY_WIDTH } from './CalendarDay';
+
+const WEEK = 7;
+
+/** The weekdays' names, and the empty cells before the 1st. */
+function MonthLead({ blanks }: { blanks: number }): ReactElement[] {
+  return countFrom(0, WEEK + blanks - 1).map((cell) => (
+    <Text key={cell} aria-hidden variant="small" color="quiet" align="center" style={styles.cell}>
+      {cell < WEEK ? dayjs().day(cell).format('dd') : ''}
+    </Text>
+  ));
+}
+
+/** The last seven days, which unfold into the whole month. */
+export function CheckInCalendar({ earnings }: { earnings: Earnings }): ReactElement {
+  const { t } = useTranslation();
+  const [unfolded, setUnfolded] = useState(false);
+  const today = dayjs(earnings.today);
+  const month = yearMonthOf(earnings.today);
+  const weekEnd = Math.max(today.date(), WEEK);
+  const days = unfolded ? countFrom(1, today.daysInMonth()) : countFrom(weekEnd - WEEK + 1, weekEnd);
+
+  const toggle = (
+    <Touchable
+      aria-label={t('rights.checkIn.calendar', { month: today.format('MMMM') })}
+      aria-expanded={unfolded}
+      style={styles.toggle}
+      onPress={() => setUnfolded(!unfolded)}
+    >
+      <Text variant="caption" color="quiet">
+        {today.format('MMMM')}
+      </Text>
+      <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={16} color="quiet" />
+    </Touchable>
+  );
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <SectionHeading title={t('rights.checkIn.title')} right={toggle} />
+        <View style={styles.grid}>
+          {unfolded && <MonthLead blanks={firstWeekday(month)} />}
+          {days.map((day) => (
+            <CalendarDay key={day} date={dateIn(month, day)} earnings={earnings} />
+          ))}
+        </View>
+      </View>
+      {unfolded && (
+        <Text variant="caption" color="quiet" align="center">
+          {t('rights.checkIn.turnsAt')}
+        </Text>
+      )}
+      <CheckInButton />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs },
+  toggle: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  cell: { width: DAY_WIDTH },
+});

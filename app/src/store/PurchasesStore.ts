@@ -1,0 +1,88 @@
+import {
+  type Config,
+  type Pack,
+  type Purchase,
+  type Receipt,
+  type RouteAnswer,
+  routes,
+} from '@dalmasil/contract';
+import type { ApiClient } from '../services/api/ApiClient';
+import { isApiError } from '../services/api/ApiError';
+import type { BillingService } from '../services/BillingService';
+import type { Cache } from '../services/cache/Cache';
+import type { AccountStore } from './AccountStore';
+import { Resource } from './Resource';
+
+const RETRY_MS = 60_000;
+
+type Prices = Awaited<ReturnType<BillingService['listPacks']>>;
+
+/** The phone's store holds a paid purchase until it is finished, and it is finished only on the server's word. */
+export class PurchasesStore {
+  readonly prices: Resource<Prices>;
+  private retry: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly api: ApiClient,
+    cache: Cache,
+    private readonly account: AccountStore,
+    private readonly config: Resource<Config>,
+    private readonly billing: BillingService | null,
+  ) {
+    this.prices = new Resource(cache.shelf('prices'), 'all', async () => billing?.listPacks() ?? []);
+  }
+
+  /** Whether this build can sell, and the server can verify what it sells. */
+  get available(): boolean {
+    return !!this.billing && !!this.config.value?.purchases.includes(this.billing.store);
+  }
+
+  /** Null when the user backs out. `delayed` is paid for, but not yet known to the server. */
+  async buy(packId: Pack['id']): Promise<Purchase['status'] | 'delayed' | null> {
+    const { userId } = this.account;
+    const receipt = userId && (await this.billing?.buy(packId, userId));
+    if (!receipt) return null;
+    try {
+      return (await this.redeem(receipt)).purchase.status;
+    } catch (error) {
+      if (isApiError(error, 'invalid_receipt')) throw error;
+      return 'delayed';
+    }
+  }
+
+  /** Redeems every unfinished purchase, and gives the number of rights that they added. */
+  async restore(): Promise<number> {
+    const { userId, isMember } = this.account;
+    if (!this.billing || !userId || !isMember) return 0;
+    let added = 0;
+    const failures: unknown[] = [];
+    for (const receipt of await this.billing.restore(userId)) {
+      await this.redeem(receipt).then(
+        ({ granted }) => (added += granted),
+        (error: unknown) => failures.push(error),
+      );
+    }
+    if (added === 0 && failures.length > 0) throw failures[0];
+    return added;
+  }
+
+  catchUp(): void {
+    this.restore().catch(() => null);
+  }
+
+  private async redeem(receipt: Receipt): Promise<RouteAnswer<typeof routes.redeemPurchase>> {
+    const answer = await this.api.call(routes.redeemPurchase, { body: receipt }).catch((error: unknown) => {
+      if (!isApiError(error, 'invalid_receipt')) this.retryLater();
+      throw error;
+    });
+    // One that fails to finish is offered again, and the server grants nothing twice.
+    if (answer.purchase.status !== 'pending') await this.billing?.finish(receipt).catch(() => null);
+    if (answer.purchase.userId === this.account.userId) this.account.setRights(answer.rights);
+    return answer;
+  }
+
+  private retryLater(): void {
+    clearTimeout(this.retry);
+    this.retry = setTimeout(() => this.catchUp(), RETRY_MS);
+  }
+}
