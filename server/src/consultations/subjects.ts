@@ -34,22 +34,13 @@ function sajuFacts(birth: NamedBirth, topic: Topic | 'basic', today: string): Su
   };
 }
 
-/** Works out what a new session is about. */
-export async function subjectOf(
-  platform: Platform,
-  caller: Caller,
-  request: SessionRequest,
-): Promise<Subject> {
-  if (request.type === 'tarot') {
-    const { question, spreadId, cards, care } = await takeCards(platform, caller, request);
-    const facts = { kind: 'tarot', question, spreadId, cards } as const;
-    return { profileIds: [], names: [], facts, care: care ? { question, reply: care } : undefined };
-  }
-  if (request.type !== 'saju') requireMember(caller);
-
-  const today = koreaDay(platform.now());
+/** The subject of a reading that rests on births, given those of the request's profiles. */
+export function chartSubject(
+  request: Exclude<SessionRequest, { type: 'tarot' }>,
+  births: NamedBirth[],
+  today: string,
+): Subject {
   const { profileIds } = request;
-  const births = await Promise.all(profileIds.map((id) => readBirth(platform.db, id, caller.id)));
   const [birth] = births;
   const about = { profileIds, names: [birth.name] };
   switch (request.type) {
@@ -75,4 +66,20 @@ export async function subjectOf(
       return coupleSubject(profileIds, [personOf(couple[0], today), personOf(couple[1], today)]);
     }
   }
+}
+
+/** Works out what a new session is about. */
+export async function subjectOf(
+  platform: Platform,
+  caller: Caller,
+  request: SessionRequest,
+): Promise<Subject> {
+  if (request.type === 'tarot') {
+    const { question, spreadId, cards, care } = await takeCards(platform, caller, request);
+    const facts = { kind: 'tarot', question, spreadId, cards } as const;
+    return { profileIds: [], names: [], facts, care: care ? { question, reply: care } : undefined };
+  }
+  if (request.type !== 'saju') requireMember(caller);
+  const births = await Promise.all(request.profileIds.map((id) => readBirth(platform.db, id, caller.id)));
+  return chartSubject(request, births, koreaDay(platform.now()));
 }
