@@ -4,13 +4,3 @@ declare module '*.webp' {
   const asset: number;
   export default asset;
 }
-
-declare module '*.ttf' {
-  const asset: number;
-  export default asset;
-}
-
-declare module '*.otf' {
-  const asset: number;
-  export default asset;
-}

@@ -34,16 +34,31 @@ async function hanjaInUse(): Promise<string> {
   return [...found].sort().join('');
 }
 
+/** Writes a font's cut for phones, and the same compressed for browsers. */
 async function cut(source: string, characters: string, name: string): Promise<void> {
   const font = await readFile(require.resolve(source));
-  await writeFile(assetPath('fonts', name), await subsetFont(font, characters, { targetFormat: 'sfnt' }));
+  await writeFile(
+    assetPath('fonts', `${name}.ttf`),
+    await subsetFont(font, characters, { targetFormat: 'sfnt' }),
+  );
+  await writeFile(
+    assetPath('fonts', `${name}.woff2`),
+    await subsetFont(font, characters, { targetFormat: 'woff2' }),
+  );
+}
+
+/** Pretendard's licence reserves its name for unchanged files, so browsers get its author's own subset. */
+async function copyPretendard(weight: string): Promise<void> {
+  for (const file of [
+    `public/static/Pretendard-${weight}.otf`,
+    `web/static/woff2-subset/Pretendard-${weight}.subset.woff2`,
+  ]) {
+    await copyFile(require.resolve(`pretendard/dist/${file}`), assetPath('fonts', path.basename(file)));
+  }
 }
 
 export async function makeFonts(): Promise<void> {
-  // Pretendard's licence reserves its name for unchanged files, so it is copied whole.
-  for (const name of ['Pretendard-Regular.otf', 'Pretendard-Bold.otf']) {
-    await copyFile(require.resolve(`pretendard/dist/public/static/${name}`), assetPath('fonts', name));
-  }
+  await Promise.all(['Regular', 'Bold'].map(copyPretendard));
 
   const syllables = commonSyllables();
   const latin = String.fromCodePoint(...range(0x20, 0x17f), ...range(0x2010, 0x2027));
@@ -51,11 +66,11 @@ export async function makeFonts(): Promise<void> {
   await cut(
     '@expo-google-fonts/gowun-batang/700Bold/GowunBatang_700Bold.ttf',
     latin + syllables,
-    'GowunBatang-Bold.ttf',
+    'GowunBatang-Bold',
   );
   await cut(
     '@expo-google-fonts/noto-serif-kr/700Bold/NotoSerifKR_700Bold.ttf',
     await hanjaInUse(),
-    'NotoSerifKR-Bold.ttf',
+    'NotoSerifKR-Bold',
   );
 }
