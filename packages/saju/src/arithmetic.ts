@@ -1,6 +1,6 @@
 /** The remainder that is never negative, as cycles need. */
 export function mod(value: number, length: number): number {
-  return ((value % length) + length) % length;
+  return value - length * Math.floor(value / length);
 }
 
 export function clamp(value: number, least: number, most: number): number {

@@ -1,13 +1,16 @@
 /** A Saju month is numbered by the calendar month in which its term falls, from the tables' first January. */
 import { DAY } from './civil';
-import { periodAt } from './search';
 import { FIRST_TABLE_YEAR, FIRST_TERM, TERM_GAPS } from './tables.generated';
 
 const TERMS = [FIRST_TERM];
 for (const gap of TERM_GAPS) TERMS.push(TERMS[TERMS.length - 1] + 29 * DAY + gap);
 
+const MEAN_MONTH = (365.2422 * DAY) / 12;
+
+/** No term strays more than a few days from the mean, so dividing finds the nearest one without a search. */
 export function sajuMonthAt(instant: number): number {
-  return periodAt(TERMS, instant);
+  const nearest = Math.round((instant - FIRST_TERM) / MEAN_MONTH);
+  return instant >= TERMS[nearest] ? nearest : nearest - 1;
 }
 
 export function sajuMonthBeginningIn(year: number, month: number): number {

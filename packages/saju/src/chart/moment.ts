@@ -43,9 +43,10 @@ function inFuture(today: string): BirthError {
 
 function birthDay(date: string, calendar: Calendar, today: string): number {
   const { year, month, day } = splitDate(date);
-  if (year < FIRST_YEAR - 1) throw tooEarly();
-  if (year > LAST_YEAR) throw inFuture(today);
   if (calendar === 'solar') assertSolarDayExists({ year, month, day });
+  if (year < FIRST_YEAR - 1) throw tooEarly();
+  // A lunar date falls later than the solar date with its figures, so this holds in both calendars.
+  if (date > today || year > LAST_YEAR) throw inFuture(today);
   const found =
     calendar === 'solar'
       ? dayNumber(year, month, day)

@@ -7,7 +7,7 @@ const GOD_NAMES = '비견 겁재 식신 상관 편재 정재 편관 정관 편�
 const STAGE_NAMES = '장생 목욕 관대 건록 제왕 쇠 병 사 묘 절 태 양'.split(' ');
 
 function vectors(name) {
-  const lines = readFileSync(new URL(`../../vectors/${name}.jsonl`, import.meta.url), 'utf8');
+  const lines = readFileSync(new URL(`../../test/vectors/${name}.jsonl`, import.meta.url), 'utf8');
   return lines
     .trim()
     .split('\n')

@@ -20,6 +20,8 @@ export interface Link {
 
 const SAME_POSITION_REACH: Record<Position, number> = { year: 0.45, month: 0.55, day: 1, hour: 0.3 };
 const DAY_TO_OTHER_REACH = 0.2;
+/** A link between the two day masters is always told first. */
+const DAY_MASTERS_WEIGHT = 3;
 
 /** Like is read with like, and each day pillar, which is the person, with the whole of the other chart. */
 function reachOf(from: Position, to: Position): number {
@@ -33,9 +35,8 @@ function linksOfPair(from: PlacedPillar, to: PlacedPillar): Link[] {
     const relations = relationsBetween(from, to).filter(({ kind }) => partOf(kind) === part);
     if (reach === 0 || relations.length === 0) return [];
     const favour = sum(relations.map(({ kind }) => RELATION_FAVOUR[kind]));
-    return [
-      { kind: relations[0].kind, part, from, to, favour, reach, weight: reach * (1 + Math.abs(favour)) },
-    ];
+    const weight = reach === 1 && part === 'stem' ? DAY_MASTERS_WEIGHT : reach * (1 + Math.abs(favour));
+    return [{ kind: relations[0].kind, part, from, to, favour, reach, weight }];
   });
 }
 

@@ -11,7 +11,12 @@ const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(' ');
 const WEEKDAY =
   /\([월화수목금토일]\)|\(?[월화수목금토일]요일\)?|\b(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\b/g;
-const CALENDAR_WORD = /\(?(?:양력|음력|solar|lunar)\)?|\([양음]\)/;
+/** Words that name a calendar, with the choices that each agrees with. */
+const CALENDAR_WORDS: [RegExp, Calendar[]][] = [
+  [/양력?|solar/, ['solar']],
+  [/음력?|lunar/, ['lunar', 'lunarLeap']],
+  [/윤달?|leap/, ['lunarLeap']],
+];
 const WITH_UNITS = /^(\d+) ?[년年] ?(\d+) ?[월月] ?(\d+) ?[일日]?$/;
 /** From here up, a two-digit birth year can only be in the 1900s. */
 const FIRST_SURE_SHORT_YEAR = 40;
@@ -62,7 +67,7 @@ function fieldsOf(text: string): Fields {
   const bare = text
     .replace(WEEKDAY, ' ')
     .replace(/(\d)(?:st|nd|rd|th)\b/g, '$1')
-    .replace(/(?:[-./,_'‘’\\ ]|\bof\b|출?생)+/g, ' ')
+    .replace(/(?:[-./,_()'‘’\\ ]|\bof\b|출?생)+/g, ' ')
     .trim();
   const units = WITH_UNITS.exec(bare);
   if (units) return [units[1], units[2], units[3]];
@@ -77,16 +82,15 @@ function fieldsOf(text: string): Fields {
   return isYear(third) && !isYear(first) ? withYearLast(first, second, third) : [first, second, third];
 }
 
-function withoutCalendarWord(text: string, calendar: Calendar): string {
-  const word = CALENDAR_WORD.exec(text)?.[0];
-  if (word && /양|solar/.test(word) !== (calendar === 'solar')) {
+function withoutCalendarWords(text: string, calendar: Calendar): string {
+  if (CALENDAR_WORDS.some(([word, calendars]) => word.test(text) && !calendars.includes(calendar))) {
     throw new BirthError('ambiguous-date', 'The date names a calendar other than the one chosen.');
   }
-  return text.replace(CALENDAR_WORD, ' ');
+  return CALENDAR_WORDS.reduce((rest, [word]) => rest.replace(word, ' '), text);
 }
 
 function readDate(typed: string, calendar: Calendar, firstSureShortYear: number): string {
-  const fields = fieldsOf(withoutCalendarWord(tidy(typed), calendar));
+  const fields = fieldsOf(withoutCalendarWords(tidy(typed), calendar));
   const [year, month, day] = fields.map(Number);
   const isShort = fields[0].length === 2;
   if (!isShort && fields[0].length !== 4) throw unreadable();

@@ -35,6 +35,16 @@ const FORMS = [
   /^(\d{1,2})(?: ?h| ?o['’]?clock)?$/,
 ];
 
+const KOREAN_HOURS = '한 두 세 네 다섯 여섯 일곱 여덟 아홉 열 열한 열두'.split(' ');
+const KOREAN_HOUR = new RegExp(`^(${KOREAN_HOURS.join('|')}) ?시`);
+
+/** "두 시 반" becomes "2시 30분". */
+function inFigures(text: string): string {
+  return text
+    .replace(KOREAN_HOUR, (_, hour: string) => `${KOREAN_HOURS.indexOf(hour) + 1}시`)
+    .replace(/시 ?반$/, '시 30분');
+}
+
 function badTime(message: string): BirthError {
   return new BirthError('bad-time', message);
 }
@@ -50,7 +60,7 @@ function readTime(text: string): string {
   if (named) return named[1];
 
   const part = DAY_PARTS.find(({ word }) => word.test(text));
-  const figures = (part ? text.replace(part.word, '') : text).trim().replace(/시 ?반$/, '시 30분');
+  const figures = inFigures(part ? text.replace(part.word, '').trim() : text);
   const match = FORMS.map((form) => form.exec(figures)).find((found) => found !== null);
   if (!match) throw badTime('The time needs an hour and a minute, such as 14:30.');
 
