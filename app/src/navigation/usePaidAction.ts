@@ -1,6 +1,7 @@
 import { COSTS } from '@dalmasil/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { errorText } from '../helpers/errorText';
 import { isApiError } from '../services/api/ApiError';
 import { useStores } from '../store/StoreProvider';
@@ -15,8 +16,10 @@ interface PaidAction {
 /**
  * Runs one action at a time that the server may refuse. The store and sign-in open on top of
  * the current screen, so the user comes back to it as they left it.
+ * `payer` names whoever pays in the user's place, since the store is no help to the user then.
  */
-export function usePaidAction(): PaidAction {
+export function usePaidAction(payer?: string): PaidAction {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { account, snackbar } = useStores();
   const [busy, setBusy] = useState(false);
@@ -24,6 +27,7 @@ export function usePaidAction(): PaidAction {
 
   function explain(error: unknown, purpose: Purpose): void {
     if (isApiError(error, 'insufficient_rights')) {
+      if (payer) return snackbar.show(t('errors.payerIsOut', { name: payer }));
       void account.refresh();
       navigation.navigate('RightsStore', { ...purpose, cost: error.problem?.cost ?? COSTS[purpose.item] });
     } else if (isApiError(error, 'signup_required')) {

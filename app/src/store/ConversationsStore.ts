@@ -1,4 +1,4 @@
-import { type RouteInput, routes, type Session, type TellerId } from '@dalmasil/contract';
+import { type ReportReason, type RouteInput, routes, type Session, type TellerId } from '@dalmasil/contract';
 import { reaction } from 'mobx';
 import type { ApiClient } from '../services/api/ApiClient';
 import { isApiError } from '../services/api/ApiError';
@@ -61,6 +61,18 @@ export class ConversationsStore {
 
   async joinRoom(token: string, profileId: string): Promise<Session> {
     return this.adopt(await this.api.call(routes.joinRoom, { params: { token }, body: { profileId } }));
+  }
+
+  async limitPartner(id: string, partnerQuestionLimit: number): Promise<void> {
+    const session = await this.api.call(routes.updateRoom, {
+      params: { id },
+      body: { partnerQuestionLimit },
+    });
+    this.get(id).setSession(session);
+  }
+
+  async report(id: string, messageId: string, reason: ReportReason): Promise<void> {
+    await this.api.call(routes.reportMessage, { params: { id }, body: { messageId, reason } });
   }
 
   /** Takes in a session that a request has just made or changed, so that its screen shows it at once. */

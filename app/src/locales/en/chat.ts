@@ -21,7 +21,9 @@ export const chat: Translation<typeof ko> = {
   },
   evidence: 'See the evidence: {{label}}',
   suggestions: 'Questions to ask next',
-  shared: '{{text}}\n\n{{teller}} on Dalmasil · Written by AI',
+  readingBy: '{{teller}}’s reading',
+  shareReply: 'Pass this reading on',
+  signature: '{{teller}} on Dalmasil · Written by AI',
   input: {
     label: 'Your question',
     placeholder: 'Ask what’s on your mind',

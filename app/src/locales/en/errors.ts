@@ -27,6 +27,7 @@ export const errors: Translation<typeof ko> = {
     internal: 'Something went wrong. Please try again.',
     unavailable: 'This isn’t available right now. Try again in a little while.',
   },
+  payerIsOut: 'You can ask once {{name}} has more rights.',
   waitMinutes: 'Too many requests. Try again in {{count}} minutes.',
   waitMinutes_one: 'Too many requests. Try again in a minute.',
   waitHours: 'Too many requests. Try again in {{count}} hours.',
@@ -45,7 +46,7 @@ export const errors: Translation<typeof ko> = {
     later: 'Not now',
   },
   crash: {
-    title: 'A cloud passed over the moon',
+    title: 'A cloud crossed the moon',
     message: 'Something went wrong on this screen. Your readings and rights are safe.',
     action: 'Open again',
   },

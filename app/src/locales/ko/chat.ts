@@ -18,7 +18,9 @@ export const chat = {
   },
   evidence: '근거 보기: {{label}}',
   suggestions: '이어서 물어볼 만한 질문',
-  shared: '{{text}}\n\n달마실 {{teller}} · AI가 쓴 풀이',
+  readingBy: '{{teller}}의 풀이',
+  shareReply: '풀이 글 전달',
+  signature: '달마실 {{teller}} · AI가 쓴 풀이',
   input: {
     label: '질문',
     placeholder: '궁금한 것을 물어보세요',

@@ -24,6 +24,7 @@ export const errors = {
     internal: '문제가 생겼어요. 다시 시도해 주세요.',
     unavailable: '지금은 이용할 수 없어요. 잠시 뒤에 다시 시도해 주세요.',
   },
+  payerIsOut: '{{name}}의 이용권이 채워지면 물어볼 수 있어요.',
   waitMinutes: '요청이 너무 많아요. {{count}}분 뒤에 다시 시도해 주세요.',
   waitHours: '요청이 너무 많아요. {{count}}시간 뒤에 다시 시도해 주세요.',
   prompts: {

@@ -50,7 +50,10 @@ export class Conversation {
     const { api, connectivity, unsent } = context;
     const params = (this.params = { id });
     this.outbox = new Outbox(id, unsent, ({ unanswered, ...body }) =>
-      this.submit((signal) => api.openStream(routes.ask, { params, body }, signal)),
+      this.submit(
+        (signal) => api.openStream(routes.ask, { params, body }, signal),
+        () => this.messages.some((message) => message.id === body.id),
+      ),
     );
     this.feed = new SessionFeed({
       catchUp: (signal) => this.catchUp(signal),
@@ -125,7 +128,12 @@ export class Conversation {
   /** Tries a failed reply again, which is charged anew. Rejects with the server's refusal. */
   async retry(messageId: string): Promise<void> {
     const input = { params: this.params, body: { messageId } };
-    await this.submit((signal) => this.context.api.openStream(routes.retry, input, signal));
+    const reply = this.transcript.find(messageId);
+    const failedAt = reply?.info.revision;
+    await this.submit(
+      (signal) => this.context.api.openStream(routes.retry, input, signal),
+      () => reply?.info.revision !== failedAt,
+    );
   }
 
   setSession(session: Session): void {
@@ -162,22 +170,26 @@ export class Conversation {
    * Sends a request that starts a reply, and hangs up once the server has accepted it.
    * The reply itself comes through the feed alone, so no word can be applied twice.
    */
-  private async submit(open: (signal: AbortSignal) => Promise<unknown>): Promise<void> {
-    const before = this.revision;
+  private async submit(
+    open: (signal: AbortSignal) => Promise<unknown>,
+    arrived: () => boolean,
+  ): Promise<void> {
     const request = new AbortController();
     const deadline = setTimeout(() => request.abort(), LIMITS.replySilenceMs);
+    // A buffering proxy holds the answer back until the reply ends, so the feed may know first.
+    const stopWaiting = when(arrived, () => request.abort());
     try {
       await open(request.signal);
+    } catch (error) {
+      if (!arrived()) throw error;
     } finally {
       clearTimeout(deadline);
+      stopWaiting();
       request.abort();
       void this.context.account.refresh();
     }
     // A stream that doesn't bring the news soon has died unnoticed.
-    setTimeout(
-      () => this.revision === before && this.feed.restart(),
-      this.feed.streaming ? LIMITS.pollMs : 0,
-    );
+    setTimeout(() => arrived() || this.feed.restart(), this.feed.streaming ? LIMITS.pollMs : 0);
   }
 
   private async catchUp(signal: AbortSignal): Promise<boolean> {

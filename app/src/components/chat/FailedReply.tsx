@@ -1,0 +1,60 @@
+import type { Session } from '@dalmasil/contract';
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePaidAction } from '../../navigation/usePaidAction';
+import type { LiveMessage } from '../../store/conversation/Transcript';
+import { useStores } from '../../store/StoreProvider';
+import { Button } from '../ui';
+import { Setback } from './Setback';
+import { payerOf } from './payerOf';
+
+interface FailedReplyProps {
+  session: Session;
+  message: LiveMessage;
+  onRetry?: () => void;
+}
+
+export const FailedReply = observer(function FailedReply({
+  session,
+  message,
+  onRetry,
+}: FailedReplyProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { account, connectivity, conversations } = useStores();
+  const payer = payerOf(session, account.userId);
+  const { run, busy } = usePaidAction(payer);
+  const isOpening = message.info.kind === 'opening';
+
+  function consolation(): string {
+    if (payer) return t('chat.failure.refundedTo', { name: payer });
+    if (!account.isMember) return t('chat.failure.notCounted');
+    return t(isOpening ? 'chat.failure.notCharged' : 'chat.failure.refunded');
+  }
+
+  function retry(): void {
+    // The photo was never kept, so a face reading starts over.
+    if (isOpening && session.type === 'face')
+      return navigation.navigate('Face', { tellerId: session.tellerId });
+    const purpose = isOpening
+      ? { item: session.type, topic: session.topic ?? undefined }
+      : ({ item: 'question' } as const);
+    void run(purpose, () => conversations.get(session.id).retry(message.id));
+  }
+
+  return (
+    <Setback title={t(`chat.failure.${message.info.failure ?? 'model_failed'}`)} message={consolation()}>
+      <Button
+        compact
+        variant="tinted"
+        icon="refresh-cw"
+        label={t('common.retry')}
+        busy={busy}
+        disabled={!connectivity.online}
+        onPress={onRetry ?? retry}
+      />
+    </Setback>
+  );
+});

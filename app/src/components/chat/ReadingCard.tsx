@@ -1,0 +1,73 @@
+import type { Finding } from '@dalmasil/saju/types';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
+import type { Conversation } from '../../store/conversation/Conversation';
+import { useStores } from '../../store/StoreProvider';
+import { Card, TellerAvatar, Text } from '../ui';
+import { Reply } from './Reply';
+import { ReplyActions } from './ReplyActions';
+import { Typing } from './Typing';
+
+interface ReadingCardProps {
+  conversation: Conversation;
+  /** In place of the teller's name. */
+  title?: string;
+  onCitation?: (finding: Finding) => void;
+  /** In place of asking the server to try a failed reading again. */
+  onRetry?: () => void;
+}
+
+/** A conversation's opening reading, as it streams and afterwards. */
+export const ReadingCard = observer(function ReadingCard({
+  conversation,
+  title,
+  ...handlers
+}: ReadingCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { online } = useStores().connectivity;
+  const { session, opening, hasOlder, messages } = conversation;
+
+  // In a long conversation the reading lies pages back. A failed page is asked for again once online.
+  useEffect(() => {
+    if (!opening && hasOlder && online) conversation.loadOlder().catch(() => null);
+  }, [conversation, opening, hasOlder, online, messages]);
+
+  if (!session) return null;
+  const teller = t(`tellers.${session.tellerId}.name`);
+  return (
+    <Card>
+      <View style={styles.head}>
+        <TellerAvatar tellerId={session.tellerId} size={36} />
+        <Text role="heading" aria-level={2} variant="heading" style={styles.grow}>
+          {title ?? t('chat.readingBy', { teller })}
+        </Text>
+      </View>
+      {opening ? (
+        <Reply session={session} message={opening} {...handlers} />
+      ) : (
+        <Typing label={t(online ? 'common.loading' : 'chat.states.offline.message')} />
+      )}
+      <View style={styles.foot}>
+        <Text variant="caption" color="quiet" style={styles.grow}>
+          {t('common.aiLabel')}
+        </Text>
+        {opening?.info.status === 'done' && <ReplyActions session={session} message={opening} />}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  grow: { flex: 1 },
+  foot: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -spacing.sm,
+    marginRight: -spacing.gap,
+  },
+});

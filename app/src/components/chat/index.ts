@@ -1,0 +1,4 @@
+export { ConversationFallback } from './ConversationFallback';
+export { HelpLines } from './HelpLines';
+export { Markdown } from './Markdown';
+export { ReadingCard } from './ReadingCard';
