@@ -43,17 +43,12 @@ function headline({ facts, locale }: Reading): string {
   return (score === undefined ? '' : scored[locale]) + summed[locale];
 }
 
-function whoTheyAre(reading: Reading): string {
-  const { facts, locale } = reading;
-  const meaning = {
-    ko: '일간은 사주에서 자기 자신을 뜻하는 글자예요.',
-    en: 'A day master is the character that stands for the person.',
+function threePillarsNote({ facts, locale }: Reading): string | null {
+  const note = {
+    ko: '태어난 시간을 모르는 사주는 시주 없이 세 기둥으로 읽어요.',
+    en: 'Where the birth time is unknown, there is no hour pillar, so I read three.',
   };
-  const threePillars = {
-    ko: ' 태어난 시간을 모르는 사주는 세 기둥으로 읽어요.',
-    en: ' Where the birth time is unknown, I read three pillars.',
-  };
-  return `${toldFact('Day master', CHART_FACTS[0][2], reading)} ${meaning[locale]}${facts('Hour pillar').length > 0 ? threePillars[locale] : ''}`;
+  return facts('Hour pillar').length > 0 ? note[locale] : null;
 }
 
 function bestTimes({ facts, locale }: Reading): string {
@@ -88,7 +83,7 @@ export function chartOpening(reading: Reading): (string | null)[] {
     reading.facts('Fortune for').length > 0
       ? fortuneOpening(reading)
       : [
-          whoTheyAre(reading),
+          threePillarsNote(reading),
           ...toldFindings(main, reading),
           now.map(({ text, tag }) => `${text} ${tag}`).join(' '),
           toldTiming(main, reading),
@@ -116,6 +111,8 @@ function firstSentence(question: string, findings: PromptFinding[], reading: Rea
       ? bestTimes(reading)
       : (toldTiming([...findings, ...reading.findings], reading) ?? noDates[locale]);
   }
+  const lacksTheHour = /시주|hour pillar/i.test(question) && threePillarsNote(reading);
+  if (lacksTheHour) return lacksTheHour;
   const asked = CHART_FACTS.filter(([words]) => words.test(question)).map(([, label, name]) =>
     toldFact(label, name, reading),
   );

@@ -48,15 +48,12 @@ export function spoken(time: string, locale: Locale): string {
   });
 }
 
-export function listed(items: string[], locale: Locale): string {
-  return locale === 'ko' ? items.join(', ') : new Intl.ListFormat('en-GB').format(items);
-}
-
+/** The first three, with a year that they share said once. */
 export function timesSaid(times: string[], locale: Locale): string {
-  return listed(
-    times.slice(0, 3).map((time) => spoken(time, locale)),
-    locale,
-  );
+  const said = times.slice(0, 3).map((time) => spoken(time, locale));
+  return locale === 'ko'
+    ? said.join(', ').replace(/(\d{4}년) (?<=\1 \d.*\1 )/g, '')
+    : new Intl.ListFormat('en-GB').format(said).replace(/ (\d{4})(?=(?:,| and) [A-Z]\w+ \1)/g, '');
 }
 
 export function is(noun: string): string {

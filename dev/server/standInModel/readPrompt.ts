@@ -44,7 +44,7 @@ function findingsIn(system: string): PromptFinding[] {
     .flatMap((section) => {
       const [about, ...lines] = section.trim().split('\n');
       return lines.map((line) => {
-        const [head, tone, text, ...fields] = line.split(' | ');
+        const [head, tone, text, ...fields] = line.replace(/<\/?name>/g, '').split(' | ');
         const [tag, label] = head.split(/(?<=^\[F\d+\]) /);
         return {
           about,

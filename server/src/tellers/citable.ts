@@ -1,15 +1,56 @@
-import type { Finding, Topic } from '@dalmasil/saju/types';
+import { findingsFor, periodFindings } from '@dalmasil/saju/findings';
+import type { Chart, Finding, Topic } from '@dalmasil/saju/types';
 import type { ReplyBrief } from './brief';
+import { topicsOf } from './topics';
 
 export interface FindingGroup {
   about: Topic | 'the person' | 'the present time' | 'compatibility' | 'fortune';
   findings: Finding[];
 }
 
-/** The findings that a reply may cite, most relevant first. */
-export function citableFindings({ facts }: ReplyBrief): FindingGroup[] {
-  if (facts?.kind === 'saju') return [{ about: 'the person', findings: facts.findings }];
-  if (facts?.kind === 'compatibility')
-    return [{ about: 'compatibility', findings: facts.compatibility.findings }];
-  return facts?.kind === 'fortune' ? [{ about: 'fortune', findings: facts.fortune.reasons }] : [];
+/** How many findings a follow-up gets on its topics, shared out among them, and on the person. */
+const ON_TOPICS = 4;
+const ON_THE_PERSON = { besideATopic: 2, alone: 5 };
+
+function presentTime(chart: Chart, today: string): FindingGroup {
+  return { about: 'the present time', findings: periodFindings(chart, today) };
+}
+
+/** A question may come months after the reading and be on another topic, so these are worked out afresh. */
+function onAskedTopics(chart: Chart, brief: ReplyBrief): FindingGroup[] {
+  const topics = topicsOf(brief);
+  const each = Math.ceil(ON_TOPICS / topics.length);
+  return topics.map((topic) => ({
+    about: topic,
+    findings: findingsFor(chart, topic, brief.today).slice(0, each),
+  }));
+}
+
+function forSajuQuestion(chart: Chart, brief: ReplyBrief): FindingGroup[] {
+  const topics = onAskedTopics(chart, brief);
+  const told = new Set(topics.flatMap(({ findings }) => findings.map(({ id }) => id)));
+  const basics = findingsFor(chart, 'basic', brief.today).filter(({ id }) => !told.has(id));
+  const findings = basics.slice(0, topics.length > 0 ? ON_THE_PERSON.besideATopic : ON_THE_PERSON.alone);
+  return [...topics, { about: 'the person', findings }, presentTime(chart, brief.today)];
+}
+
+/** The findings that a reply may cite, most relevant first. An opening reading gets those on the screen. */
+export function citableFindings(brief: ReplyBrief): FindingGroup[] {
+  const { facts, question, topic, today } = brief;
+  switch (facts?.kind) {
+    case 'saju':
+      return question
+        ? forSajuQuestion(facts.chart, brief)
+        : [{ about: topic ?? 'the person', findings: facts.findings }, presentTime(facts.chart, today)];
+    case 'fortune': {
+      const fortune: FindingGroup = { about: 'fortune', findings: facts.fortune.reasons };
+      return question
+        ? [...onAskedTopics(facts.chart, brief), fortune, presentTime(facts.chart, today)]
+        : [fortune];
+    }
+    case 'compatibility':
+      return [{ about: 'compatibility', findings: facts.compatibility.findings }];
+    default:
+      return [];
+  }
 }

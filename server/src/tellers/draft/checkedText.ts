@@ -42,6 +42,10 @@ export class CheckedText {
 
   constructor(private readonly check: SentenceCheck) {}
 
+  get written(): string {
+    return this.settled + this.open;
+  }
+
   get visible(): string {
     return this.settled + (this.faultIndex === null ? this.open : this.open.slice(0, this.faultIndex));
   }

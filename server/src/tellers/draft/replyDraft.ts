@@ -23,7 +23,8 @@ interface DraftSources {
 }
 
 /** What a model puts before its suggestions: a bullet, a rule, a heading or a line such as "Ask next:". */
-const SUGGESTIONS_LEAD = /^[\s*_•-]*(?:\d[.)]|#.*|.{0,60}[:：]|\*\*[^.!?]{1,30}\*\*)?[\s*_]*$/;
+const SUGGESTIONS_LEAD =
+  /^[\s*_•-]*(?:\d[.)]|#.*|.{0,60}[:：]|[^.!?]{0,30}(?:질문|questions)[^.!?]{0,10}\*\*)?[\s*_]*$/i;
 const STARTS_WORD = /^[\p{L}\p{N}]/u;
 
 function withoutSuggestionsLead(text: string): string {
@@ -105,9 +106,9 @@ export class Draft implements ReplyDraft, MarkerListener {
   }
 
   private closeGap(next: string): string {
-    const { visible } = this.text;
-    if (visible === '') return next.trimStart();
-    if (visible.endsWith('\n')) return next.replace(/^ +/, '');
+    const { written } = this.text;
+    if (written === '') return next.trimStart();
+    if (written.endsWith('\n')) return next.replace(/^ +/, '');
     return this.gap === 'spaced' && STARTS_WORD.test(next) ? ` ${next}` : next;
   }
 }

@@ -74,5 +74,5 @@ export function correctionOf(claim: Claim, subject: Subject, brief: ReplyBrief):
   const [what, is] = truthAbout(claim, subject, brief);
   const name = brief.facts?.kind === 'compatibility' ? subject.name.replace(/[\\*_`[\]<#~]/g, '\\$&') : null;
   if (brief.locale === 'en') return `${name ? `${name}'s` : 'Your'} ${what.en} is ${is}.`;
-  return `${name ? `${name} 님의 ` : ''}${withParticle(what.ko, '은/는')} ${KOREAN_IS[brief.tellerId](is)}.`;
+  return `${name ? `${name.replace(/님$/, '')}님의 ` : ''}${withParticle(what.ko, '은/는')} ${KOREAN_IS[brief.tellerId](is)}.`;
 }

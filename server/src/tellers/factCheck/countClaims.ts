@@ -101,7 +101,7 @@ const ABOUT_A_CHART = either(
 /** A count of only part of the chart, or of the chart with something added. */
 const OTHER_SCOPE = either(
   '천간|지지|지장간|[년연월일시][주지간]에|합[치쳐하해]|더하|더해|포함|까지|숨[은어]|[대세월]운|운에|(?:올해|내년|오늘|이번 달|\\d[월년]|봄|여름|가을|겨울|그때|시기)(?:에는?|[은는의엔])',
-  '\\b(?:stems?|branch(?:es)?|hidden|(?:year|month|day|hour) pillars?|together|combined|between you|counting|including|add(?:s|ing)?|cycle|this (?:year|month)|today|20\\d\\d)\\b',
+  '\\b(?:stems?|branch(?:es)?|hidden|(?:year|month|day|hour) pillars?|together|combined|between you|including|add(?:s|ing)?|cycle|this (?:year|month)|today|20\\d\\d)\\b',
 );
 const NOT_A_COUNT_BEFORE =
   /(?:at least|at most|more than|less than|fewer than|almost|nearly|up to|little or|or|거의|적어도|최소) $/;

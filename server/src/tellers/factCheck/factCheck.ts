@@ -5,7 +5,7 @@ import { mentionsIn } from './mentions';
 import { misstatementFinder, subjectsOf } from './misstatements';
 
 /** A sentence with none of these, and no sign, says nothing of a chart. */
-const NAMES_THE_HOUR = /시[주지]|[時]|태어난 시|hour|time (?:pillar|stem|branch)/i;
+const NAMES_THE_HOUR = /시[주지]|時|태어난 시|hour|time (?:pillar|stem|branch)/i;
 
 /** The words that most often finish a claim. One that they miss is still caught at the sentence's end. */
 const MAY_FINISH_A_CLAIM =
@@ -20,7 +20,7 @@ function hasSign(text: string): boolean {
 export function factCheckFor(brief: ReplyBrief): SentenceCheck {
   const people = subjectsOf(brief.facts);
   if (people.length === 0) return { mayClaim: () => false, faultIn: () => null };
-  const misstatementsIn = misstatementFinder(people, brief.today);
+  const misstatementsIn = misstatementFinder(people, brief);
 
   return {
     mayClaim(sentence, from) {

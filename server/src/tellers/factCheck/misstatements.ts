@@ -1,12 +1,13 @@
-import type { Facts } from '@dalmasil/contract';
+import type { Facts, SessionType } from '@dalmasil/contract';
 import { luckCycleIn, placedPillars } from '@dalmasil/saju';
 import type { Chart, FourPillars } from '@dalmasil/saju/types';
 import escapeStringRegexp from 'escape-string-regexp';
+import type { ReplyBrief } from '../brief';
 import type { Claim } from './claim';
 import { countClaims } from './countClaims';
 import { pillarClaims } from './pillarClaims';
 import { fits, isPair, mentionsIn } from './mentions';
-import { subjectOf } from './stance';
+import { type Setting, subjectOf } from './stance';
 
 /** A room's members have only their pillars here, so their luck cycles go unchecked. */
 export interface Subject {
@@ -19,6 +20,8 @@ export interface Misstatement {
   /** Everyone whom it may be about. It is false of them all. */
   subjects: Subject[];
 }
+
+const SETTINGS: Partial<Record<SessionType, Setting>> = { compatSolo: 'firstOfTwo', compatRoom: 'both' };
 
 export function subjectsOf(facts: Facts | null): Subject[] {
   if (facts?.kind === 'compatibility') return facts.people;
@@ -77,8 +80,12 @@ function namePattern(name: string): RegExp {
 const DENIED_HALF = /(?<=[은는] )\S+[이가] 아니[라고],? |(?<= is )not [^,.]{1,20},? but /g;
 
 /** Answers a function that finds what a sentence gets wrong about these people's charts. */
-export function misstatementFinder(people: Subject[], today: string): (sentence: string) => Misstatement[] {
-  const year = Number(today.slice(0, 4));
+export function misstatementFinder(
+  people: Subject[],
+  { today, type }: ReplyBrief,
+): (sentence: string) => Misstatement[] {
+  const year = Number.parseInt(today);
+  const setting = SETTINGS[type] ?? 'one';
   const names = people.map(({ name }) => namePattern(name));
   const shareAName =
     people.length === 2 && people.some(({ name }, index) => plain(name).search(names[1 - index]) >= 0);
@@ -88,7 +95,7 @@ export function misstatementFinder(people: Subject[], today: string): (sentence:
       .reduce((named, name, index) => named.replace(name, '①②'[index]), plain(sentence))
       .replace(DENIED_HALF, '');
     return [...pillarClaims(text), ...countClaims(text)].flatMap((claim) => {
-      const subject = subjectOf(text, claim, people.length);
+      const subject = subjectOf(text, claim, setting);
       if (subject === 'nobody') return [];
       const subjects = subject === 'anyone' || shareAName ? people : [people[subject]];
       return subjects.some(({ pillars }) => isTrueOf(claim, pillars, year)) ? [] : [{ claim, subjects }];

@@ -1,6 +1,9 @@
 /** Whether a sentence really asserts a claim, and of whom. */
 import { type Claim, clauseAfter, clauseBefore, either, matchesOf } from './claim';
 
+/** Whom the teller speaks to: one person with one chart, the first of two people, or both. */
+export type Setting = 'one' | 'firstOfTwo' | 'both';
+
 const UNASSERTED_BEFORE = either(
   "(?:\\bnot|n't|\\bno|never|than|instead of|unlike|without) (?:have |born \\w+ )?(?:an? |the |any )?(?:\\w+ of (?:the )?)?$",
   '\\b(?:if|unless|suppose|imagine|whether|had you|were you|would|when an?|hidden)\\b',
@@ -10,7 +13,7 @@ const UNASSERTED_BEFORE = either(
 );
 const UNASSERTED_AFTER = either(
   '^(?:[년월일시띠]생?)?(?:[이가은는도]|인 ?[건게것]\\S*)? ?아[니닌닙냐닐]',
-  '^\\S*(?<!보)면(?![가-힣])|^\\S* (?:있|되|오|태어)\\S*면(?![가-힣])|^\\S* (?:때|경우)|^[이가은는] (?:없|있지 않)',
+  '^\\S*(?<!보)면(?![가-힣])|^\\S* (?:있|되|오|태어)\\S*면(?![가-힣])|^\\S* (?:때(?!문)|경우)|^[이가은는] (?:없|있지 않)',
   '^\\S*[라냐다]고 (?:하셨|했|말씀|물|알|들|생각|적|해서)|^\\S* 줄 |^으?로 (?:알|들|착각|바뀌|바뀔)',
   '^ would\\b',
 );
@@ -37,13 +40,14 @@ const STRANGER_AFTER = new RegExp(
   `${KO_DESCRIBES}(?:(?:${STRANGER_KO}|분|남자|여자)(?!이[에야시네라지죠세구거잖]|입니|일세)|사주[는들])|^ (?:people|partner|friend|colleague|types)`,
 );
 const PERSON_AFTER = new RegExp(`(?:${KO_DESCRIBES}|^(?: \\w+)? (?:in|for|of) )([①②])`);
+const ANYBODY = /사람|분들|one|people|those|whose|their|chart|person/;
 const BOTH = /[①②](?:[과와]|이?랑|하고| and)? [①②]/;
 
 /** 을목 일간과 잘 맞아요, 갑자 일주는 총명해요, "a Yang Wood day master stands tall": a type of person. */
 const TYPE_AFTER =
   /^(?:[년월일시띠]생?)?(?:[과와]|이?랑|하고|들|끼리|보다|처럼|[은는도] |에게|한테|[이가을를의] .*(?:맞|어울|궁합|만[나날]|인연|곁|추천|끌[리려]|귀인|찾))/;
 const TYPE_BEFORE =
-  /(?<!\b(?:are|is|as|being|have|has|got|carry|you|born with|born under|around|shows|reveals|on|by|see)|'re|^\W*with)(?:^\W*| )(?:an?|every|any) (?:\w+ )?$/;
+  /(?<!\b(?:are|is|as|being|have|has|got|carry|you|born with|born under|around|shows|reveals|on|by|see|such|quite)|'re|^\W*with)(?:^\W*| )(?:an?|every|any) (?:\w+ )?$/;
 
 function namesAType(text: string, claim: Claim): boolean {
   if (claim.kind !== 'pillar' || claim.value.start !== claim.start || claim.part === 'branch') return false;
@@ -81,8 +85,9 @@ function isOwner(text: string, claim: Claim, nameIndex: number): boolean {
  * Whose chart a claim is about: one of the people by their index, `anyone` of them where the sentence
  * doesn't say, or `nobody` where it is denied, supposed or said of someone else. Names read ① and ②.
  */
-export function subjectOf(text: string, claim: Claim, people: number): number | 'anyone' | 'nobody' {
-  const after = text.slice(claim.end);
+export function subjectOf(text: string, claim: Claim, setting: Setting): number | 'anyone' | 'nobody' {
+  // After a verb (없는), 은 and 는 describe the next word. After a noun (유금은), they don't.
+  const after = text.slice(claim.end).replace('value' in claim ? /^[은는] .*/ : '', '');
   if (!isAsserted(text, claim) || STRANGER_AFTER.test(after)) return 'nobody';
   const personAfter = PERSON_AFTER.exec(after)?.[1];
   if (personAfter) return '①②'.indexOf(personAfter);
@@ -92,8 +97,10 @@ export function subjectOf(text: string, claim: Claim, people: number): number | 
     ({ index }) => index < claim.end,
   );
   const last = referents.findLast(({ index, groups }) => index < claim.start || !groups?.stranger);
-  if (last?.groups?.stranger)
-    return people === 1 || /사람|분들|one|people|those|chart|person/.test(last[0]) ? 'nobody' : 'anyone';
+  const isPossessor = last && /^(?:의|'s)? $/.test(text.slice(last.index + last[0].length, claim.start));
+  if (setting === 'firstOfTwo' && isPossessor && !last.groups?.person && !ANYBODY.test(last[0]))
+    return last.groups?.you ? 0 : 1;
+  if (last?.groups?.stranger) return setting === 'one' || ANYBODY.test(last[0]) ? 'nobody' : 'anyone';
   if (!last || BOTH.test(text)) return 'anyone';
 
   // "Junho, your day branch" speaks to Junho.

@@ -24,6 +24,9 @@ import { characterWords, countWords, pillarWords } from '../chartWords';
 import type { FindingGroup } from '../citable';
 import { nameQuoter, quoteMessage, quoteName } from './userText';
 
+/** Dates cost many tokens, and one chart's findings share most of theirs, so only a group's first few carry them. */
+const TIMED_FINDINGS = 2;
+
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
 function pillarLines(chart: FourPillars | Chart, locale: Locale): string[] {
@@ -165,12 +168,12 @@ export function findingLines(groups: FindingGroup[], { facts, locale, today }: R
   let number = 0;
   return groups.flatMap(({ about, findings }) => [
     `## ${about}`,
-    ...findings.map(({ label, tone, text, timing }) =>
+    ...findings.map(({ label, tone, text, timing }, rank) =>
       [
         `[F${++number}] ${label[locale]}`,
         tone,
         quoteNames(text[locale]),
-        ...(timing ? timingFields(timing) : []),
+        ...(timing && rank < TIMED_FINDINGS ? timingFields(timing) : []),
       ].join(' | '),
     ),
   ]);

@@ -1,6 +1,6 @@
 import escapeStringRegexp from 'escape-string-regexp';
 
-const EMAIL = /[\p{L}\p{N}._%+-]{1,64} ?[@＠] ?[\p{L}\p{N}-]{1,63}(?:\.[a-z\d-]{1,63})+/giu;
+const EMAIL = /(?:[\w.%+'-]{1,64}|[가-힣]{1,20}) ?@ ?[\p{L}\d-]{1,63}(?:\.(?:[a-z\d-]{1,63}|한국))+/giu;
 
 const MONTH_NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\\.?';
 const DAY = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
@@ -22,6 +22,7 @@ const BIRTH_WORD = /born|birth|생일|생년|태어|출생|\d ?일? ?생(?!각)/
 /** Nobody asks about the luck of a day this long ago, so such a date is taken for a birthday. */
 const RECENT_YEARS = 5;
 
+const FULL_WIDTH = /[！-～]+/g;
 const MARKER_OPENING = /[[(【][[(【^ ]*(?=F ?\d|Q ?\d?[\]】:])/gi;
 
 function yearOf(date: string, thisYear: number): number {
@@ -33,7 +34,7 @@ function yearOf(date: string, thisYear: number): number {
 
 function withoutBirths(text: string, today: string): string {
   const thisYear = Number(today.slice(0, 4));
-  const lastBirthYear = BIRTH_WORD.test(text) ? thisYear - 1 : thisYear - RECENT_YEARS;
+  const lastBirthYear = BIRTH_WORD.test(text) ? thisYear : thisYear - RECENT_YEARS;
   return text
     .replace(DATE_AND_TIME, (whole, date: string) =>
       yearOf(date, thisYear) <= lastBirthYear ? '(date hidden)' : whole,
@@ -43,9 +44,10 @@ function withoutBirths(text: string, today: string): string {
 
 /** Typed text with no address or birth date in it, and nothing that reads as a tag or a marker of ours. */
 function defuse(typed: string, today: string): string {
-  const withoutAddresses = /[@＠]/.test(typed) ? typed.replace(EMAIL, '(address hidden)') : typed;
+  const text = typed.replace(FULL_WIDTH, (letters) => letters.normalize('NFKC'));
+  const withoutAddresses = text.includes('@') ? text.replace(EMAIL, '(address hidden)') : text;
   const masked = /\d/.test(withoutAddresses) ? withoutBirths(withoutAddresses, today) : withoutAddresses;
-  return masked.replace(/[<＜]/g, '‹').replace(/[>＞]/g, '›').replace(MARKER_OPENING, '');
+  return masked.replaceAll('<', '‹').replaceAll('>', '›').replace(MARKER_OPENING, '');
 }
 
 export function quoteName(name: string, today: string): string {

@@ -1,0 +1,34 @@
+import { readFileSync } from 'node:fs';
+import { JUNHO, MINJI } from '../../server/src/eval/people';
+import { sampleBrief } from '../../server/src/eval/briefs';
+import { prepareReply } from '../../server/src/tellers';
+
+const CONSULTATIONS = {
+  one: (locale) => sampleBrief('saju', { locale }, MINJI),
+  noHour: (locale) => sampleBrief('saju', { locale }, JUNHO),
+  alone: (locale) => sampleBrief('compatSolo', { locale }),
+  two: (locale) => sampleBrief('compatRoom', { locale }),
+};
+
+/** Sends each sentence of a file through a reply's draft, and tells which came out changed. */
+export function judge(file: string) {
+  const sections = readFileSync(new URL(file, import.meta.url), 'utf8')
+    .split(/^## /m)
+    .slice(1);
+  const results = sections.flatMap((section) => {
+    const [heading, ...sentences] = section.trim().split('\n');
+    const [consultation, label] = heading.split(' ');
+    return sentences.map((sentence) => {
+      const { draft } = prepareReply(CONSULTATIONS[consultation](/[a-z]{3}/.test(sentence) ? 'en' : 'ko'));
+      draft.push(sentence);
+      return { sentence, isTrue: label === 'true', touched: draft.finish().text !== sentence };
+    });
+  });
+  const sentences = (keep) => results.filter(keep).map(({ sentence }) => sentence);
+  return {
+    falseCount: sentences(({ isTrue }) => !isTrue).length,
+    trueCount: sentences(({ isTrue }) => isTrue).length,
+    missed: sentences(({ isTrue, touched }) => !isTrue && !touched),
+    touched: sentences(({ isTrue, touched }) => isTrue && touched),
+  };
+}
