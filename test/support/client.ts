@@ -120,7 +120,11 @@ export class Client {
         form.set(route.upload!, new Blob([new Uint8Array(input.photo)], { type: 'image/jpeg' }), 'photo.jpg');
     } else if (body) headers.set('content-type', 'application/json');
     const method = route.method.toUpperCase();
-    return fetch(`${this.url}${path}?${search}`, { method, headers, body: form || JSON.stringify(body) });
+    return fetch(`${this.url}${path}?${search}`, {
+      method,
+      headers,
+      body: form || (route.body && JSON.stringify(body)),
+    });
   }
 
   private async accepted<R extends Route>(route: R, input?: Input<R>): Promise<Response> {

@@ -18,6 +18,8 @@ import { startModelServer } from './modelServer';
 export interface StackOptions extends Partial<Pick<Services, 'commerce' | 'web'>> {
   env?: Record<string, string>;
   modelSilenceMs?: number;
+  /** In place of a throwaway database on the usual server. */
+  database?: { url: string; drop(): Promise<void> };
 }
 
 /** A clock that runs, and that a test can move. */
@@ -32,9 +34,14 @@ function createClock() {
 }
 
 /** The real server on a database of its own, with a scripted model server and real SMTP. */
-export async function startStack({ env: given, modelSilenceMs, ...services }: StackOptions = {}) {
+export async function startStack({
+  env: given,
+  modelSilenceMs,
+  database: own,
+  ...services
+}: StackOptions = {}) {
   const [database, model, mailbox] = await Promise.all([
-    createThrowawayDatabase(),
+    own ?? createThrowawayDatabase(),
     startModelServer(),
     startMailbox(),
   ]);
