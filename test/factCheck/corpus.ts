@@ -19,7 +19,7 @@ export function judge(file: string) {
     const [heading, ...sentences] = section.trim().split('\n');
     const [consultation, label] = heading.split(' ');
     return sentences.map((sentence) => {
-      const { draft } = prepareReply(CONSULTATIONS[consultation](/[a-z]{3}/.test(sentence) ? 'en' : 'ko'));
+      const { draft } = prepareReply(CONSULTATIONS[consultation](/[a-z]/.test(sentence) ? 'en' : 'ko'));
       draft.push(sentence);
       return { sentence, isTrue: label === 'true', touched: draft.finish().text !== sentence };
     });

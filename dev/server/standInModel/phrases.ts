@@ -48,9 +48,12 @@ export function spoken(time: string, locale: Locale): string {
   });
 }
 
-/** The first three, with a year that they share said once. */
+/** The first three, with a year that they share said once. Whole years are named only for want of months. */
 export function timesSaid(times: string[], locale: Locale): string {
-  const said = times.slice(0, 3).map((time) => spoken(time, locale));
+  const said = times
+    .filter(({ length }) => length > 4 || times[0].length === 4)
+    .slice(0, 3)
+    .map((time) => spoken(time, locale));
   return locale === 'ko'
     ? said.join(', ').replace(/(\d{4}년) (?<=\1 \d.*\1 )/g, '')
     : new Intl.ListFormat('en-GB').format(said).replace(/ (\d{4})(?=(?:,| and) [A-Z]\w+ \1)/g, '');

@@ -7,7 +7,7 @@ type Register = Exclude<TellerId, 'love'>;
 const FIXED_ENDINGS: [RegExp, Record<Register, string>][] = [
   [/아니에요$/, { bigPicture: '아닐세', action: '아닙니다', daily: '아니야' }],
   [/^거예요$/, { bigPicture: '걸세', action: '겁니다', daily: '거야' }],
-  [/이에요$/, { bigPicture: '일세', action: '입니다', daily: '이야' }],
+  [/이(?:에|고)요$/, { bigPicture: '일세', action: '입니다', daily: '이야' }],
   [/예요$/, { bigPicture: '라네', action: '입니다', daily: '야' }],
   [/^마세요$/, { bigPicture: '말게', action: '마십시오', daily: '마' }],
   [/보세요$/, { bigPicture: '보게', action: '보십시오', daily: '봐' }],
@@ -15,7 +15,7 @@ const FIXED_ENDINGS: [RegExp, Record<Register, string>][] = [
   [/두세요$/, { bigPicture: '두게', action: '두십시오', daily: '둬' }],
   [/주세요$/, { bigPicture: '주게', action: '주십시오', daily: '줘' }],
   [/드세요$/, { bigPicture: '들게', action: '드십시오', daily: '들자' }],
-  [/걸으세요$/, { bigPicture: '걷게', action: '걸으십시오', daily: '걷자' }],
+  [/지으세요$/, { bigPicture: '짓게', action: '지으십시오', daily: '짓자' }],
   [/으세요$/, { bigPicture: '게', action: '으십시오', daily: '자' }],
   [/(?<=.)세요$/, { bigPicture: '게', action: '십시오', daily: '자' }],
 ];

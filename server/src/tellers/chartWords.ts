@@ -1,15 +1,22 @@
-import { ELEMENT_NAMES, characterName, pillarName } from '@dalmasil/saju/terms';
+import { ELEMENT_NAMES, POSITION_NAMES, characterName, pillarName } from '@dalmasil/saju/terms';
 import {
   type Branch,
   ELEMENTS,
   type FourPillars,
   type Locale,
+  type Localized,
   type Pillar,
+  type Position,
   type Stem,
 } from '@dalmasil/saju/types';
 
 function withHanja(name: string, hanja: string, locale: Locale): string {
   return locale === 'ko' ? `${name}(${hanja})` : `${name} (${hanja})`;
+}
+
+export function pillarTitle(position: Position): Localized {
+  const { ko, en } = POSITION_NAMES[position];
+  return { ko, en: `${en.toLowerCase()} pillar` };
 }
 
 /** 경진(庚辰), or Metal Dragon (庚辰). */

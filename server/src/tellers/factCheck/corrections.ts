@@ -1,9 +1,9 @@
 import type { TellerId } from '@dalmasil/contract';
 import { luckCycleIn, placedPillars } from '@dalmasil/saju';
-import { POSITION_NAMES, placeName, withParticle } from '@dalmasil/saju/terms';
+import { placeName, withParticle } from '@dalmasil/saju/terms';
 import type { Localized, Position } from '@dalmasil/saju/types';
 import type { ReplyBrief } from '../brief';
-import { characterWords, countWords, pillarWords } from '../chartWords';
+import { characterWords, countWords, pillarTitle, pillarWords } from '../chartWords';
 import type { Claim } from './claim';
 import type { Part } from './mentions';
 import type { Subject } from './misstatements';
@@ -23,8 +23,7 @@ const HOUR_UNKNOWN: Localized = {
 const NO_LUCK_CYCLE: Localized = { ko: '아직 시작 전', en: 'yet to begin' };
 
 function nameOf(position: Position, part: Part): Localized {
-  const { ko, en } = POSITION_NAMES[position];
-  if (part === null) return { ko, en: `${en.toLowerCase()} pillar` };
+  if (part === null) return pillarTitle(position);
   const name = placeName({ position, part });
   return position === 'day' && part === 'stem' ? { ...name, en: 'day master' } : name;
 }

@@ -5,7 +5,8 @@ import { mentionsIn } from './mentions';
 import { misstatementFinder, subjectsOf } from './misstatements';
 
 /** A sentence with none of these, and no sign, says nothing of a chart. */
-const NAMES_THE_HOUR = /시[주지]|時|태어난 시|hour|time (?:pillar|stem|branch)/i;
+const HOUR_OR_ELEMENTS =
+  /시[주지]|時|태어난 시|hour|time (?:pillar|stem|branch)|[목화토금수]기|(?:wood|fire|earth|metal|water)s/i;
 
 /** The words that most often finish a claim. One that they miss is still caught at the sentence's end. */
 const MAY_FINISH_A_CLAIM =
@@ -28,7 +29,7 @@ export function factCheckFor(brief: ReplyBrief): SentenceCheck {
       return MAY_FINISH_A_CLAIM.test(words) || hasSign(words);
     },
     faultIn(sentence) {
-      if (!NAMES_THE_HOUR.test(sentence) && !hasSign(sentence)) return null;
+      if (!HOUR_OR_ELEMENTS.test(sentence) && !hasSign(sentence)) return null;
       const misstatements = misstatementsIn(sentence);
       if (misstatements.length === 0) return null;
       const start = Math.min(

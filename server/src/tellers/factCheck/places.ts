@@ -23,6 +23,8 @@ const PLACE = new RegExp(
     `(?:heavenly |earthly )?(?:stem|branch) (?:of|in) (?:your|the|[①②]'s) (?:birth )?${UNIT}(?: pillar)?\\b`,
     `\\b${UNIT}(?: pillar(?:'s)?)?[ -](?:heavenly |earthly )?(?:stem|branch)\\b`,
     `\\b${UNIT}[ -]pillar\\b|pillar (?:of|for) (?:your|the) (?:birth ${UNIT}|${UNIT} (?:of (?:your )?birth|you were born))`,
+    // A line of a list or a table: "Day: 甲子".
+    `(?<=^\\W*|, )${UNIT}(?= ?[:|])|(?<=of (?:your|[①②]'s) )birth ${UNIT}\\b(?! pillar)`,
     '\\bday[ -]?master\\b|\\b(?:core|self) element\\b|\\bspouse (?:palace|seat)\\b',
     '\\b(?:(?:ten|10)[ -]year|decade|major|great) (?:luck|fortune)(?: cycle| pillar| period)?\\b',
     '\\b(?:(?:ten|10)[ -]year|luck|decade) (?:cycle|pillar|period|phase)\\b|\\bdecade(?: of luck)?\\b|\\b(?:dae-?un|cycle)\\b',

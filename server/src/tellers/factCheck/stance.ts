@@ -4,6 +4,12 @@ import { type Claim, clauseAfter, clauseBefore, either, matchesOf } from './clai
 /** Whom the teller speaks to: one person with one chart, the first of two people, or both. */
 export type Setting = 'one' | 'firstOfTwo' | 'both';
 
+/**
+ * Whose chart a claim is about: one of the people by their index, `anyone` of them where the sentence
+ * doesn't say, or `nobody` where it is denied, supposed or said of someone else.
+ */
+type Whose = number | 'anyone' | 'nobody';
+
 const UNASSERTED_BEFORE = either(
   "(?:\\bnot|n't|\\bno|never|than|instead of|unlike|without) (?:have |born \\w+ )?(?:an? |the |any )?(?:\\w+ of (?:the )?)?$",
   '\\b(?:if|unless|suppose|imagine|whether|had you|were you|would|when an?|hidden)\\b',
@@ -24,11 +30,11 @@ const HEARSAY = either(
 );
 
 const STRANGER_KO =
-  '상대방?|배우자(?! ?궁| 자리|[를운])|[남여]자 ?친구|[남여]친|애인|연인|남편|아내|친구|어머[니님]|아버[지님]|엄마|아빠|부모님?|아이|자녀|동료|상사|파트너|그분|사람들?|분들|이성';
+  '상대방?|배우자(?! ?궁| 자리|[를운])|[남여]자 ?친구|[남여]친|애인|연인|남편|아내|친구|어머[니님]|아버[지님]|엄마|아빠|부모님?|아이|자녀|아들|딸|[선후]배|동생|언니|오빠|누나|형제|자매|동료|동업자|상사|파트너|그분|사람들?|분들|이성';
 const REFERENT = new RegExp(
   [
     '(?<person>[①②])',
-    `(?<stranger>(?:${STRANGER_KO})[분님]?(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|someone|anyone|people|those|charts|a chart|a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
+    `(?<stranger>(?:${STRANGER_KO})[분님]?(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|someone|anyone|people|those|charts|a chart|a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|son|daughter|brother|sister|colleague|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
     '(?<you>당신|자네|(?<![가-힣])(?:너|넌|네(?= (?!개|기둥|글자)))|\\byour?\\b)',
   ].join('|'),
   'g',
@@ -37,7 +43,7 @@ const REFERENT = new RegExp(
 /** Korean puts the owner after: 갑목 일간인 사람, 화가 없는 사주는. But 갑목 일간인 사람이에요 is about the user. */
 const KO_DESCRIBES = '^(?:\\S*[인의는은난진] |\\S* (?:가진|지닌|둔|있는|태어난) | )';
 const STRANGER_AFTER = new RegExp(
-  `${KO_DESCRIBES}(?:(?:${STRANGER_KO}|분|남자|여자)(?!이[에야시네라지죠세구거잖]|입니|일세)|사주[는들])|^ (?:people|partner|friend|colleague|types)`,
+  `${KO_DESCRIBES}(?:(?:${STRANGER_KO}|분|남자|여자)(?!이[에야시네라지죠세구거잖]|입니|일세)|사주[는들])|^인 (?!당신|자네|너)[가-힣]+(?:[와과랑]|하고|에게|한테)|^ (?:people|partner|friend|colleague|types)`,
 );
 const PERSON_AFTER = new RegExp(`(?:${KO_DESCRIBES}|^(?: \\w+)? (?:in|for|of) )([①②])`);
 const ANYBODY = /사람|분들|one|people|those|whose|their|chart|person/;
@@ -81,18 +87,7 @@ function isOwner(text: string, claim: Claim, nameIndex: number): boolean {
   );
 }
 
-/**
- * Whose chart a claim is about: one of the people by their index, `anyone` of them where the sentence
- * doesn't say, or `nobody` where it is denied, supposed or said of someone else. Names read ① and ②.
- */
-export function subjectOf(text: string, claim: Claim, setting: Setting): number | 'anyone' | 'nobody' {
-  // After a verb (없는), 은 and 는 describe the next word. After a noun (유금은), they don't.
-  const after = text.slice(claim.end).replace('value' in claim ? /^[은는] .*/ : '', '');
-  if (!isAsserted(text, claim) || STRANGER_AFTER.test(after)) return 'nobody';
-  const personAfter = PERSON_AFTER.exec(after)?.[1];
-  if (personAfter) return '①②'.indexOf(personAfter);
-  if (namesAType(text, claim)) return 'nobody';
-
+function lastMentioned(text: string, claim: Claim, setting: Setting): Whose {
   const referents = matchesOf(REFERENT, text.slice(0, claim.end + 1)).filter(
     ({ index }) => index < claim.end,
   );
@@ -107,4 +102,14 @@ export function subjectOf(text: string, claim: Claim, setting: Setting): number 
   const addressed = last.groups?.you && /(?:^\W*|you, )([①②])[,아야]/.exec(text)?.[1];
   if (addressed) return '①②'.indexOf(addressed);
   return last.groups?.person && isOwner(text, claim, last.index) ? '①②'.indexOf(last[0]) : 'anyone';
+}
+
+/** Takes text in which the people's names read ① and ②. */
+export function subjectOf(text: string, claim: Claim, setting: Setting): Whose {
+  // After a verb (없는), 은 and 는 describe the next word. After a noun (유금은), they don't.
+  const after = text.slice(claim.end).replace('value' in claim ? /^[은는] .*/ : '', '');
+  if (!isAsserted(text, claim) || STRANGER_AFTER.test(after)) return 'nobody';
+  const personAfter = PERSON_AFTER.exec(after)?.[1];
+  if (personAfter) return '①②'.indexOf(personAfter);
+  return namesAType(text, claim) ? 'nobody' : lastMentioned(text, claim, setting);
 }

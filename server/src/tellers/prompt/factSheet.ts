@@ -4,7 +4,6 @@ import {
   DIRECTION_NAMES,
   ELEMENT_NAMES,
   LUCKY_COLOR_NAMES,
-  POSITION_NAMES,
   STRENGTH_NAMES,
   TEN_GOD_NAMES,
   structureName,
@@ -20,7 +19,7 @@ import {
 } from '@dalmasil/saju/types';
 import { readCard, spreadById } from '@dalmasil/tarot';
 import type { ReplyBrief } from '../brief';
-import { characterWords, countWords, pillarWords } from '../chartWords';
+import { characterWords, countWords, pillarTitle, pillarWords } from '../chartWords';
 import type { FindingGroup } from '../citable';
 import { nameQuoter, quoteMessage, quoteName } from './userText';
 
@@ -33,7 +32,7 @@ function pillarLines(chart: FourPillars | Chart, locale: Locale): string[] {
   const pillars = placedPillars(chart).map((pillar) => {
     const gods = 'tenGods' in chart ? chart.tenGods[pillar.position] : null;
     const roles = gods ? ` ${TEN_GOD_NAMES[gods.stem][locale]}/${TEN_GOD_NAMES[gods.branch][locale]}` : '';
-    return `${POSITION_NAMES[pillar.position][locale]} ${pillarWords(pillar, locale)}${roles}`;
+    return `${pillarTitle(pillar.position)[locale]} ${pillarWords(pillar, locale)}${roles}`;
   });
   return [
     `Pillars: ${pillars.join(', ')}`,
