@@ -4,60 +4,102 @@ import { type Luck, luckOf } from '../chart/luck';
 import { luckCycleIn } from '../chart/luckCycles';
 import { partOf } from '../rules/relations';
 import { yearPillar } from '../rules/sixty';
-import type { TermId } from '../terms';
-import type { Chart, Finding, Pillar, Tone } from '../types';
+import type { Chart, Finding, LuckCycle, Pillar, Tone } from '../types';
 import type { Wording } from './draft';
 import { DAY_STEM } from './survey';
-import { monthFrom, toneOfLuck } from './timing';
+import { MONTHS_AHEAD, YEARS_AHEAD, monthFrom, toneOfLuck } from './timing';
 import { wordCycle, wordFirstCycle, wordMonth, wordYear } from './words/periods';
 
-/** The Saju year and month (YYYY-MM) in force. They trail the calendar's until the solar term comes. */
-export function periodOn(today: string): { year: number; month: string } {
+export const SPANS = ['luckCycle', 'yearLuck', 'monthLuck'] as const;
+export type Span = (typeof SPANS)[number];
+
+export interface LuckPeriod {
+  /** The year in which it begins, or YYYY-MM for a month. */
+  start: string;
+  luck: Luck;
+  finding: Finding;
+}
+
+function periodOf(
+  chart: Chart,
+  span: Span,
+  start: string,
+  pillar: Pillar,
+  word: (luck: Luck, tone: Tone) => Wording,
+): LuckPeriod {
+  const luck = luckOf(chart, pillar);
+  const tone = toneOfLuck(luck);
+  const met = new Set(
+    luck.relations.filter(({ kind }) => partOf(kind) === 'branch').map(({ position }) => position),
+  );
+  const finding = {
+    id: `${span}-${start}`,
+    ...word(luck, tone),
+    tone,
+    evidence: [DAY_STEM, ...Array.from(met, (position) => ({ position, part: 'branch' as const }))],
+    terms: [span, luck.tenGods.stem, 'helpfulElement'],
+    timing: null,
+  };
+  return { start, luck, finding };
+}
+
+function cycleOf(chart: Chart, cycle: LuckCycle, word = wordCycle): LuckPeriod {
+  return periodOf(chart, 'luckCycle', `${cycle.startYear}`, cycle, (luck, tone) => word(cycle, luck, tone));
+}
+
+function yearOf(chart: Chart, year: number): LuckPeriod {
+  return periodOf(chart, 'yearLuck', `${year}`, yearPillar(year), (luck, tone) => wordYear(year, luck, tone));
+}
+
+function monthOf(chart: Chart, month: string): LuckPeriod {
+  return periodOf(chart, 'monthLuck', month, monthPillar(month), (luck, tone) =>
+    wordMonth(Number(month.slice(5)), luck, tone),
+  );
+}
+
+/** The Saju year and month in force. They trail the calendar's until the solar term comes. */
+function inForce(today: string): { year: number; monthsBehind: number } {
   const pillars = pillarsOn(today);
   const { year } = splitDate(today);
-  const month = monthFrom(today, 0);
   return {
     year: yearPillar(year).branch === pillars.year.branch ? year : year - 1,
-    month: monthPillar(month).branch === pillars.month.branch ? month : monthFrom(today, -1),
+    monthsBehind: monthPillar(monthFrom(today, 0)).branch === pillars.month.branch ? 0 : 1,
   };
 }
 
 /** The current luck cycle (or a child's first), this Saju year and the next, and this month. */
 export function periodFindings(chart: Chart, today: string): Finding[] {
-  function read(
-    term: TermId,
-    key: number | string,
-    pillar: Pillar,
-    word: (luck: Luck, tone: Tone) => Wording,
-  ): Finding {
-    const luck = luckOf(chart, pillar);
-    const tone = toneOfLuck(luck);
-    const met = new Set(
-      luck.relations.filter(({ kind }) => partOf(kind) === 'branch').map(({ position }) => position),
-    );
-    return {
-      id: `${term}-${key}`,
-      ...word(luck, tone),
-      tone,
-      evidence: [DAY_STEM, ...Array.from(met, (position) => ({ position, part: 'branch' as const }))],
-      terms: [term, luck.tenGods.stem, 'helpfulElement'],
-      timing: null,
-    };
-  }
-
-  const { year, month } = periodOn(today);
+  const { year, monthsBehind } = inForce(today);
   const calendarYear = splitDate(today).year;
   const [first] = chart.luck.cycles;
-  const isWaiting = calendarYear < first.startYear;
-  const cycle = isWaiting ? first : luckCycleIn(chart, calendarYear);
-  const word = isWaiting ? wordFirstCycle : wordCycle;
+  const cycle = luckCycleIn(chart, calendarYear);
   return [
-    ...(cycle ? [read('luckCycle', cycle.startYear, cycle, (luck, tone) => word(cycle, luck, tone))] : []),
-    ...[year, year + 1].map((each) =>
-      read('yearLuck', each, yearPillar(each), (luck, tone) => wordYear(each, luck, tone)),
-    ),
-    read('monthLuck', month, monthPillar(month), (luck, tone) =>
-      wordMonth(Number(month.slice(5)), luck, tone),
-    ),
-  ];
+    ...(cycle ? [cycleOf(chart, cycle)] : []),
+    ...(calendarYear < first.startYear ? [cycleOf(chart, first, wordFirstCycle)] : []),
+    yearOf(chart, year),
+    yearOf(chart, year + 1),
+    monthOf(chart, monthFrom(today, -monthsBehind)),
+  ].map(({ finding }) => finding);
+}
+
+/** All the luck cycles, or the years or months from now on. `now` is an index, -1 outside the cycles. */
+export function timelineOf(chart: Chart, span: Span, today: string): { periods: LuckPeriod[]; now: number } {
+  if (span === 'luckCycle') {
+    const { cycles } = chart.luck;
+    const current = luckCycleIn(chart, splitDate(today).year);
+    return {
+      periods: cycles.map((cycle) => cycleOf(chart, cycle)),
+      now: cycles.findIndex((cycle) => cycle === current),
+    };
+  }
+  const { year, monthsBehind } = inForce(today);
+  const periods =
+    span === 'yearLuck'
+      ? Array.from({ length: splitDate(today).year + YEARS_AHEAD - year }, (_, offset) =>
+          yearOf(chart, year + offset),
+        )
+      : Array.from({ length: MONTHS_AHEAD + monthsBehind }, (_, offset) =>
+          monthOf(chart, monthFrom(today, offset - monthsBehind)),
+        );
+  return { periods, now: 0 };
 }

@@ -22,6 +22,7 @@ export interface Survey {
   chart: Chart;
   /** Every character but the day master, those with most sway over it first. */
   seats: Seat[];
+  dayBranch: Seat;
   leaning: 'weak' | 'balanced' | 'strong';
 }
 
@@ -55,7 +56,12 @@ export function surveyOf(chart: Chart): Survey {
     const god = tenGodOf(chart.day.stem, character);
     seats.push({ position, part, character, element: elementOf(character), god, group: godGroupOf(god) });
   }
-  return { chart, seats, leaning: LEANINGS[chart.strength.level] };
+  return {
+    chart,
+    seats,
+    dayBranch: seats[BY_SWAY.indexOf(DAY_BRANCH)],
+    leaning: LEANINGS[chart.strength.level],
+  };
 }
 
 export function seatsOf({ seats }: Survey, kind: TenGod | GodGroup): Seat[] {

@@ -4,17 +4,29 @@ import { type Luck, luckOf } from '../chart/luck';
 import { elementOf } from '../rules/characters';
 import { partOf } from '../rules/relations';
 import { yearPillar } from '../rules/sixty';
-import type { Chart, Timing, Tone } from '../types';
+import {
+  type CharacterRef,
+  type Chart,
+  type Element,
+  POSITIONS,
+  type Star,
+  type Timing,
+  type Tone,
+} from '../types';
 import type { Draft } from './draft';
 
-const MONTHS_AHEAD = 12;
-const YEARS_AHEAD = 10;
+export const MONTHS_AHEAD = 12;
+export const YEARS_AHEAD = 10;
 const PICKS = { good: 3, hard: 2 };
 const CLEAR_FAVOUR = 0.2;
 
 interface Period<Key> {
   key: Key;
-  luck: Luck;
+  tone: Tone;
+  force: number;
+  brings: (Element | Star)[];
+  /** One bit for each character that a good period joins, or a hard one upsets. */
+  meets: number;
 }
 
 interface Outlook {
@@ -36,6 +48,23 @@ export function monthFrom(date: string, offset: number): string {
   return formatDate(Math.floor(index / 12), (index % 12) + 1, 1).slice(0, 7);
 }
 
+function bitOf({ position, part }: CharacterRef): number {
+  return 1 << (POSITIONS.indexOf(position) + (part === 'stem' ? 0 : POSITIONS.length));
+}
+
+function periodOf<Key>(key: Key, luck: Luck): Period<Key> {
+  const { pillar, stars, relations, favour } = luck;
+  return {
+    key,
+    tone: toneOfLuck(luck),
+    force: Math.abs(favour),
+    brings: [elementOf(pillar.stem), elementOf(pillar.branch), ...stars],
+    meets: relations
+      .filter(({ element }) => (element !== null) === favour > 0)
+      .reduce((bits, { kind, position }) => bits | bitOf({ position, part: partOf(kind) }), 0),
+  };
+}
+
 /** One question asks for several topics of a chart, and they all look at the same months and years. */
 const outlooks = new WeakMap<Chart, Outlook>();
 
@@ -47,43 +76,38 @@ function outlookOf(chart: Chart, today: string): Outlook {
   const years = Array.from({ length: YEARS_AHEAD }, (_, offset) => year + offset);
   const outlook = {
     today,
-    months: months.map((key) => ({ key, luck: luckOf(chart, monthPillar(key)) })),
-    years: years.map((key) => ({ key, luck: luckOf(chart, yearPillar(key)) })),
+    months: months.map((key) => periodOf(key, luckOf(chart, monthPillar(key)))),
+    years: years.map((key) => periodOf(key, luckOf(chart, yearPillar(key)))),
   };
   outlooks.set(chart, outlook);
   return outlook;
 }
 
-/** A period bears on a finding by bringing its element or star, and by meeting its characters. */
-function bearing({ pillar, stars, relations, favour }: Luck, { stirredBy, evidence }: Draft): number {
-  const brings =
-    elementOf(pillar.stem) === stirredBy ||
-    elementOf(pillar.branch) === stirredBy ||
-    stars.some((star) => star === stirredBy);
-  const meets = relations.some(
-    ({ kind, position, element }) =>
-      (element !== null) === favour > 0 &&
-      evidence.some((ref) => ref.position === position && ref.part === partOf(kind)),
-  );
-  return Math.abs(favour) + (brings ? 0.5 : 0) + (meets ? 0.4 : 0);
-}
-
-function pick<Key>(periods: Period<Key>[], tone: keyof typeof PICKS, draft: Draft): Key[] {
-  return periods
-    .filter(({ luck }) => toneOfLuck(luck) === tone)
-    .map(({ key, luck }, order) => ({ key, order, score: bearing(luck, draft) }))
-    .sort((a, b) => b.score - a.score)
-    .slice(0, PICKS[tone])
-    .sort((a, b) => a.order - b.order)
-    .map(({ key }) => key);
-}
-
-export function timingOf(chart: Chart, today: string, draft: Draft): Timing {
+/** Of the good and the hard periods, those that bring the finding's element or star or meet its characters. */
+export function timingOf(chart: Chart, today: string, { stirredBy, evidence }: Draft): Timing {
   const { months, years } = outlookOf(chart, today);
+  const characters = evidence.reduce((bits, ref) => bits | bitOf(ref), 0);
+
+  function bearing({ force, brings, meets }: Period<unknown>): number {
+    return force + (stirredBy && brings.includes(stirredBy) ? 0.5 : 0) + (meets & characters ? 0.4 : 0);
+  }
+
+  function pick<Key>(periods: Period<Key>[], tone: keyof typeof PICKS): Key[] {
+    const kept = periods.filter((period) => period.tone === tone);
+    const bearings = kept.map(bearing);
+    const rankOf = (index: number): number =>
+      bearings.reduce(
+        (ahead, other, at) =>
+          ahead + Number(other > bearings[index] || (other === bearings[index] && at < index)),
+        0,
+      );
+    return kept.filter((_, index) => rankOf(index) < PICKS[tone]).map(({ key }) => key);
+  }
+
   return {
-    goodMonths: pick(months, 'good', draft),
-    hardMonths: pick(months, 'hard', draft),
-    goodYears: pick(years, 'good', draft),
-    hardYears: pick(years, 'hard', draft),
+    goodMonths: pick(months, 'good'),
+    hardMonths: pick(months, 'hard'),
+    goodYears: pick(years, 'good'),
+    hardYears: pick(years, 'hard'),
   };
 }

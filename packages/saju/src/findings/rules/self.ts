@@ -1,7 +1,7 @@
 /** Rules about the day master and the chart's balance. Each takes the meanings of the topic that asks. */
 import { elementFavour } from '../../chart/luck';
 import { elementOf } from '../../rules/characters';
-import { STEM_NAMES } from '../../terms';
+import { BRANCH_NAMES, STEM_NAMES } from '../../terms';
 import {
   type Chart,
   ELEMENTS,
@@ -14,7 +14,7 @@ import {
   type Tone,
 } from '../../types';
 import type { Draft } from '../draft';
-import { DAY_STEM, MONTH_BRANCH, type Survey, charactersOf, seatsOf } from '../survey';
+import { DAY_BRANCH, DAY_STEM, MONTH_BRANCH, type Survey, charactersOf, seatsOf } from '../survey';
 import * as facts from '../words/facts';
 
 const PLENTY = 3;
@@ -120,19 +120,26 @@ export function plentifulElement(
   };
 }
 
-export function lifeStage(
-  { chart }: Survey,
-  weight: number,
-  position: 'day' | 'month',
-  meanings: Record<LifeStage, Localized>,
-): Draft {
-  const stage = chart.lifeStages[position];
+export function dayStage({ chart }: Survey, weight: number, meanings: Record<LifeStage, Localized>): Draft {
+  const stage = chart.lifeStages.day;
   return {
     id: `stage-${stage}`,
     weight,
     tone: 'good',
-    evidence: [DAY_STEM, { position, part: 'branch' }],
+    evidence: [DAY_STEM, DAY_BRANCH],
     terms: ['lifeStages', stage],
-    word: () => facts.explained(facts.lifeStageFact(chart, position), meanings[stage]),
+    word: () => facts.explained(facts.dayStageFact(chart), meanings[stage]),
+  };
+}
+
+export function season({ chart }: Survey, weight: number, meanings: Record<Element, Localized>): Draft {
+  const { branch } = chart.month;
+  return {
+    id: `season-${BRANCH_NAMES[branch].en.toLowerCase()}`,
+    weight,
+    tone: toneOfElement(chart, elementOf(branch)),
+    evidence: [MONTH_BRANCH],
+    terms: ['season', branch],
+    word: () => facts.explained(facts.seasonFact(chart), meanings[elementOf(branch)]),
   };
 }

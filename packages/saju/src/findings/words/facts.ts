@@ -96,15 +96,13 @@ export function elementCountFact(chart: Chart, element: Element): Wording {
   };
 }
 
-export function lifeStageFact(chart: Chart, position: 'day' | 'month'): Wording {
-  const stage = LIFE_STAGE_NAMES[chart.lifeStages[position]];
-  const place = placeName({ position, part: 'branch' });
-  const branch = characterName(chart[position].branch);
+export function dayStageFact({ lifeStages, day }: Chart): Wording {
+  const [stage, branch] = [LIFE_STAGE_NAMES[lifeStages.day], characterName(day.branch)];
   return {
-    label: { ko: `${place.ko} 운성 ${stage.ko}`, en: `${stage.en} stage` },
+    label: { ko: `일지 운성 ${stage.ko}`, en: `${stage.en} stage` },
     text: {
-      ko: `${place.ko} ${branch.ko}에서 내 기운은 십이운성의 ‘${stage.ko}’ 단계에 있어요.`,
-      en: `In your ${place.en}, the ${branch.en}, your energy is at the “${stage.en}” stage of its twelve.`,
+      ko: `일지 ${branch.ko}에서 내 기운은 십이운성의 ‘${stage.ko}’ 단계에 있어요.`,
+      en: `In your day branch, the ${branch.en}, your energy is at the “${stage.en}” stage of its twelve.`,
     },
   };
 }

@@ -16,9 +16,9 @@ export const STEM_GLOSSES: Record<Stem, Localized> = {
 };
 
 export const PLACE_GLOSSES: Record<Position, Localized> = {
-  year: { ko: '집안과 초년', en: 'family and early life' },
-  month: { ko: '사회생활', en: 'working life' },
-  day: { ko: '배우자', en: 'home and partner' },
+  year: { ko: '집안과 초년의', en: 'family and early life' },
+  month: { ko: '사회생활의', en: 'working life' },
+  day: { ko: '나와 배우자의', en: 'self and partner' },
   hour: { ko: '꿈과 훗날의', en: 'hopes and later life' },
 };
 

@@ -85,8 +85,8 @@ export function wordMonth(month: number, luck: Luck, tone: Tone): Wording {
   const { ko, en } = pillarName(luck.pillar);
   const name = MONTH_NAMES[month - 1];
   const subject = {
-    ko: `${month}월 초에 시작된 ${ko}월`,
-    en: `The ${en} month, which began in early ${name},`,
+    ko: `${month}월 초에 시작하는 ${ko}월`,
+    en: `The ${en} month, which starts in early ${name},`,
   };
   return {
     label: { ko: `${month}월 ${ko}월`, en: `${name}, ${en} month` },
