@@ -1,0 +1,180 @@
+import type { Concept } from '../terms';
+import type { Localized } from '../types';
+import type { Definition } from './definition';
+
+export const CONCEPTS: Record<Concept, Definition & { name: Localized }> = {
+  saju: {
+    name: { ko: '사주', en: 'Saju, the four pillars' },
+    hanja: '四柱',
+    ko: '태어난 해, 달, 날, 시각을 각각 두 글자로 적은 네 기둥이에요. 모두 여덟 글자라서 사주팔자라고 불러요. 정해진 운명이 아니라 나를 돌아보는 오래된 언어로 읽어 주세요.',
+    en: 'The year, month, day and hour of your birth, each written as a pillar of two characters. Koreans have long read these eight characters for temperament and timing. Take it as an old language for reflection, not as a fixed fate.',
+  },
+  manseryeok: {
+    name: { ko: '만세력', en: 'The Saju almanac' },
+    hanja: '萬歲曆',
+    ko: '날짜와 시각을 간지와 절기로 바꿔 주는 전통 달력이에요. 사주의 여덟 글자는 풀이하는 사람이 아니라 이 달력이 정해요.',
+    en: 'The manseryeok is the traditional calendar that turns a date and time into characters. It is this calendar, and not the reader, that decides your eight.',
+  },
+  stems: {
+    name: { ko: '천간', en: 'Stems' },
+    hanja: '天干',
+    ko: '기둥의 윗글자로, 갑을병정무기경신임계 열 가지예요. 겉으로 드러나는 생각과 지향을 나타내요.',
+    en: 'The upper character of a pillar. There are ten: each of the five elements in a yang and a yin form. They stand for the aims and attitudes that others can see.',
+  },
+  branches: {
+    name: { ko: '지지', en: 'Branches' },
+    hanja: '地支',
+    ko: '기둥의 아랫글자로, 열두 띠 동물에 해당하는 열두 가지예요. 발 딛고 사는 환경과 생활을 나타내요.',
+    en: 'The lower character of a pillar. There are twelve, one for each zodiac animal. They stand for your surroundings and daily life.',
+  },
+  elements: {
+    name: { ko: '오행', en: 'The five elements' },
+    hanja: '五行',
+    ko: '세상의 기운을 목, 화, 토, 금, 수 다섯으로 나눈 것이에요. 차례로 다음 기운을 낳고, 하나 건너의 기운을 다스려요. 많고 적음은 좋고 나쁨이 아니라 그 사람의 색깔이에요.',
+    en: 'Wood, Fire, Earth, Metal and Water. Each feeds the next and restrains the one after that. Having much or little of one is your colouring, not a good or bad mark.',
+  },
+  yinYang: {
+    name: { ko: '음양', en: 'Yin and yang' },
+    hanja: '陰陽',
+    ko: '같은 기운의 두 얼굴이에요. 양은 밖으로 뻗고 음은 안으로 여물며, 어느 쪽이 더 좋은 것은 아니에요.',
+    en: 'The two faces of every element. Yang reaches outward and yin ripens inward, and neither is better.',
+  },
+  dayMaster: {
+    name: { ko: '일간', en: 'Day master' },
+    hanja: '日干',
+    ko: '태어난 날의 윗글자로, 사주에서 나 자신을 뜻해요. 나머지 글자는 모두 이 글자와의 관계로 읽어요.',
+    en: 'The upper character of your day pillar, which stands for you. Every other character is read by how it relates to this one.',
+  },
+  tenGods: {
+    name: { ko: '십성', en: 'The ten roles' },
+    hanja: '十星',
+    ko: '각 글자가 나에게 어떤 역할을 하는지 열 가지로 나눈 것으로, 십신이라고도 해요. 나와 같은지, 낳는지, 다스리는지와 음양이 같은지로 정해져요.',
+    en: 'The part that each character plays for you, often called the ten gods. It depends on whether the character’s element matches, feeds or restrains yours, or is fed or restrained by it, and on yin and yang.',
+  },
+  hiddenStems: {
+    name: { ko: '지장간', en: 'Hidden stems' },
+    hanja: '支藏干',
+    ko: '지지마다 속에 품고 있는 두세 개의 천간이에요. 겉으로 보이지 않는 잠재력을 뜻하고, 맨 뒤의 글자가 그 지지의 본래 기운이에요.',
+    en: 'Each branch holds two or three stems inside it. They stand for potential that doesn’t show on the surface, and the last one listed is the branch’s main energy.',
+  },
+  lifeStages: {
+    name: { ko: '십이운성', en: 'The twelve stages' },
+    hanja: '十二運星',
+    ko: '내 기운이 각 지지에서 얼마나 차올랐는지를 사람의 한살이에 빗댄 열두 단계예요. 병, 사, 묘 같은 이름은 비유일 뿐 건강이나 수명과는 관계없어요.',
+    en: 'How full your energy is in each branch, pictured as twelve stages of a life. They are only a metaphor, and say nothing about health or length of life.',
+  },
+  relations: {
+    name: { ko: '합과 충', en: 'Bonds and clashes' },
+    hanja: '合沖',
+    ko: '글자끼리 끌어당기거나 부딪치는 관계예요. 합은 묶어 주고 충은 움직이게 하며, 가까이 붙어 있을수록 힘이 커요.',
+    en: 'Certain characters attract each other and others collide. A bond holds things together and a clash sets them moving, more strongly the closer they stand.',
+  },
+  stars: {
+    name: { ko: '신살', en: 'Stars' },
+    hanja: '神殺',
+    ko: '특정한 글자 조합에 붙인 별명이에요. 사주의 큰 틀 위에 개성을 더하는 양념으로 읽어요.',
+    en: 'Nicknames for particular pairings of characters, not stars in the sky. They add flavour to a chart without deciding it.',
+  },
+  voidBranches: {
+    name: { ko: '공망', en: 'Void' },
+    hanja: '空亡',
+    ko: '천간 열 개와 지지 열두 개를 짝지을 때 남는 두 지지로, 일주를 기준으로 찾아요. 채워도 덜 찬 듯해서 더 마음이 가는 자리로 읽어요.',
+    en: 'Ten stems paired with twelve branches leave two branches over, counted from your day pillar. A seat that holds one never feels quite full, so it draws your attention all the more.',
+  },
+  strength: {
+    name: { ko: '신강·신약', en: 'Strength' },
+    hanja: '身強身弱',
+    ko: '나와 같은 기운과 나를 낳는 기운이 사주에서 차지하는 몫이에요. 많으면 신강, 적으면 신약, 알맞으면 중화라고 해요. 체력이나 능력의 우열이 아니라 힘을 쓰는 방식의 차이예요.',
+    en: 'The share of your chart that matches or feeds your own element. A strong chart runs on its own drive, and a gentle one on its surroundings. Neither is better, and it is no measure of body or ability.',
+  },
+  structure: {
+    name: { ko: '격국', en: 'Chart type' },
+    hanja: '格局',
+    ko: '태어난 달의 기운으로 정하는 사주의 기본 틀이에요. 사회에서 어떤 방식으로 제 몫을 하는지 보여 줘요.',
+    en: 'The basic frame of a chart, set by the energy of your birth month. It shows the way in which you tend to make your mark.',
+  },
+  helpfulElement: {
+    name: { ko: '용신', en: 'Helpful element' },
+    hanja: '用神',
+    ko: '사주의 균형을 잡아 주는 오행이에요. 약하면 돕고 강하면 덜어 내는 억부법으로 정하며, 학파에 따라 다르게 보기도 해요. 이 기운이 들어오는 때를 순한 시기로 읽어요.',
+    en: 'The element that balances your chart, by backing a gentle one or tempering a strong one. Times that bring it are read as easier. Other schools may choose it differently.',
+  },
+  season: {
+    name: { ko: '조후', en: 'Birth season' },
+    hanja: '調候',
+    ko: '태어난 계절의 춥고 더움을 살피는 방법이에요. 월지가 계절을 나타내며, 여덟 글자 가운데 영향이 가장 커요.',
+    en: 'The warmth or cold of the season of your birth, as Korea has it. The month branch stands for it, and has the most sway of all your characters.',
+  },
+  storehouse: {
+    name: { ko: '재고', en: 'Money storehouse' },
+    hanja: '財庫',
+    ko: '진, 술, 축, 미는 저마다 한 오행을 거두어 두는 창고예요. 그중 내 재성을 담는 글자를 재고, 곧 재물 창고라고 해요.',
+    en: 'The Dragon, Dog, Ox and Sheep each store one element. The one that stores your money element is your storehouse, a sign of quietly putting things by.',
+  },
+  spousePalace: {
+    name: { ko: '배우자궁', en: 'Partner’s seat' },
+    hanja: '配偶者宮',
+    ko: '나를 뜻하는 일간 바로 아래의 일지예요. 가장 가까운 사람과 어떤 모습으로 지내고 싶은지를 읽어요.',
+    en: 'The branch right under the character that stands for you. It shows how you like to live with the person closest to you.',
+  },
+  spouseStar: {
+    name: { ko: '배우자성', en: 'Partner sign' },
+    hanja: '配偶者星',
+    ko: '어떤 사람에게 끌리는지 보여 주는 글자예요. 전통적으로 여성은 관성, 남성은 재성으로 보며, 없다고 인연이 없는 것은 아니에요.',
+    en: 'The character that shows whom you are drawn to. Tradition takes the duty signs for a woman and the money signs for a man. Lacking one doesn’t mean lacking a partner.',
+  },
+  luckCycle: {
+    name: { ko: '대운', en: 'Ten-year luck cycle' },
+    hanja: '大運',
+    ko: '10년마다 바뀌는 인생의 큰 계절이에요. ‘큰 행운’이라는 뜻이 아니라 누구에게나 있는 흐름이에요. 시작 나이는 생일과 절기 사이의 날수로 정해요.',
+    en: 'The long seasons of a life, each with its own pillar and ten years long. Everyone has them. The age at which they start comes from the days between your birth and a solar term.',
+  },
+  yearLuck: {
+    name: { ko: '세운', en: 'Year luck' },
+    hanja: '歲運',
+    ko: '그해의 간지가 내 사주와 만나 만드는 한 해의 흐름이에요. 1월 1일이 아니라 2월 4일 무렵의 입춘에 바뀌어요.',
+    en: 'How a year’s own pillar meets your chart. The Saju year turns at the start of spring, around 4 February, and not on 1 January.',
+  },
+  monthLuck: {
+    name: { ko: '월운', en: 'Month luck' },
+    hanja: '月運',
+    ko: '그달의 간지가 내 사주와 만나 만드는 한 달의 흐름이에요. 1일이 아니라 매달 4일에서 8일 무렵의 절기에 바뀌어요.',
+    en: 'How a month’s own pillar meets your chart. A Saju month turns at a solar term, around the 4th to the 8th, and not on the 1st.',
+  },
+  dayLuck: {
+    name: { ko: '일진', en: 'Day luck' },
+    hanja: '日辰',
+    ko: '그날의 간지예요. 60일마다 한 바퀴 돌며, 내 사주와 어떻게 만나는지로 하루의 흐름을 읽어요.',
+    en: 'Each day has its own pillar, in a round of sixty. How it meets your chart gives the day its flavour.',
+  },
+  zodiac: {
+    name: { ko: '띠', en: 'Zodiac animal' },
+    hanja: '生肖',
+    ko: '태어난 해의 지지를 동물로 나타낸 것이에요. 사주에서는 설날이 아니라 입춘에 띠가 바뀌어요.',
+    en: 'The branch of your birth year, pictured as an animal. In Saju it changes around 4 February, not at the lunar New Year.',
+  },
+  solarTerm: {
+    name: { ko: '절기', en: 'Solar terms' },
+    hanja: '節氣',
+    ko: '태양의 위치로 한 해를 스물넷으로 나눈 마디예요. 사주의 달은 그중 열두 절기가 드는 순간에, 해는 입춘에 바뀌어요.',
+    en: 'Twenty-four points that divide the year by the sun’s position. Saju months turn at the exact moment of every second one, and the year at the one that starts spring.',
+  },
+  threePillars: {
+    name: { ko: '삼주 풀이', en: 'Three-pillar reading' },
+    hanja: '三柱',
+    ko: '태어난 시각을 모를 때 시주를 빼고 여섯 글자로 읽는 풀이예요. 일간과 큰 흐름은 볼 수 있지만, 시각을 알면 오행의 균형과 용신이 달라질 수 있어요.',
+    en: 'A reading from six characters, without the hour pillar, for when the birth time is unknown. It shows your core character and the broad flow. Knowing the hour could change the balance of elements and the helpful one.',
+  },
+  solarTime: {
+    name: { ko: '지역 시각 보정', en: 'Local mean time' },
+    hanja: '平均太陽時',
+    ko: '한국 표준시는 동경 135도 기준이라 서울의 해보다 32분쯤 빨라요. 이 차이를 보정하는지에 따라, 경계 무렵에 태어난 사람은 만세력마다 시주가 다르게 나와요.',
+    en: 'Clocks follow a time zone, while the sun follows your longitude: in Seoul they differ by about 32 minutes. Calculators disagree on whether to correct for this, so a birth near a two-hour boundary can get different pillars.',
+  },
+  dayBoundary: {
+    name: { ko: '야자시', en: 'When the day turns' },
+    hanja: '夜子時',
+    ko: '자시는 밤 11시에 시작해서, 하루가 그때 바뀐다고 보는 쪽과 자정에 바뀐다고 보는 쪽이 있어요. 뒤쪽이 야자시 방식이고, 밤 11시대에 태어난 사람의 일주가 달라져요.',
+    en: 'The first two-hour period of a Saju day starts at 11 pm. One school turns the day then, and another at midnight, so a birth in that hour gets a different day pillar from each.',
+  },
+};

@@ -1,0 +1,5 @@
+import type { Localized } from '../types';
+
+export interface Definition extends Localized {
+  hanja: string;
+}
