@@ -6,6 +6,7 @@ import type { Stack } from '../support/stack';
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const choice = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
+export const alert = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text });
 export const consentBox = (page: Page) => page.getByRole('checkbox', { name: /만 14세 이상/ });
 
 export async function fillBirth(

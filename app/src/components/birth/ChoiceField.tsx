@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Field, SegmentedControl } from '../ui';
+import { Field, ScrollTarget, SegmentedControl } from '../ui';
 import type { BirthValues } from './birthValues';
 import type { BirthForm } from './useBirthForm';
 
@@ -25,15 +25,21 @@ export function ChoiceField<Name extends Choice>({
   hint,
   bare,
 }: ChoiceFieldProps<Name>): ReactElement {
-  const { field, fieldState } = useController<BirthValues, Choice>({ control: form.control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<BirthValues, Choice>({ control: form.control, name });
   return (
-    <Field label={bare ? undefined : label} hint={hint} error={fieldState.error?.message}>
-      <SegmentedControl
-        label={label}
-        options={Object.entries<string>(options).map(([value, text]) => ({ value, label: text }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </Field>
+    <ScrollTarget ref={ref}>
+      <Field label={bare ? undefined : label} hint={hint} error={fieldState.error?.message}>
+        <SegmentedControl
+          inForm
+          label={label}
+          options={Object.entries<string>(options).map(([key, text]) => ({ value: key, label: text }))}
+          value={value}
+          onChange={onChange}
+        />
+      </Field>
+    </ScrollTarget>
   );
 }

@@ -6,7 +6,8 @@ import { makeStyles } from '../../constants/theme';
 import { useLocalized } from '../../locales';
 import { Field, Icon, Input, ListRow, Notice, Sheet } from '../ui';
 import { refusalOf } from './birthProblems';
-import { findPlaces, PLACES } from './places';
+import { placeName } from './birthWords';
+import { findPlaces } from './places';
 import type { BirthFieldProps } from './useBirthForm';
 
 function PlaceSearch({ onPick }: { onPick: (timeZone: string, longitude?: number) => void }): ReactElement {
@@ -60,17 +61,11 @@ function PlaceSearch({ onPick }: { onPick: (timeZone: string, longitude?: number
 
 export function PlaceField({ form, values }: BirthFieldProps): ReactElement {
   const { t } = useTranslation();
-  const localized = useLocalized();
   const styles = useStyles();
   const [searching, setSearching] = useState(false);
   const { field, fieldState } = useController({ control: form.control, name: 'timeZone' });
 
-  // A profile keeps the zone and the longitude, not the city's name.
-  const place = PLACES.find(
-    ({ timeZone, longitude }) =>
-      timeZone === (values.timeZone || 'Asia/Seoul') && String(longitude) === values.longitude,
-  );
-  const name = place ? localized(place.city) : values.timeZone || t('profile.options.korea');
+  const name = placeName(values) || t('profile.options.korea');
 
   function pick(timeZone: string, longitude?: number): void {
     field.onChange(timeZone);

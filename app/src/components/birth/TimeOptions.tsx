@@ -3,6 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FoldAway, TextField } from '../ui';
 import { valuesOf } from './birthValues';
+import { placeName } from './birthWords';
 import { ChoiceField } from './ChoiceField';
 import { PlaceField } from './PlaceField';
 import type { BirthFieldProps } from './useBirthForm';
@@ -12,9 +13,9 @@ const USUAL = valuesOf();
 export function TimeOptions({ form, values }: BirthFieldProps): ReactElement {
   const { t } = useTranslation();
   const { errors } = useFormState({ control: form.control });
-  const { timeZone, timeMode, dayBoundary } = values;
+  const { timeMode, dayBoundary } = values;
   const changed = [
-    timeZone,
+    placeName(values),
     timeMode !== USUAL.timeMode && t(`profile.options.timeModes.${timeMode}`),
     dayBoundary !== USUAL.dayBoundary && t(`profile.options.dayBoundaries.${dayBoundary}`),
   ].filter(Boolean);

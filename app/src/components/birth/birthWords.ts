@@ -15,6 +15,7 @@ import { currentLocale, i18n } from '../../locales/i18n';
 import { dateIn } from '../ui/datePicker/calendarGrid';
 import { refusalOf, SOUND_BIRTH } from './birthProblems';
 import { birthOf, type BirthValues } from './birthValues';
+import { PLACES } from './places';
 
 function dateName(date: string, calendar: Calendar, t: TFunction): string {
   if (calendar === 'solar') return t('profile.dates.solar', { date: dayjs(date).format('LL') });
@@ -24,6 +25,15 @@ function dateName(date: string, calendar: Calendar, t: TFunction): string {
 
 export function describeBirth({ birthDate, calendar, birthTime }: Birth, t: TFunction): string {
   return `${dateName(birthDate, calendar, t)} · ${birthTime ?? t('profile.noTime')}`;
+}
+
+/** A profile keeps a zone and a longitude, so the city is found again from those. Empty for Korea at large. */
+export function placeName(values: BirthValues): string {
+  const place = PLACES.find(
+    ({ timeZone, longitude }) =>
+      timeZone === (values.timeZone || 'Asia/Seoul') && String(longitude) === values.longitude,
+  );
+  return place?.city[currentLocale()] ?? values.timeZone;
 }
 
 /** As much of the birth as can be read so far, so that a hint need not wait for the other fields. */

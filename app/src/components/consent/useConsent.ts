@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStores } from '../../store/StoreProvider';
+import type { Focusable } from '../ui';
 import type { ConsentBlockProps } from './ConsentBlock';
 
 interface Consent {
@@ -15,6 +17,7 @@ export function useConsent(): Consent {
   const { preferences } = useStores();
   const [needed] = useState(!preferences.consented);
   const [error, setError] = useState(false);
+  const ref = useRef<Focusable>(null);
 
   return {
     needed,
@@ -22,10 +25,14 @@ export function useConsent(): Consent {
       checked: preferences.consented,
       onChange: (consented) => preferences.update({ consented }),
       error,
+      ref,
     },
     confirm() {
-      setError(!preferences.consented);
-      return preferences.consented;
+      if (preferences.consented) return true;
+      setError(true);
+      Keyboard.dismiss();
+      ref.current?.focus();
+      return false;
     },
   };
 }

@@ -25,6 +25,7 @@ export { FoldAway } from './layout/FoldAway';
 export { PageHeading, SectionHeading } from './layout/Headings';
 export { ListRow } from './layout/ListRow';
 export { Screen } from './layout/Screen';
+export { ScrollTarget, type Focusable } from './layout/ScrollingBody';
 export { Moon } from './night/Moon';
 export { NightCard, NightSky } from './night/NightSky';
 export { ScoreRing } from './night/ScoreRing';

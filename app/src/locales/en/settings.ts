@@ -10,7 +10,7 @@ export const settings: Translation<typeof ko> = {
   },
   profiles: '{{count}} saved',
   store: 'Rights store',
-  storeHint: 'Get rights, and see where they went',
+  storeHint: 'Earn, buy and track rights',
   language: 'Language',
   languages: { ko: '한국어', en: 'English' },
   theme: 'Theme',

@@ -5,18 +5,18 @@ export const tellers: Translation<typeof ko> = {
   bigPicture: {
     name: 'Cheongsan',
     specialty: 'Life’s big picture',
-    tone: 'Unhurried and deep',
+    tone: 'Calm and deep',
     greeting: 'No hurry. Let us see where the river runs.',
   },
   love: {
     name: 'Yeonu',
-    specialty: 'Love and relationships',
-    tone: 'Warm and perceptive',
+    specialty: 'Love and dating',
+    tone: 'Warm and gentle',
     greeting: 'Tell me what’s been on your heart.',
   },
   action: {
     name: 'Dojin',
-    specialty: 'Practical action plans',
+    specialty: 'Practical plans',
     tone: 'Clear and direct',
     greeting: 'What to do and when, step by step.',
   },
@@ -28,7 +28,7 @@ export const tellers: Translation<typeof ko> = {
   },
   picker: {
     title: 'Who will you talk to?',
-    hint: 'Each has their own eye and their own voice.',
+    hint: 'Each has their own eye and voice.',
     sajuOf: '{{name}}’s Saju',
     read: 'Saved',
     button: '{{action}} · {{price}}',

@@ -11,7 +11,7 @@ export function TellerFan({ size }: { size: number }): ReactElement {
   const card = { width, height: width / PORTRAIT_RATIO, borderRadius: width / 9 };
 
   return (
-    <View aria-hidden style={[styles.fan, { width: size, height: size * 0.96 }]}>
+    <View aria-hidden style={[styles.fan, { width: size, height: size }]}>
       <Rise distance={48} duration={1100} style={[styles.piece, { top: -size * 0.15 }]}>
         <Moon size={size} />
       </Rise>

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useStores } from '../../store/StoreProvider';
@@ -13,6 +13,9 @@ export const ProfileSetupScreen = observer(function ProfileSetupScreen({
   const { account, profiles } = useStores();
   const { intent, profileId } = route.params ?? {};
   const profile = profiles.byId(profileId);
+  // Whether a new profile is the user's own depends on the others, so the form waits for them.
+  const [hadAccount] = useState(account.user !== null);
+  const loading = hadAccount && profiles.list.value === undefined;
   const missing = profileId !== undefined && !profile;
   const deleted = missing && (profiles.list.value !== undefined || !account.user);
 
@@ -20,7 +23,7 @@ export const ProfileSetupScreen = observer(function ProfileSetupScreen({
     if (deleted && navigation.isFocused()) navigation.goBack();
   }, [deleted, navigation]);
 
-  if (!missing) return <ProfileForm profile={profile} intent={intent} />;
+  if (!loading && !missing) return <ProfileForm profile={profile} intent={intent} />;
   return (
     <Screen>
       <ProfilesFallback />

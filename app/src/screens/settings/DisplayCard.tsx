@@ -15,6 +15,7 @@ export const DisplayCard = observer(function DisplayCard(): ReactElement {
     <Card>
       <Field label={t('settings.language')}>
         <SegmentedControl
+          inForm
           label={t('settings.language')}
           options={LOCALES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
           value={preferences.locale}
@@ -23,6 +24,7 @@ export const DisplayCard = observer(function DisplayCard(): ReactElement {
       </Field>
       <Field label={t('settings.theme')}>
         <SegmentedControl
+          inForm
           label={t('settings.theme')}
           options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
           value={preferences.theme}

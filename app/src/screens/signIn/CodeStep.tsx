@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, CodeInput, Field, PageHeading, TextLink } from '../../components/ui';
+import { Card, CodeInput, Field, PageHeading, Text, TextLink } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import type { SignIn } from './useSignIn';
 
@@ -26,14 +26,13 @@ export function CodeStep({ email, signIn }: { email: string; signIn: SignIn }): 
         </Field>
         <View style={styles.links}>
           <TextLink label={t('signIn.changeEmail')} disabled={busy} onPress={signIn.changeAddress} />
-          <TextLink
-            color="primary"
-            label={
-              secondsToResend > 0 ? t('signIn.resendIn', { count: secondsToResend }) : t('signIn.resend')
-            }
-            disabled={busy || secondsToResend > 0}
-            onPress={signIn.sendCode}
-          />
+          {secondsToResend > 0 ? (
+            <Text variant="caption" color="quiet">
+              {t('signIn.resendIn', { count: secondsToResend })}
+            </Text>
+          ) : (
+            <TextLink color="primary" label={t('signIn.resend')} disabled={busy} onPress={signIn.sendCode} />
+          )}
         </View>
       </Card>
     </>
@@ -45,6 +44,7 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.page,
     paddingHorizontal: spacing.xs,

@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ConsentBlock, useConsent } from '../../components/consent';
 import { AllTellers, Button, EmptyState, Notice, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
@@ -21,7 +20,6 @@ export const SignInScreen = observer(function SignInScreen(props: ScreenProps<'S
 
   function sendCode(): void {
     if (consent.confirm()) signIn.sendCode();
-    else Keyboard.dismiss();
   }
 
   if (arrivedAs?.authId) {

@@ -80,7 +80,7 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   // As high as the face, so that long or large text grows the card and never covers it.
   marks: {
     width: '100%',
-    aspectRatio: 1.3,
+    aspectRatio: 1.2,
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',

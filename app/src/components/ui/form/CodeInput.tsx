@@ -64,5 +64,13 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   current: { borderColor: colors.primary },
   invalid: { backgroundColor: colors.dangerTint },
   // iOS sends no touches to a view whose opacity is under 0.01.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

@@ -10,6 +10,8 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** In a card, where it takes the colour of the text fields. */
+  inForm?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -17,10 +19,11 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  inForm,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, inForm && styles.inForm]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -56,6 +59,7 @@ const useStyles = makeStyles(({ colors, scheme, spacing, radius, sizes }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.track,
   },
+  inForm: { backgroundColor: colors.input },
   target: { flex: 1, minHeight: sizes.field, paddingVertical: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.sm },
   chosen:

@@ -1,24 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../../constants/theme';
 import { NightSky } from '../night/NightSky';
 import { Header, type HeaderProps } from './Header';
 import { KeyboardAvoider } from './KeyboardAvoider';
+import { ScrollingBody, type ScrollingBodyProps } from './ScrollingBody';
 
-interface ScreenProps extends HeaderProps {
+interface ScreenProps extends HeaderProps, ScrollingBodyProps {
   /** False leaves the header out. */
   header?: boolean;
   /** False gives the children the whole body, unpadded, as a list that scrolls by itself needs. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
-  refreshControl?: ScrollViewProps['refreshControl'];
   ground?: 'page' | 'card' | 'night';
   /** Pinned under the body and above the keyboard: the screen's main button. */
   footer?: ReactNode;
-  children: ReactNode;
 }
 
 function NightStatusBar(): ReactNode {
@@ -43,14 +41,9 @@ export function Screen({
     <KeyboardAvoider>
       {header && <Header {...headerProps} />}
       {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
+        <ScrollingBody scrollRef={scrollRef} refreshControl={refreshControl}>
           {children}
-        </ScrollView>
+        </ScrollingBody>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
@@ -71,7 +64,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
   page: { backgroundColor: colors.page },
   card: { backgroundColor: colors.card },
-  body: { flexGrow: 1, gap: spacing.gap, padding: spacing.page, paddingTop: spacing.xs },
   footer: {
     gap: spacing.xs,
     paddingHorizontal: spacing.page,

@@ -56,7 +56,7 @@ export function NightCard({ style, ...props }: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   sky: { backgroundColor: NIGHT_GRADIENT[0], overflow: 'hidden' },
-  backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  backdrop: { position: 'absolute', inset: 0, zIndex: -1, pointerEvents: 'none' },
   gradient: { flex: 1 },
   card: { borderRadius: radius.card, padding: spacing.lg },
 });
