@@ -1,4 +1,101 @@
 import type { saju as ko } from '../ko/saju';
 import type { Translation } from '../translation';
 
-export const saju: Translation<typeof ko> = {};
+export const saju: Translation<typeof ko> = {
+  title: '{{name}}’s Saju',
+  topicTitle: '{{topic}} for {{name}}',
+  identity: '{{pillar}} day · Year of the {{animal}}',
+  ask: 'Ask {{teller}} more',
+  chart: {
+    label: 'Birth chart',
+    stem: '{{reading}}\n{{name}}',
+    branch: '{{reading}}·{{name}}\n{{element}}',
+    stemLabel: '{{place}}: {{name}}',
+    branchLabel: '{{place}}: {{name}}, {{element}}',
+    lit: 'highlighted',
+    unknownHour: 'Time unknown',
+    threePillars: 'Three-pillar reading, without the hour',
+    otherReading: 'Other conventions read this differently',
+    hiddenStems: 'Hidden inside',
+    lifeStages: 'Energy stage',
+    stars: 'Stars and voids',
+    void: 'Void',
+    none: 'None',
+    elements: 'The five elements',
+    elementCount: '{{element}}: {{count}}',
+  },
+  findings: {
+    title: 'What your chart shows',
+    hint: 'Tap one to see its characters',
+    tones: { good: 'In your favour', mixed: 'Cuts both ways', hard: 'Worth watching' },
+    good: 'Good times',
+    hard: 'Go gently',
+    monthFormat: 'MMM YYYY',
+    shortMonthFormat: 'MMM',
+    year: '{{year}}',
+  },
+  glossary: {
+    title: 'What it means',
+    open: 'Explain: {{term}}',
+    failed: 'The glossary didn’t load. Check your connection.',
+  },
+  balance: {
+    title: 'Your chart’s balance',
+    strength: 'Strength',
+    share: '{{score}}% of it backs you',
+    structure: 'Chart type',
+    helpful: 'What helps',
+    element: '{{element}}',
+    void: 'Voids',
+    relations: 'Bonds and clashes',
+    relationsHint: 'How your characters get along',
+    noRelations: 'None of your characters bond or clash: each simply does its own work.',
+    forms: '{{relation}} · {{element}}',
+    character: '{{name}} ({{position}})',
+  },
+  luck: {
+    title: 'The flow of luck',
+    hint: 'Higher is easier',
+    spans: { luckCycle: 'Decades', yearLuck: 'Years', monthLuck: 'Months' },
+    age: 'Age {{age}}',
+    now: 'Now',
+    tones: { good: 'A fair wind', mixed: 'Even going', hard: 'Uphill' },
+  },
+  time: {
+    title: 'How your time was read',
+    solar: 'Date',
+    lunar: 'Lunar date',
+    lunarDate: 'Month {{month}}, day {{day}}, {{year}}',
+    leapDate: 'Leap month {{month}}, day {{day}}, {{year}}',
+    entered: 'Time of birth',
+    corrected: 'Read as',
+    clocks: { korea: 'Korea Standard Time', standard: '{{zone}} standard time', solar: 'local mean time' },
+    dayBoundary: 'The day turns at',
+    boundaries: { zi: '11 pm', midnight: 'midnight' },
+    why: 'Why do calculators disagree?',
+    other: 'The other reading',
+    causes: {
+      summerTime:
+        'You were born during summer time, so we turned the clock back. A calculator that ignores summer time gives this.',
+      historicOffset:
+        'Standard time was different then, so we converted it to today’s. The standard time of that era gives this.',
+      timeMode: 'You were born near the edge of a two-hour period. Reading it by {{clock}} gives this.',
+      dayBoundary:
+        'Schools differ on which day the hour after 11 pm belongs to. Turning the day at {{boundary}} gives this.',
+      nearTerm:
+        'You were born within two minutes of the turn of a Saju month. A slightly different recorded time gives this.',
+      termDay:
+        'The Saju month turned on your birthday, and without a time we assumed noon. A birth on the other side of the turn gives this.',
+    },
+  },
+  topics: {
+    title: 'Go deeper',
+    hint: 'Once read, a topic reopens for free',
+    buy: '{{topic}} in depth, {{count}} rights',
+    reopen: '{{topic}} in depth, reopen for free',
+    showing: '{{topic}} in depth, showing now',
+    states: { reopen: 'Reopen', showing: 'Open' },
+    edited: 'The birth details have changed since this reading. A topic will use the new ones.',
+    deleted: 'This profile was deleted, so it can’t have new topics.',
+  },
+};
