@@ -9,7 +9,7 @@ import { intlClock } from './intlClock';
 import { dayOfLunar, lunarOfDay } from './lunar';
 import { sajuMonthBeginningIn, termOf } from './solarTerms';
 import { KOREA_CHANGES } from './tables.generated';
-import { KOREA } from './zones';
+import { KOREA, clockOf, offsetOfWallTime } from './zones';
 
 const range = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
 const EVERY_DAY = range(dayOfDate('1900-01-01'), dayOfDate('2100-12-31'));
@@ -53,6 +53,23 @@ describe('the tables', () => {
     const { offsetAt } = intlClock('Asia/Seoul');
     const instants = KOREA_CHANGES.flatMap((change) => [change - 1, change, change + 30 * DAY]);
     expect(instants.map(KOREA.offsetAt)).toEqual(instants.map(offsetAt));
+  });
+});
+
+describe('a wall time', () => {
+  it('goes back to the first instant that showed it, in any zone', () => {
+    const zones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
+    fc.assert(
+      fc.property(zones, datesBetween('1900-01-01', '2026-12-31'), fc.nat(DAY), (zone, date, second) => {
+        const clock = clockOf(zone);
+        const instant = dayOfDate(date) * DAY + second;
+        const wallTime = instant + clock.offsetAt(instant);
+        const found = wallTime - offsetOfWallTime(clock, wallTime);
+        expect(found + clock.offsetAt(found)).toBe(wallTime);
+        expect(found).toBeLessThanOrEqual(instant);
+      }),
+      { seed: SEED, numRuns: 2000 },
+    );
   });
 });
 

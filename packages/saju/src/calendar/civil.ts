@@ -20,8 +20,9 @@ const ZERO = '0'.charCodeAt(0);
 export function dayNumber(year: number, month: number, day: number): number {
   const years = month > 2 ? year : year - 1;
   const months = month > 2 ? month - 3 : month + 9;
-  const leapDays = Math.floor(years / 4) - Math.floor(years / 100) + Math.floor(years / 400);
-  return years * 365 + leapDays + Math.floor((153 * months + 2) / 5) + day - DAYS_BEFORE_1970;
+  const centuries = (years / 100) | 0;
+  const leapDays = (years >> 2) - centuries + (centuries >> 2);
+  return years * 365 + leapDays + (((153 * months + 2) / 5) | 0) + day - DAYS_BEFORE_1970;
 }
 
 export function daysInMonth(year: number, month: number): number {

@@ -1,5 +1,5 @@
 import { BirthError } from '../birthError';
-import { DAY, HOUR, dayNumber } from './civil';
+import { DAY, HOUR, dayNumber, splitDate } from './civil';
 import { type Clock, intlClock } from './intlClock';
 import { periodAt } from './search';
 import { KOREA_CHANGES, KOREA_OFFSETS } from './tables.generated';
@@ -49,7 +49,8 @@ export function offsetOfWallTime(clock: Clock, wallTime: number): number {
 }
 
 /** UTC+9 for Korea in every era. Abroad, the smaller of the year's January and July offsets. */
-export function standardOffset(clock: Clock, year: number): number {
+export function standardOffset(clock: Clock, date: string): number {
   if (clock === KOREA) return 9 * HOUR;
+  const { year } = splitDate(date);
   return Math.min(clock.offsetAt(dayNumber(year, 1, 15) * DAY), clock.offsetAt(dayNumber(year, 7, 15) * DAY));
 }

@@ -4,7 +4,7 @@ import { lunarOfDay } from '../calendar/lunar';
 import { sajuMonthAt, sajuMonthBeginningIn, sajuYearOf } from '../calendar/solarTerms';
 import { KOREA, offsetOfWallTime } from '../calendar/zones';
 import { parseSolarDate } from '../input/parseDate';
-import { pillarOfDay, pillarOfMonth, yearPillar } from '../rules/sixty';
+import { SIXTY, dayOrder, monthOrder, yearPillar } from '../rules/sixty';
 import type { LunarDate, Pillar } from '../types';
 
 export function toLunar(solarDate: string): LunarDate {
@@ -14,11 +14,11 @@ export function toLunar(solarDate: string): LunarDate {
 /** The Saju month that begins in a calendar month, given as YYYY-MM. */
 export function monthPillar(yearMonth: string): Pillar {
   const { year, month } = splitDate(parseSolarDate(`${yearMonth}-01`));
-  return pillarOfMonth(sajuMonthBeginningIn(year, month));
+  return SIXTY[monthOrder(sajuMonthBeginningIn(year, month))];
 }
 
 export function dayPillar(date: string): Pillar {
-  return pillarOfDay(dayOfDate(parseSolarDate(date)));
+  return SIXTY[dayOrder(dayOfDate(parseSolarDate(date)))];
 }
 
 /** The pillars in force at noon in Korea. */
@@ -26,5 +26,9 @@ export function pillarsOn(date: string): { year: Pillar; month: Pillar; day: Pil
   const day = dayOfDate(parseSolarDate(date));
   const noon = day * DAY + 12 * HOUR;
   const sajuMonth = sajuMonthAt(noon - offsetOfWallTime(KOREA, noon));
-  return { year: yearPillar(sajuYearOf(sajuMonth)), month: pillarOfMonth(sajuMonth), day: pillarOfDay(day) };
+  return {
+    year: yearPillar(sajuYearOf(sajuMonth)),
+    month: SIXTY[monthOrder(sajuMonth)],
+    day: SIXTY[dayOrder(day)],
+  };
 }

@@ -22,9 +22,11 @@ describe('strength and the helpful element', () => {
   it.each([
     ['too many peers and no officer want an outlet', '甲寅 丁卯 甲寅 乙亥', 'veryStrong', 'fire'],
     ['too many peers want the officer that they have', '庚申 己卯 甲寅 乙亥', 'strong', 'metal'],
-    ['too much resource wants wealth', '壬子 壬子 甲子 甲子', 'veryStrong', 'earth'],
+    ['too much resource wants wealth', '甲寅 丁卯 丁卯 乙巳', 'veryStrong', 'metal'],
     ['too much officer wants resource', '庚申 乙酉 甲申 庚午', 'veryWeak', 'water'],
-    ['too much wealth wants peers', '戊戌 己未 甲戌 己巳', 'veryWeak', 'wood'],
+    ['too much wealth wants peers', '戊戌 丙戌 甲戌 己巳', 'veryWeak', 'wood'],
+    ['metal in a whole fire season wants water', '庚午 辛巳 庚辰 癸未', 'balanced', 'water'],
+    ['strong metal in winter wants fire, not more water', '庚申 己丑 庚申 庚辰', 'strong', 'fire'],
     ['a balanced winter chart wants fire', '己酉 丙子 甲午 丙寅', 'balanced', 'fire'],
   ])('%s', (_, pillars, level, helpfulElement) => {
     expect(balanceOf(placedPillars(fourPillars(pillars)))).toMatchObject({

@@ -27,7 +27,8 @@ export function computeChart(birth: Birth, today: string): Chart {
   const pillars = pillarsAt(moment, sajuMonth);
   const { year, month, day, hour, elements } = pillars;
   const placed = placedPillars(pillars);
-  const { strength, helpfulElement } = balanceOf(placed);
+  const relations = relationsWithin(placed);
+  const { strength, helpfulElement } = balanceOf(placed, relations);
   return {
     year,
     month,
@@ -41,7 +42,7 @@ export function computeChart(birth: Birth, today: string): Chart {
     })),
     hiddenStems: mapPillars(pillars, ({ branch }) => hiddenStemsOf(branch)),
     lifeStages: mapPillars(pillars, ({ branch }) => lifeStageOf(day.stem, branch)),
-    relations: relationsWithin(placed),
+    relations,
     voidBranches: voidBranchesOf(day),
     stars: starsWithin(pillars, placed),
     strength,

@@ -70,7 +70,7 @@ export function luckOf(chart: Chart, { stem, branch }: Pillar): Luck {
   const pillar = { stem, branch };
   const dayMaster = chart.day.stem;
   const relations = relationsWith(placedPillars(chart), pillar);
-  const stars = starsOf(chart, pillar);
+  const stars = [...starsOf(chart, pillar)];
   const isVoid = chart.voidBranches.includes(branch);
   const favour =
     ELEMENT_WEIGHT * (elementFavour(chart, elementOf(stem)) + elementFavour(chart, elementOf(branch))) +

@@ -1,7 +1,7 @@
 import { DAY, splitDate } from '../calendar/civil';
 import { sajuYearOf, termOf } from '../calendar/solarTerms';
 import { isYang } from '../rules/characters';
-import { pillarOfMonth, yearPillar } from '../rules/sixty';
+import { SIXTY, monthOrder, yearPillar } from '../rules/sixty';
 import type { Chart, Gender, LuckCycle } from '../types';
 import type { Moment } from './moment';
 
@@ -14,11 +14,12 @@ export function luckCyclesOf(moment: Moment, sajuMonth: number, gender: Gender):
   const isForward = isYang(yearPillar(sajuYearOf(sajuMonth)).stem) === (gender === 'male');
   const daysToTerm = Math.abs(termOf(isForward ? sajuMonth + 1 : sajuMonth) - moment.instant) / DAY;
   const startAge = Math.max(1, Math.round(daysToTerm / DAYS_PER_YEAR_OF_AGE));
+  const birthOrder = monthOrder(sajuMonth);
   const birthYear = splitDate(moment.solarDate).year;
 
   const cycles: LuckCycle[] = [];
   for (let step = 1; step <= CYCLES; step++) {
-    const { stem, branch } = pillarOfMonth(isForward ? sajuMonth + step : sajuMonth - step);
+    const { stem, branch } = SIXTY[(birthOrder + (isForward ? step : 60 - step)) % 60];
     const age = startAge + (step - 1) * YEARS_IN_CYCLE;
     cycles.push({ stem, branch, startAge: age, startYear: birthYear + age });
   }

@@ -27,42 +27,48 @@ export interface Moment {
   clock: Clock;
   wallOffset: number;
   standardOffset: number;
-  /** Local mean time's. Null abroad, when no longitude was given. */
-  solarOffset: number | null;
+  /** Null abroad, when none was given. */
+  longitude: number | null;
   timeMode: TimeMode;
   dayBoundary: DayBoundary;
 }
 
 const FIRST_DAY = dayNumber(FIRST_YEAR, 1, 1);
+const LAST_DAY = dayNumber(LAST_YEAR, 12, 31);
 const SEOUL_LONGITUDE = 126.978;
 const SECONDS_PER_DEGREE = DAY / 360;
 
-function inFuture(today: string): BirthError {
-  return new BirthError('in-future', `The date is after today in Korea, ${today}.`);
-}
-
 function birthDay(date: string, calendar: Calendar, today: string): number {
-  const { year, month, day } = splitDate(date);
-  if (calendar === 'solar') assertSolarDayExists({ year, month, day });
-  if (year < FIRST_YEAR - 1) throw tooEarly();
-  // A lunar date falls later than the solar date with its figures, so this holds in both calendars.
-  if (date > today || year > LAST_YEAR) throw inFuture(today);
-  const found =
-    calendar === 'solar'
-      ? dayNumber(year, month, day)
-      : dayOfLunar({ year, month, day, leap: calendar === 'lunarLeap' });
-  if (found < FIRST_DAY) throw tooEarly();
-  if (found > dayOfDate(today)) throw inFuture(today);
-  return found;
+  const parts = splitDate(date);
+  if (calendar === 'solar') assertSolarDayExists(parts);
+  if (parts.year < FIRST_YEAR - 1) throw tooEarly();
+
+  const lastDay = Math.min(dayOfDate(today), LAST_DAY);
+  const asSolar = dayNumber(parts.year, parts.month, parts.day);
+  // A lunar date falls after the solar date with its figures, so one that is already too late needs no table.
+  const day =
+    calendar === 'solar' || asSolar > lastDay
+      ? asSolar
+      : dayOfLunar({ ...parts, leap: calendar === 'lunarLeap' });
+  if (day < FIRST_DAY) throw tooEarly();
+  if (day > lastDay) throw new BirthError('in-future', `The date is after today in Korea, ${today}.`);
+  return day;
 }
 
 /** Samoa lies west of Greenwich and keeps Asia's date, so the zone decides the side of the date line. */
 function meanTimeOffset(longitude: number, zoneOffset: number): number {
-  if (!(Math.abs(longitude) <= 180)) {
-    throw new BirthError('longitude-required', 'The longitude must be a number from -180 to 180.');
-  }
   const offset = longitude * SECONDS_PER_DEGREE;
   return offset + Math.round((zoneOffset - offset) / DAY) * DAY;
+}
+
+function longitudeOf({ longitude, timeMode }: Birth, clock: Clock): number | null {
+  if (longitude == null && clock === KOREA) return SEOUL_LONGITUDE;
+  if (longitude == null && timeMode !== 'solar') return null;
+  if (longitude != null && Math.abs(longitude) <= 180) return longitude;
+  throw new BirthError(
+    'longitude-required',
+    "Local mean time needs the birthplace's longitude, from -180 to 180.",
+  );
 }
 
 export function momentOf(birth: Birth, today: string): Moment {
@@ -73,10 +79,6 @@ export function momentOf(birth: Birth, today: string): Moment {
   const time = birth.birthTime === null ? null : parseTime(birth.birthTime);
 
   const clock = clockOf(birth.timeZone);
-  const longitude = birth.longitude ?? (clock === KOREA ? SEOUL_LONGITUDE : null);
-  if (timeMode === 'solar' && longitude === null) {
-    throw new BirthError('longitude-required', "Local mean time abroad needs the birthplace's longitude.");
-  }
   const wallTime = day * DAY + (time === null ? 12 * HOUR : secondsOfTime(time));
   const wallOffset = offsetOfWallTime(clock, wallTime);
   return {
@@ -86,8 +88,8 @@ export function momentOf(birth: Birth, today: string): Moment {
     instant: wallTime - wallOffset,
     clock,
     wallOffset,
-    standardOffset: standardOffset(clock, splitDate(solarDate).year),
-    solarOffset: longitude === null ? null : meanTimeOffset(longitude, wallOffset),
+    standardOffset: standardOffset(clock, solarDate),
+    longitude: longitudeOf(birth, clock),
     timeMode,
     dayBoundary,
   };
@@ -95,6 +97,7 @@ export function momentOf(birth: Birth, today: string): Moment {
 
 /** Seconds on the clock that the day and hour pillars are read from. */
 export function correctedTimeOf(moment: Moment): number {
-  const solarOffset = moment.timeMode === 'solar' ? moment.solarOffset : null;
-  return moment.instant + (solarOffset ?? moment.standardOffset);
+  const { instant, timeMode, longitude } = moment;
+  if (timeMode === 'standard' || longitude === null) return instant + moment.standardOffset;
+  return instant + meanTimeOffset(longitude, moment.wallOffset);
 }

@@ -1,18 +1,23 @@
 import { DAY, HOUR } from '../calendar/civil';
 import { sajuMonthAt, sajuYearOf } from '../calendar/solarTerms';
 import { elementOrderOf } from '../rules/characters';
-import { pillarOfDay, pillarOfHour, pillarOfMonth, yearPillar } from '../rules/sixty';
-import type { Birth, FourPillars, Pillar, Pillars } from '../types';
+import { SIXTY, dayOrder, hourOrder, monthOrder, yearOrder } from '../rules/sixty';
+import type { Birth, FourPillars, Pillars } from '../types';
 import { type Moment, correctedTimeOf, momentOf } from './moment';
 
-function countElements(pillars: (Pillar | null)[]): FourPillars['elements'] {
-  const counts = [0, 0, 0, 0, 0];
-  for (const pillar of pillars) {
-    if (!pillar) continue;
-    counts[elementOrderOf(pillar.stem)]++;
-    counts[elementOrderOf(pillar.branch)]++;
-  }
-  return { wood: counts[0], fire: counts[1], earth: counts[2], metal: counts[3], water: counts[4] };
+/** Each pillar's two elements as a number with four bits for each element, so that tallies add up. */
+const TALLIES = SIXTY.map(
+  ({ stem, branch }) => (1 << (4 * elementOrderOf(stem))) + (1 << (4 * elementOrderOf(branch))),
+);
+
+function countsOf(total: number): FourPillars['elements'] {
+  return {
+    wood: total & 15,
+    fire: (total >> 4) & 15,
+    earth: (total >> 8) & 15,
+    metal: (total >> 12) & 15,
+    water: total >> 16,
+  };
 }
 
 export function pillarsAt(moment: Moment, sajuMonth = sajuMonthAt(moment.instant)): FourPillars {
@@ -20,11 +25,17 @@ export function pillarsAt(moment: Moment, sajuMonth = sajuMonthAt(moment.instant
   const clockTime = correctedTimeOf(moment);
   const dayStart = moment.dayBoundary === 'zi' ? -HOUR : 0;
 
-  const year = yearPillar(sajuYearOf(sajuMonth));
-  const month = pillarOfMonth(sajuMonth);
-  const day = pillarOfDay(isTimed ? Math.floor((clockTime - dayStart) / DAY) : moment.day);
-  const hour = isTimed ? pillarOfHour(clockTime) : null;
-  return { year, month, day, hour, elements: countElements([year, month, day, hour]) };
+  const year = yearOrder(sajuYearOf(sajuMonth));
+  const month = monthOrder(sajuMonth);
+  const day = dayOrder(isTimed ? Math.floor((clockTime - dayStart) / DAY) : moment.day);
+  const hour = hourOrder(clockTime);
+  return {
+    year: SIXTY[year],
+    month: SIXTY[month],
+    day: SIXTY[day],
+    hour: isTimed ? SIXTY[hour] : null,
+    elements: countsOf(TALLIES[year] + TALLIES[month] + TALLIES[day] + (isTimed ? TALLIES[hour] : 0)),
+  };
 }
 
 /** Takes a birth as typed or clean. `today` is Korea's date. Throws a BirthError that names what is wrong. */

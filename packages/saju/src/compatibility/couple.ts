@@ -32,7 +32,7 @@ export interface Partner {
   /** Elements missing from this chart that the other has plenty of. */
   filled: Element[];
   /** The stars that the other's day pillar carries for this chart. */
-  stars: Star[];
+  stars: readonly Star[];
 }
 
 export type Couple = [Partner, Partner];

@@ -2,7 +2,7 @@ import { DAY, HOUR } from '../calendar/civil';
 import { elementFavour, luckOf } from '../chart/luck';
 import { elementOf, isYang } from '../rules/characters';
 import { controlledBy, generates } from '../rules/elements';
-import { pillarOfHour } from '../rules/sixty';
+import { SIXTY, hourOrder } from '../rules/sixty';
 import {
   type Branch,
   type Chart,
@@ -28,7 +28,7 @@ export function charmsOf(chart: Chart, { stem }: Pillar): Pick<Fortune, 'luckyCo
 }
 
 export function goodHoursOf(chart: Chart, day: number): Branch[] {
-  return WAKING_HOURS.map((hour) => luckOf(chart, pillarOfHour(day * DAY + hour * HOUR)))
+  return WAKING_HOURS.map((hour) => luckOf(chart, SIXTY[hourOrder(day * DAY + hour * HOUR)]))
     .sort((a, b) => b.favour - a.favour)
     .slice(0, GOOD_HOURS)
     .map(({ pillar }) => pillar.branch);

@@ -1,4 +1,3 @@
-import { mod } from '../arithmetic';
 import {
   BRANCHES,
   type Branch,
@@ -60,12 +59,14 @@ export function hiddenStemsOf(branch: Branch): Stem[] {
 
 /** A branch goes by its main hidden stem. */
 export function tenGodOf(dayMaster: Stem, character: Stem | Branch): TenGod {
-  const steps = (elementOrderOf(character) - elementOrderOf(dayMaster) + 5) % 5;
-  const polarityDiffers = (orderOf(dayMaster) + MAIN_STEMS[slot(character)]) % 2;
+  const own = orderOf(dayMaster);
+  const other = MAIN_STEMS[slot(character)];
+  const steps = ((other >> 1) - (own >> 1) + 5) % 5;
+  const polarityDiffers = (own + other) % 2;
   return TEN_GODS[steps * 2 + polarityDiffers];
 }
 
 export function lifeStageOf(stem: Stem, branch: Branch): LifeStage {
   const steps = orderOf(branch) - orderOf(BIRTH_BRANCHES[orderOf(stem)]);
-  return LIFE_STAGES[mod(isYang(stem) ? steps : 12 - steps, 12)];
+  return LIFE_STAGES[(isYang(stem) ? 12 + steps : 12 - steps) % 12];
 }

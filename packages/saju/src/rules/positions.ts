@@ -10,9 +10,8 @@ function placed({ stem, branch }: Pillar, position: Position): PlacedPillar {
 
 /** A chart's three or four pillars as a list, year first. */
 export function placedPillars({ year, month, day, hour }: ByPosition<Pillar>): PlacedPillar[] {
-  const pillars = [placed(year, 'year'), placed(month, 'month'), placed(day, 'day')];
-  if (hour) pillars.push(placed(hour, 'hour'));
-  return pillars;
+  if (!hour) return [placed(year, 'year'), placed(month, 'month'), placed(day, 'day')];
+  return [placed(year, 'year'), placed(month, 'month'), placed(day, 'day'), placed(hour, 'hour')];
 }
 
 export function mapPillars<T>(

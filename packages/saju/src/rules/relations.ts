@@ -34,10 +34,14 @@ function pairGrid(kinds: RelationKind[]): Relation[][] {
 }
 
 const STEM_KINDS: RelationKind[] = ['stemCombination', 'stemClash'];
-const STEM_PAIRS = pairGrid(STEM_KINDS);
 const BRANCH_PAIRS = pairGrid(['sixCombination', 'halfTrine', 'clash', 'punishment', 'harm', 'break']);
+/** Each pair of stems has its own grid of branches, so that a look-up joins no lists. Unrelated stems share one. */
+const BY_STEM_PAIR = pairGrid(STEM_KINDS).map((stems) =>
+  stems.length === 0 ? BRANCH_PAIRS : BRANCH_PAIRS.map((branches) => stems.concat(branches)),
+);
 const TRIADS = entriesOf(['trine', 'seasonal']).map(({ relation, orders }): Triad => ({
-  ...relation,
+  kind: relation.kind,
+  element: relation.element,
   branches: orders.reduce((bits, order) => bits | (1 << order), 0),
 }));
 
@@ -48,9 +52,8 @@ export function partOf(kind: RelationKind): 'stem' | 'branch' {
 
 /** The stems' relation, then the branches', weightiest first. A trine or a season takes three, so is never here. */
 export function relationsBetween(a: Pillar, b: Pillar): readonly Relation[] {
-  const stems = STEM_PAIRS[orderOf(a.stem) * 12 + orderOf(b.stem)];
-  const branches = BRANCH_PAIRS[orderOf(a.branch) * 12 + orderOf(b.branch)];
-  return stems.length === 0 ? branches : [...stems, ...branches];
+  const pair = orderOf(a.stem) * 12 + orderOf(b.stem);
+  return BY_STEM_PAIR[pair][orderOf(a.branch) * 12 + orderOf(b.branch)];
 }
 
 function branchBit({ branch }: Pillar): number {
@@ -73,11 +76,11 @@ function isHalfOf(triads: Triad[], { kind, element }: Relation): boolean {
 
 export function relationsWithin(pillars: PlacedPillar[]): Chart['relations'] {
   const triads = triadsAmong(pillars);
-  const relations = triads.map((triad) => ({
-    kind: triad.kind,
-    positions: pillars.filter((pillar) => isIn(triad, pillar)).map(({ position }) => position),
-    element: triad.element,
-  }));
+  const relations: Chart['relations'] = [];
+  for (const triad of triads) {
+    const positions = pillars.filter((pillar) => isIn(triad, pillar)).map(({ position }) => position);
+    relations.push({ kind: triad.kind, positions, element: triad.element });
+  }
   for (let first = 0; first < pillars.length; first++) {
     for (let second = first + 1; second < pillars.length; second++) {
       for (const relation of relationsBetween(pillars[first], pillars[second])) {

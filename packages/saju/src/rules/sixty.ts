@@ -19,22 +19,26 @@ export function cycleOrderOf({ stem, branch }: Pillar): number {
   return mod(6 * orderOf(stem) - 5 * orderOf(branch), 60);
 }
 
-/** The pillar of the Saju year that begins at that year's 입춘. */
-export function yearPillar(year: number): Pillar {
-  return SIXTY[mod(year - FIRST_YEAR_OF_CYCLE, 60)];
+export function yearOrder(sajuYear: number): number {
+  return mod(sajuYear - FIRST_YEAR_OF_CYCLE, 60);
 }
 
-export function pillarOfMonth(sajuMonth: number): Pillar {
-  return SIXTY[mod(sajuMonth - FIRST_MONTH_OF_CYCLE, 60)];
+export function monthOrder(sajuMonth: number): number {
+  return mod(sajuMonth - FIRST_MONTH_OF_CYCLE, 60);
 }
 
-export function pillarOfDay(day: number): Pillar {
-  return SIXTY[mod(day - FIRST_DAY_OF_CYCLE, 60)];
+export function dayOrder(day: number): number {
+  return mod(day - FIRST_DAY_OF_CYCLE, 60);
 }
 
 /** Takes seconds on the corrected clock. 子 begins at 23:00, and belongs to the coming day. */
-export function pillarOfHour(clockTime: number): Pillar {
-  return SIXTY[mod(Math.floor((clockTime + HOUR - FIRST_DAY_OF_CYCLE * DAY) / (2 * HOUR)), 60)];
+export function hourOrder(clockTime: number): number {
+  return mod(Math.floor((clockTime + HOUR - FIRST_DAY_OF_CYCLE * DAY) / (2 * HOUR)), 60);
+}
+
+/** The pillar of the Saju year that begins at that year's 입춘. */
+export function yearPillar(year: number): Pillar {
+  return SIXTY[yearOrder(year)];
 }
 
 /** 공망: the two branches that the ten stems never reach in a pillar's run of ten. */
