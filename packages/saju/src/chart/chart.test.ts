@@ -26,7 +26,7 @@ describe('strength and the helpful element', () => {
     ['too much officer wants resource', '庚申 乙酉 甲申 庚午', 'veryWeak', 'water'],
     ['too much wealth wants peers', '戊戌 丙戌 甲戌 己巳', 'veryWeak', 'wood'],
     ['metal in a whole fire season wants water', '庚午 辛巳 庚辰 癸未', 'balanced', 'water'],
-    ['strong metal in winter wants fire, not more water', '庚申 己丑 庚申 庚辰', 'strong', 'fire'],
+    ['strong metal in winter wants fire, not more water', '庚申 己丑 庚申 庚辰', 'veryStrong', 'fire'],
     ['a balanced winter chart wants fire', '己酉 丙子 甲午 丙寅', 'balanced', 'fire'],
   ])('%s', (_, pillars, level, helpfulElement) => {
     expect(balanceOf(placedPillars(fourPillars(pillars)))).toMatchObject({
