@@ -17,6 +17,7 @@ export const saju: Translation<typeof ko> = {
     threePillars: 'Three-pillar reading, without the hour',
     otherReading: 'Other conventions read this differently',
     hiddenStems: 'Hidden inside',
+    hiddenStem: '{{element}}',
     lifeStages: 'Energy stage',
     stars: 'Stars and voids',
     void: 'Void',
@@ -41,7 +42,6 @@ export const saju: Translation<typeof ko> = {
   },
   balance: {
     title: 'Your chart’s balance',
-    strength: 'Strength',
     share: '{{score}}% of it backs you',
     structure: 'Chart type',
     helpful: 'What helps',
@@ -51,7 +51,8 @@ export const saju: Translation<typeof ko> = {
     relationsHint: 'How your characters get along',
     noRelations: 'None of your characters bond or clash: each simply does its own work.',
     forms: '{{relation}} · {{element}}',
-    character: '{{name}} ({{position}})',
+    stem: '{{element}}',
+    branch: '{{name}}',
   },
   luck: {
     title: 'The flow of luck',

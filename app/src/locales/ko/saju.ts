@@ -14,6 +14,7 @@ export const saju = {
     threePillars: '시주를 뺀 삼주 풀이',
     otherReading: '기준에 따라 달라지는 글자가 있어요',
     hiddenStems: '지장간',
+    hiddenStem: '{{reading}}',
     lifeStages: '십이운성',
     stars: '신살 · 공망',
     void: '공망',
@@ -38,7 +39,6 @@ export const saju = {
   },
   balance: {
     title: '사주의 균형',
-    strength: '기운의 세기',
     share: '나를 돕는 기운 {{score}}%',
     structure: '격국',
     helpful: '용신',
@@ -48,7 +48,8 @@ export const saju = {
     relationsHint: '글자끼리 당기고 부딪치는 관계',
     noRelations: '서로 묶이거나 부딪치는 글자가 없는 담백한 사주예요.',
     forms: '{{relation}} · {{element}}',
-    character: '{{place}} {{name}}',
+    stem: '{{name}}',
+    branch: '{{name}}',
   },
   luck: {
     title: '운의 흐름',

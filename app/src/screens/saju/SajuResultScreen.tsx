@@ -1,6 +1,41 @@
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ConversationFallback } from '../../components/chat';
+import { Button, Screen } from '../../components/ui';
+import { useConversation } from '../../helpers/hooks/useConversation';
+import type { ScreenProps } from '../../navigation/types';
+import { SajuResultView } from './SajuResultView';
 
-export function SajuResultScreen(): ReactElement {
-  return <View />;
-}
+export const SajuResultScreen = observer(function SajuResultScreen({
+  route,
+  navigation,
+}: ScreenProps<'SajuResult'>): ReactElement {
+  const { t } = useTranslation();
+  const conversation = useConversation(route.params.sessionId);
+  const { session } = conversation;
+  const facts = session?.facts;
+
+  if (!session || facts?.kind !== 'saju') {
+    return (
+      <Screen title={t('common.sessionTypes.saju')}>
+        <ConversationFallback conversation={conversation} />
+      </Screen>
+    );
+  }
+
+  const { name } = facts;
+  const title = session.topic
+    ? t('saju.topicTitle', { name, topic: t(`common.topics.${session.topic}`) })
+    : t('saju.title', { name });
+  const ask = t('saju.ask', { teller: t(`tellers.${session.tellerId}.name`) });
+
+  return (
+    <Screen
+      title={title}
+      footer={<Button label={ask} onPress={() => navigation.navigate('Chat', route.params)} />}
+    >
+      <SajuResultView key={session.id} conversation={conversation} session={session} facts={facts} />
+    </Screen>
+  );
+});
