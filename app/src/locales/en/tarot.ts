@@ -1,4 +1,63 @@
 import type { tarot as ko } from '../ko/tarot';
 import type { Translation } from '../translation';
 
-export const tarot: Translation<typeof ko> = {};
+export const tarot: Translation<typeof ko> = {
+  heading: 'What will you ask the cards?',
+  question: 'Your question',
+  placeholder: 'One thing that is on your mind',
+  questionMissing: 'Write a question, or pick one below.',
+  questionTooLong: 'A question can have up to {{max}} characters.',
+  spreadHint: 'Your question decides what each card stands for.',
+  examplesTitle: 'Or try one of these',
+  examples: {
+    heart: 'Should I text first?',
+    relationship: 'How do they feel about me?',
+    choice: 'Stay, or change jobs?',
+    timing: 'When will I meet someone?',
+    money: 'How is my money luck?',
+    flow: 'What does this week hold?',
+  },
+  shuffle: 'Shuffle the cards',
+  costNote: 'Draw first. The reading costs {{count}} rights.',
+  deck: 'The deck, fanned out. Swipe sideways for more',
+  faceDown: 'Draw card {{number}} of {{total}}',
+  pickForMe: 'Pick one for me',
+  notDrawn: 'Not drawn yet',
+  upright: 'Upright',
+  reversed: 'Reversed',
+  offline: 'You can draw cards once you’re back online.',
+  read: 'Read my cards · {{count}} rights',
+  meanings: 'What each card means',
+  meaningsHint: 'Tap to look closer',
+  ask: 'Ask {{teller}} more',
+  prompts: {
+    bigPicture: {
+      welcome: 'Set down the question you have carried longest.',
+      first: 'Breathe out. Take the card where your hand rests.',
+      second: 'A river never hurries. Now the second.',
+      third: 'One last card.',
+      done: 'All three have settled. Let us read them.',
+    },
+    love: {
+      welcome: 'Whatever you’re feeling, you can tell me.',
+      first: 'Hold your question in mind and choose a card.',
+      second: 'Lovely. Let your heart pick the second too.',
+      third: 'Just one more. Take your time.',
+      done: 'All three are here. Shall we look together?',
+    },
+    action: {
+      welcome: 'The sharper the question, the clearer the answer.',
+      first: 'Three cards. Choose the first.',
+      second: 'Good. Choose the second.',
+      third: 'Last one. Don’t second-guess it.',
+      done: 'That’s all three. Now we make a plan.',
+    },
+    daily: {
+      welcome: 'What’s up? Tiny questions count too!',
+      first: 'All shuffled! Grab the one that winks at you.',
+      second: 'Ooh, that one? Pick another!',
+      third: 'Last one! Go with your gut.',
+      done: 'Got all three! Dying to know, aren’t you?',
+    },
+  },
+};
