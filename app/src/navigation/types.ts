@@ -30,12 +30,13 @@ export type StackParams = {
   TellerPicker: { intent: Intent };
   SajuResult: SessionParams;
   Chat: SessionParams;
-  CompatibilitySetup: undefined;
+  CompatibilitySetup: { mode: 'alone' | 'together' } | undefined;
   CompatibilityResult: SessionParams;
   RoomWaiting: SessionParams;
   Tarot: { tellerId: TellerId };
   TarotResult: SessionParams;
-  Face: { tellerId: TellerId };
+  /** `sessionId` names a failed reading to try again. */
+  Face: { tellerId: TellerId; sessionId?: string };
   FaceResult: SessionParams;
   /** With params, the user came short of `cost` for that purpose, and goes back to it afterwards. */
   RightsStore: (Purpose & { cost: number }) | undefined;

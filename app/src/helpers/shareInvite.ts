@@ -1,0 +1,7 @@
+import type { Session } from '@dalmasil/contract';
+import { i18n } from '../locales';
+import { shareText } from './shareText';
+
+export function shareInvite({ names, room }: Session): Promise<boolean> {
+  return shareText(i18n.t('room.invitation', { name: names[0], url: room?.inviteUrl }));
+}
