@@ -1,5 +1,5 @@
 import { sajuMonthAt } from '../calendar/solarTerms';
-import { hiddenStemsOf, lifeStageOf, tenGodOf } from '../rules/characters';
+import { godsOf, hiddenStemsOf, lifeStageOf, tenGodOf } from '../rules/characters';
 import { type PlacedPillar, mapPillars, placedPillars } from '../rules/positions';
 import { relationsWithin } from '../rules/relations';
 import { voidBranchesOf } from '../rules/sixty';
@@ -36,10 +36,12 @@ export function computeChart(birth: Birth, today: string): Chart {
     hour,
     elements,
     gender: birth.gender,
-    tenGods: mapPillars(pillars, ({ stem, branch }, position) => ({
-      stem: position === 'day' ? 'dayMaster' : tenGodOf(day.stem, stem),
-      branch: tenGodOf(day.stem, branch),
-    })),
+    tenGods: {
+      year: godsOf(day.stem, year),
+      month: godsOf(day.stem, month),
+      day: { stem: 'dayMaster', branch: tenGodOf(day.stem, day.branch) },
+      hour: hour && godsOf(day.stem, hour),
+    },
     hiddenStems: mapPillars(pillars, ({ branch }) => hiddenStemsOf(branch)),
     lifeStages: mapPillars(pillars, ({ branch }) => lifeStageOf(day.stem, branch)),
     relations,

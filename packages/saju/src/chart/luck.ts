@@ -1,5 +1,5 @@
 import { clamp, sum } from '../arithmetic';
-import { elementOf, lifeStageOf, tenGodOf } from '../rules/characters';
+import { elementOf, godsOf, lifeStageOf } from '../rules/characters';
 import { elementSteps } from '../rules/elements';
 import { placedPillars } from '../rules/positions';
 import { type PlacedRelation, relationsWith } from '../rules/relations';
@@ -79,7 +79,7 @@ export function luckOf(chart: Chart, { stem, branch }: Pillar): Luck {
     (isVoid ? VOID_FAVOUR : 0);
   return {
     pillar,
-    tenGods: { stem: tenGodOf(dayMaster, stem), branch: tenGodOf(dayMaster, branch) },
+    tenGods: godsOf(dayMaster, pillar),
     lifeStage: lifeStageOf(dayMaster, branch),
     relations,
     stars,

@@ -5,6 +5,7 @@ import {
   type Element,
   LIFE_STAGES,
   type LifeStage,
+  type Pillar,
   STEMS,
   type Stem,
   TEN_GODS,
@@ -33,6 +34,9 @@ BRANCHES.forEach((branch, order) => {
   MAIN_STEMS[slot(branch)] = orderOf(stems[stems.length - 1]);
 });
 
+const HIDDEN_BY_ORDER = BRANCHES.map((branch) => HIDDEN_STEMS[branch].stems);
+const BIRTH_ORDERS = BIRTH_BRANCHES.map(orderOf);
+
 /** A character's place in STEMS or BRANCHES. */
 export function orderOf(character: Stem | Branch): number {
   return ORDERS[slot(character)];
@@ -54,7 +58,7 @@ export function isYang(character: Stem | Branch): boolean {
 
 /** The main stem comes last. */
 export function hiddenStemsOf(branch: Branch): Stem[] {
-  return HIDDEN_STEMS[branch].stems.slice();
+  return HIDDEN_BY_ORDER[orderOf(branch)].slice();
 }
 
 /** A branch goes by its main hidden stem. */
@@ -66,7 +70,12 @@ export function tenGodOf(dayMaster: Stem, character: Stem | Branch): TenGod {
   return TEN_GODS[steps * 2 + polarityDiffers];
 }
 
+export function godsOf(dayMaster: Stem, { stem, branch }: Pillar): { stem: TenGod; branch: TenGod } {
+  return { stem: tenGodOf(dayMaster, stem), branch: tenGodOf(dayMaster, branch) };
+}
+
 export function lifeStageOf(stem: Stem, branch: Branch): LifeStage {
-  const steps = orderOf(branch) - orderOf(BIRTH_BRANCHES[orderOf(stem)]);
-  return LIFE_STAGES[(isYang(stem) ? 12 + steps : 12 - steps) % 12];
+  const order = orderOf(stem);
+  const steps = orderOf(branch) - BIRTH_ORDERS[order];
+  return LIFE_STAGES[(order % 2 === 0 ? 12 + steps : 12 - steps) % 12];
 }

@@ -16,12 +16,7 @@ export function placedPillars({ year, month, day, hour }: ByPosition<Pillar>): P
 
 export function mapPillars<T>(
   { year, month, day, hour }: ByPosition<Pillar>,
-  read: (pillar: Pillar, position: Position) => T,
+  read: (pillar: Pillar) => T,
 ): ByPosition<T> {
-  return {
-    year: read(year, 'year'),
-    month: read(month, 'month'),
-    day: read(day, 'day'),
-    hour: hour && read(hour, 'hour'),
-  };
+  return { year: read(year), month: read(month), day: read(day), hour: hour && read(hour) };
 }

@@ -16,7 +16,7 @@ const FIRST_MONTH_OF_CYCLE = sajuMonthBeginningIn(1983, 12);
 const FIRST_DAY_OF_CYCLE = dayNumber(1984, 1, 31);
 
 export function cycleOrderOf({ stem, branch }: Pillar): number {
-  return mod(6 * orderOf(stem) - 5 * orderOf(branch), 60);
+  return (60 + 6 * orderOf(stem) - 5 * orderOf(branch)) % 60;
 }
 
 export function yearOrder(sajuYear: number): number {
@@ -43,6 +43,6 @@ export function yearPillar(year: number): Pillar {
 
 /** 공망: the two branches that the ten stems never reach in a pillar's run of ten. */
 export function voidBranchesOf({ stem, branch }: Pillar): Branch[] {
-  const first = mod(orderOf(branch) - orderOf(stem) + 10, 12);
+  const first = (orderOf(branch) - orderOf(stem) + 10) % 12;
   return [BRANCHES[first], BRANCHES[first + 1]];
 }
