@@ -15,6 +15,7 @@ import { Resource } from './Resource';
 
 const RETRY_MS = 60_000;
 
+type Redemption = RouteAnswer<typeof routes.redeemPurchase>;
 type Prices = Awaited<ReturnType<BillingService['listPacks']>>;
 
 /** The phone's store holds a paid purchase until it is finished, and it is finished only on the server's word. */
@@ -50,27 +51,27 @@ export class PurchasesStore {
     }
   }
 
-  /** Redeems every unfinished purchase, and gives the number of rights that they added. */
-  async restore(): Promise<number> {
+  /** Redeems every unfinished purchase. One that fails holds up no other, and this rejects only if all do. */
+  async restore(): Promise<Redemption[]> {
     const { userId, isMember } = this.account;
-    if (!this.billing || !userId || !isMember) return 0;
-    let added = 0;
+    if (!this.billing || !userId || !isMember) return [];
+    const redeemed: Redemption[] = [];
     const failures: unknown[] = [];
     for (const receipt of await this.billing.restore(userId)) {
       await this.redeem(receipt).then(
-        ({ granted }) => (added += granted),
+        (redemption) => redeemed.push(redemption),
         (error: unknown) => failures.push(error),
       );
     }
-    if (added === 0 && failures.length > 0) throw failures[0];
-    return added;
+    if (redeemed.length === 0 && failures.length > 0) throw failures[0];
+    return redeemed;
   }
 
   catchUp(): void {
     this.restore().catch(() => null);
   }
 
-  private async redeem(receipt: Receipt): Promise<RouteAnswer<typeof routes.redeemPurchase>> {
+  private async redeem(receipt: Receipt): Promise<Redemption> {
     const answer = await this.api.call(routes.redeemPurchase, { body: receipt }).catch((error: unknown) => {
       if (!isApiError(error, 'invalid_receipt')) this.retryLater();
       throw error;

@@ -1,4 +1,4 @@
-import { Dialog, Moon, NightCard } from '@dalmasil/app/src/components/ui';
+import { Coin, Dialog, NightCard } from '@dalmasil/app/src/components/ui';
 import { useLocalized } from '@dalmasil/app/src/locales';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -27,7 +27,7 @@ function SimulatedAd({ end }: { end: (completed: boolean) => void }): ReactEleme
       onClose={() => end(false)}
     >
       <NightCard style={styles.picture}>
-        <Moon size={120} />
+        <Coin size={96} />
       </NightCard>
     </Dialog>
   );

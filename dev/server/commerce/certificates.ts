@@ -2,6 +2,10 @@ import { generateKeyPairSync, randomInt } from 'node:crypto';
 import jsrsasign from 'jsrsasign';
 
 const { x509, ocsp } = jsrsasign.KJUR.asn1;
+// The library's published types lack this class.
+const { OCSPResponse } = ocsp as typeof ocsp & {
+  OCSPResponse: new (fields: object) => { getEncodedHex(): string };
+};
 const ALGORITHM = 'SHA256withECDSA';
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
@@ -48,7 +52,7 @@ export function vouchFor(subject: Identity, issuer: Identity): Buffer {
     { extname: 'extKeyUsage', array: ['ocspSigning'] },
   ]);
   const certid = { alg: 'sha256', issuerCert: issuer.certificate, subjectCert: subject.certificate };
-  const answer = new ocsp.OCSPResponse({
+  const answer = new OCSPResponse({
     resstatus: 0,
     restype: 'ocspBasic',
     respid: { name: { str: responder.name } },

@@ -9,7 +9,7 @@ import { useMemberAction } from './useMemberAction';
 /** It stays tappable when done, since only the server knows whether Korea's day has turned. */
 export const CheckInButton = observer(function CheckInButton({ short }: { short?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { connectivity, earning } = useStores();
+  const { account, connectivity, earning } = useStores();
   const { run } = useMemberAction();
   const reward = { count: REWARDS.checkin };
   const [action, done] = short
@@ -24,7 +24,7 @@ export const CheckInButton = observer(function CheckInButton({ short }: { short?
   return (
     <Button
       compact
-      variant={earning.checkedIn ? 'tinted' : 'primary'}
+      variant={account.isMember && !earning.checkedIn ? 'primary' : 'tinted'}
       icon={earning.checkedIn ? 'check' : undefined}
       label={earning.checkedIn ? done : action}
       disabled={!connectivity.online}

@@ -55,7 +55,7 @@ export const rights: Translation<typeof ko> = {
   },
   invite: {
     title: 'Invite a friend',
-    left: 'For each sign-up with your code. {{count}} left this month',
+    left: 'When they sign up\n{{count}} left this month',
     noneLeft: 'You’ve earned all of this month’s invite rights',
     code: 'Your code',
     copy: 'Copy your invite code',

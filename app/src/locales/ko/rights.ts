@@ -49,7 +49,7 @@ export const rights = {
   },
   invite: {
     title: '친구 초대',
-    left: '내 코드로 가입하면 받아요. 이번 달 {{count}}명 남았어요',
+    left: '내 코드로 가입하면 받아요\n이번 달 {{count}}명 남았어요',
     noneLeft: '이번 달 초대 보상을 모두 받았어요',
     code: '내 초대 코드',
     copy: '초대 코드 복사',
@@ -84,7 +84,7 @@ export const rights = {
     more: '더 보기',
     empty: {
       title: '아직 내역이 없어요',
-      message: '이용권을 받거나 쓰면 하나도 빠짐없이 여기에 적어 둘게요.',
+      message: '이용권을 받거나 쓰면 여기에 적어 둘게요.',
       action: '이용권 모으러 가기',
     },
   },

@@ -27,12 +27,14 @@ export const BalanceCard = observer(function BalanceCard({ wanted, link }: Balan
     <NightCard style={styles.card}>
       <BalanceCoin balance={rights} size={44} />
       <View style={styles.words}>
-        <Text variant="figure">{t('common.rights', { count: rights })}</Text>
+        <View style={styles.top}>
+          <Text variant="figure">{t('common.rights', { count: rights })}</Text>
+          <View style={styles.link}>{link}</View>
+        </View>
         <Text variant="caption" color="quiet">
           {outlook(wanted ?? nextGoal(rights))}
         </Text>
       </View>
-      {link}
     </NightCard>
   );
 });
@@ -40,4 +42,14 @@ export const BalanceCard = observer(function BalanceCard({ wanted, link }: Balan
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.page },
   words: { flex: 1, gap: 2 },
+  top: {
+    zIndex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  // The link's 44-point target reaches over the lines around it.
+  link: { marginVertical: -spacing.sm },
 });

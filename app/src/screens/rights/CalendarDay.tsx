@@ -46,6 +46,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.tint,
   },
-  missed: { backgroundColor: colors.track },
+  missed: { backgroundColor: colors.border },
   ahead: { borderWidth: 1, borderColor: colors.border },
 }));

@@ -27,8 +27,11 @@ export const Packs = observer(function Packs({ onBought }: { onBought: () => voi
   }
 
   async function restore(): Promise<string> {
-    const count = await purchases.restore();
-    return count > 0 ? t('rights.earned', { count }) : t('rights.packs.nothingToRestore');
+    const redeemed = await purchases.restore();
+    const count = redeemed.reduce((sum, { granted }) => sum + granted, 0);
+    if (count > 0) return t('rights.earned', { count });
+    const isWaiting = redeemed.some(({ purchase }) => purchase.status === 'pending');
+    return isWaiting ? t('rights.packs.outcomes.pending') : t('rights.packs.nothingToRestore');
   }
 
   function shelf(): ReactElement {
