@@ -1,8 +1,10 @@
 import type { Session, TellerId } from '@dalmasil/contract';
 import { useNavigation } from '@react-navigation/native';
+import { shareInvite } from '../helpers/shareInvite';
 import type { ConversationsStore } from '../store/ConversationsStore';
 import { useStores } from '../store/StoreProvider';
 import type { Intent } from './intent';
+import type { AppNavigation } from './types';
 import { useOpenSession } from './useOpenSession';
 import { usePaidAction } from './usePaidAction';
 
@@ -35,13 +37,24 @@ function startSession(
 
 /** The way to every consultation. Each step adds its choice to the intent and advances it again. */
 export function useFlow(): Flow {
-  const navigation = useNavigation();
+  const navigation = useNavigation<AppNavigation>();
   const { conversations, profiles } = useStores();
   const { run, busy } = usePaidAction();
   const openSession = useOpenSession();
 
+  async function join(token: string, profileId: string): Promise<Session> {
+    try {
+      return await conversations.joinRoom(token, profileId);
+    } catch (error) {
+      // The seat may have gone while the partner typed. Join asks again, and says why.
+      navigation.popTo('Join', { token });
+      throw error;
+    }
+  }
+
   function open(session: Session | undefined): void {
     if (session) openSession(session);
+    if (session?.status === 'waiting') void shareInvite(session);
   }
 
   async function advance(intent: Intent): Promise<void> {
@@ -52,7 +65,7 @@ export function useFlow(): Flow {
     }
     if (!profileId) return navigation.navigate('ProfileSetup', { intent });
     if (intent.kind === 'join') {
-      return open(await run({ item: 'compatRoom' }, () => conversations.joinRoom(intent.token, profileId)));
+      return open(await run({ item: 'compatRoom' }, () => join(intent.token, profileId)));
     }
     if (intent.kind === 'compatSolo' && !intent.partner) return navigation.navigate('CompatibilitySetup');
     if (!tellerId) return navigation.navigate('TellerPicker', { intent: { ...intent, profileId } });

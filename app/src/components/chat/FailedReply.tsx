@@ -35,9 +35,9 @@ export const FailedReply = observer(function FailedReply({
   }
 
   function retry(): void {
-    // The photo was never kept, so a face reading starts over.
+    // The photo was never kept, so a face reading needs it again.
     if (isOpening && session.type === 'face')
-      return navigation.navigate('Face', { tellerId: session.tellerId });
+      return navigation.navigate('Face', { tellerId: session.tellerId, sessionId: session.id });
     const purpose = isOpening
       ? { item: session.type, topic: session.topic ?? undefined }
       : ({ item: 'question' } as const);

@@ -2,7 +2,8 @@ import type { Session } from '@dalmasil/contract';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { shareText } from '../../helpers/shareText';
 import type { LiveMessage } from '../../store/conversation/Transcript';
 import { useStores } from '../../store/StoreProvider';
 import { IconButton } from '../ui';
@@ -22,11 +23,8 @@ export function ReplyActions({ session, message }: { session: Session; message: 
     snackbar.show(t('common.copied'));
   }
 
-  function share(): void {
-    // Most desktop browsers have no share sheet, and those that have one reject when it is dismissed.
-    Share.share({ message: labelledText() }).catch((error: Error) => {
-      if (error.name !== 'AbortError') void copy();
-    });
+  async function share(): Promise<void> {
+    if (!(await shareText(labelledText()))) await copy();
   }
 
   return (

@@ -8,7 +8,6 @@ export const chat: Translation<typeof ko> = {
   yesterday: 'Yesterday',
   typing: '{{teller}} is looking into it',
   queued: 'Next, once the answer above is done',
-  answered: '{{teller}} has answered',
   toLatest: 'Go to the latest message',
   loadOlder: 'Show earlier messages',
   result: {
@@ -102,7 +101,6 @@ export const chat: Translation<typeof ko> = {
       raiseLimit: 'Allow more',
     },
     menu: 'Room menu',
-    myRights: 'Your rights',
     limit: {
       title: 'Questions for {{name}}',
       used: '{{used}} of {{limit}} used',

@@ -5,7 +5,6 @@ export const chat = {
   yesterday: '어제',
   typing: '{{teller, 이/가}} 살펴보고 있어요',
   queued: '앞의 답변이 끝나면 이어서 답해요',
-  answered: '{{teller}}의 답변이 도착했어요',
   toLatest: '최근 메시지로',
   loadOlder: '이전 대화 더 보기',
   result: {
@@ -91,7 +90,6 @@ export const chat = {
       raiseLimit: '횟수 늘리기',
     },
     menu: '방 메뉴',
-    myRights: '내 이용권',
     limit: {
       title: '{{name}}의 질문 횟수',
       used: '{{limit}}번 중 {{used}}번 썼어요',

@@ -1,6 +1,85 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { Finding } from '@dalmasil/saju/types';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EvidenceSheet } from '../../components/chart/EvidenceSheet';
+import { ConversationFallback } from '../../components/chat';
+import { BalanceButton } from '../../components/layouts/BalanceButton';
+import { IconButton, Screen } from '../../components/ui';
+import { useConversation } from '../../helpers/hooks/useConversation';
+import type { ScreenProps } from '../../navigation/types';
+import { useStores } from '../../store/StoreProvider';
+import { ChatTitle } from './ChatTitle';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { ResultCard } from './ResultCard';
+import { RoomMenu } from './RoomMenu';
+import { RoomNotice } from './RoomNotice';
+import { roomViewOf } from './roomView';
+import { useReplyAnnouncement } from './useReplyAnnouncement';
+import { Wallpaper } from './Wallpaper';
 
-export function ChatScreen(): ReactElement {
-  return <View />;
-}
+/** With less height than this, as above a keyboard, the result card gives way to the messages. */
+const ROOMY = 340;
+
+export const ChatScreen = observer(function ChatScreen({
+  route,
+  navigation,
+}: ScreenProps<'Chat'>): ReactElement {
+  const { sessionId } = route.params;
+  const { t } = useTranslation();
+  const { account } = useStores();
+  const conversation = useConversation(sessionId);
+  const { session } = conversation;
+  const [cited, setCited] = useState<Finding | null>(null);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const [roomy, setRoomy] = useState(true);
+  useReplyAnnouncement(conversation);
+
+  const unopened = session !== null && session.status !== 'open';
+  useEffect(() => {
+    if (unopened) navigation.replace('RoomWaiting', { sessionId });
+  }, [unopened, navigation, sessionId]);
+
+  if (!session) {
+    return (
+      <Screen>
+        <ConversationFallback conversation={conversation} />
+      </Screen>
+    );
+  }
+
+  const room = roomViewOf(session, account.userId);
+  const pays = account.isMember && session.ownerId === account.userId;
+  const openMenu = (): void => setMenuOpen(true);
+  const controls = (
+    <>
+      {pays && <BalanceButton compact />}
+      {room && (
+        <IconButton
+          icon="more-horizontal"
+          label={t('chat.room.menu')}
+          onPress={openMenu}
+          style={styles.menu}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen ground="card" scroll={false} title={<ChatTitle session={session} room={room} />} right={controls}>
+      <View style={styles.wall} onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.height >= ROOMY)}>
+        <Wallpaper />
+        {roomy && session.facts && <ResultCard session={session} facts={session.facts} />}
+        <MessageList conversation={conversation} session={session} onCitation={setCited} />
+      </View>
+      {room && <RoomNotice room={room} onMenu={openMenu} />}
+      <Composer session={session} room={room} outbox={conversation.outbox} />
+      <EvidenceSheet finding={cited} facts={session.facts} onClose={() => setCited(null)} />
+      {room && menuOpen && <RoomMenu sessionId={sessionId} room={room} onClose={() => setMenuOpen(false)} />}
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({ wall: { flex: 1 }, menu: { marginRight: -8 } });

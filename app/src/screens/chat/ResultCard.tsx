@@ -1,0 +1,82 @@
+import type { Facts, Session } from '@dalmasil/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, NightCard, ScoreRing, Text, Touchable } from '../../components/ui';
+import { GOLD, radius, spacing } from '../../constants/theme';
+import { useLocalized } from '../../locales';
+import type { AppNavigation } from '../../navigation/types';
+import { RESULT_SCREENS } from '../../navigation/useOpenSession';
+
+const EMBLEM = 48;
+
+function Emblem({ facts }: { facts: Facts }): ReactElement {
+  if (facts.kind === 'compatibility')
+    return <ScoreRing still size={EMBLEM} score={facts.compatibility.score} />;
+  if (facts.kind === 'fortune') return <ScoreRing still size={EMBLEM} score={facts.fortune.score} />;
+  return (
+    <View style={styles.emblem}>
+      <Icon
+        name={({ saju: 'columns', tarot: 'layers', face: 'smile' } as const)[facts.kind]}
+        color="primary"
+      />
+    </View>
+  );
+}
+
+/** Leads from Chat back to what the conversation is about. */
+export function ResultCard({ session, facts }: { session: Session; facts: Facts }): ReactElement {
+  const { t } = useTranslation();
+  const localized = useLocalized();
+  const navigation = useNavigation<AppNavigation>();
+
+  function headline(): string {
+    if (facts.kind === 'saju') return localized(facts.headline);
+    if (facts.kind === 'compatibility') return localized(facts.compatibility.headline);
+    if (facts.kind === 'fortune') return localized(facts.fortune.headline);
+    return facts.kind === 'tarot' ? facts.question : t('chat.result.faceTitle');
+  }
+
+  function open(): void {
+    const screen = RESULT_SCREENS[session.type];
+    const below = navigation.getState().routes.at(-2);
+    const belowId = below?.params && 'sessionId' in below.params && below.params.sessionId;
+    if (!screen) navigation.popTo('Tabs', { screen: 'Fortune' });
+    else if (below?.name === screen && belowId === session.id) navigation.goBack();
+    else navigation.navigate(screen, { sessionId: session.id });
+  }
+
+  return (
+    <Touchable onPress={open} style={styles.target}>
+      <NightCard style={styles.card}>
+        <Emblem facts={facts} />
+        <View style={styles.words}>
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.headline}>
+            {headline()}
+          </Text>
+          <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.3}>
+            {t(`chat.result.${facts.kind}`)}
+          </Text>
+        </View>
+        <Icon name="chevron-right" />
+      </NightCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { marginHorizontal: spacing.gap, marginVertical: spacing.sm },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.gap },
+  words: { flex: 1 },
+  headline: { fontSize: 16, lineHeight: 22 },
+  emblem: {
+    width: EMBLEM,
+    height: EMBLEM,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: GOLD,
+  },
+});
