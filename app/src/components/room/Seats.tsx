@@ -45,7 +45,7 @@ export function Seats({ inviter, tellerId, vacancy }: SeatsProps): ReactElement 
             <Text variant="label">{t(`tellers.${tellerId}.name`)}</Text>
           </>
         ) : (
-          <Moon size={SEAT} />
+          <Moon size={HOST} />
         )}
       </View>
       <Seat name={vacancy}>

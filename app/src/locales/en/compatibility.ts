@@ -25,10 +25,8 @@ export const compatibility: Translation<typeof ko> = {
   parts: { attraction: 'Attraction', home: 'Home life', balance: 'Balance', conversation: 'Conversation' },
   links: {
     title: 'Where your charts meet',
-    count: '{{number}} of {{total}}',
     end: '{{name}}’s {{place}}',
-    previous: 'Previous link',
-    next: 'Next link',
+    hint: 'Tap one to light it up',
     none: 'Nothing in your charts binds or clashes, which leaves each of you room to be yourself.',
   },
   findings: 'Why it reads this way',
