@@ -7,6 +7,8 @@ import { AccountStore } from './AccountStore';
 import { ConnectivityStore } from './ConnectivityStore';
 import { ConversationsStore } from './ConversationsStore';
 import { EarningStore } from './EarningStore';
+import { FortuneStore } from './FortuneStore';
+import { HistoryStore } from './HistoryStore';
 import { LedgerStore } from './LedgerStore';
 import { PreferencesStore } from './PreferencesStore';
 import { ProfilesStore } from './ProfilesStore';
@@ -27,6 +29,8 @@ export class RootStore {
   readonly earning: EarningStore;
   readonly purchases: PurchasesStore;
   readonly ledger: LedgerStore;
+  readonly fortunes: FortuneStore;
+  readonly history: HistoryStore;
 
   constructor(
     readonly services: AppServices,
@@ -48,6 +52,8 @@ export class RootStore {
     this.earning = new EarningStore(api, cache, this.account, this.config, services.ads);
     this.purchases = new PurchasesStore(api, cache, this.account, this.config, services.billing);
     this.ledger = new LedgerStore(api, cache, this.account);
+    this.fortunes = new FortuneStore(api, cache, this.account, this.profiles);
+    this.history = new HistoryStore(api, cache, this.account);
   }
 
   /** Resolves once the first screen can be drawn, which needs no network. */
@@ -59,6 +65,10 @@ export class RootStore {
       () => this.connectivity.active && (this.account.userId ?? 'signed out'),
       (active) => active && this.catchUp(),
     );
+    reaction(
+      () => this.fortunes.day,
+      () => this.catchUp(),
+    );
   }
 
   private catchUp(): void {
@@ -66,6 +76,8 @@ export class RootStore {
     if (!this.account.user) return;
     void this.account.refresh();
     void this.profiles.list.load();
+    void this.fortunes.refresh();
+    void this.history.refresh();
     void this.conversations.prune();
     void this.earning.summary.load();
     this.purchases.catchUp();

@@ -1,1 +1,61 @@
-export const history = {} as const;
+export const history = {
+  titles: {
+    saju: '{{name}}의 사주',
+    sajuDeep: '{{name}}의 {{topic}}운',
+    compatSolo: '{{name, 와/과}} {{other}}의 궁합',
+    compatRoom: '{{name, 와/과}} 함께 보는 궁합',
+    fortune: '{{name}}의 운세',
+  },
+  line: '{{teller}}: {{preview}}',
+  states: {
+    waiting: '{{teller}} · 상대를 기다리고 있어요',
+    closed: '{{teller}} · 닫힌 방이에요',
+    open: '{{teller}} · 열어서 풀이를 확인하세요',
+  },
+  groups: { today: '오늘', yesterday: '어제', week: '지난 7일' },
+  formats: { month: 'YYYY년 M월', day: 'M월 D일', weekday: 'dddd' },
+  search: { open: '기록 검색', close: '검색 닫기', label: '검색어', placeholder: '이름이나 대화 내용' },
+  filters: {
+    type: '종류',
+    all: '전체',
+    teller: '상담사',
+    anyTeller: '모든 상담사',
+    tellerNow: '상담사 고르기, 지금은 {{teller}}',
+  },
+  edit: '편집',
+  done: '완료',
+  deleteRow: '{{title}} 삭제',
+  leave: '나가기',
+  leaveRow: '{{title}} 나가기',
+  deleted: '대화를 삭제했어요',
+  left: '방에서 나왔어요',
+  deleteFailed: '삭제하지 못해서 기록에 되돌려 놓았어요.',
+  rooms: {
+    owner: {
+      title: '이 방을 삭제할까요?',
+      message: '함께한 상대도 이 방과 대화를 더는 볼 수 없어요.',
+    },
+    waiting: {
+      title: '초대를 취소하고 삭제할까요?',
+      message: '보낸 링크로는 더 이상 들어올 수 없어요. 쓴 이용권은 돌려드려요.',
+    },
+    partner: {
+      title: '이 방에서 나갈까요?',
+      message: '내 기록에서만 사라져요. 초대한 사람에게는 내가 쓴 메시지까지 대화가 그대로 남아요.',
+    },
+  },
+  empty: {
+    title: '아직 나눈 이야기가 없어요',
+    message: '상담을 받으면 여기에 모아 둘게요. 언제든 이어서 물어보세요.',
+    action: '상담하러 가기',
+  },
+  noMatch: {
+    title: '찾는 기록이 없어요',
+    message: '다른 말로 찾거나 조건을 풀어 보세요.',
+    action: '전체 기록 보기',
+  },
+  notSaved: { title: '이 기기에 저장된 기록이 없어요', message: '다시 연결되면 바로 불러올게요.' },
+  savedOnly: '이 기기에 저장된 기록만 보여요.',
+  stale: '최신 기록을 불러오지 못했어요.',
+  olderFailed: '이전 기록을 불러오지 못했어요.',
+} as const;

@@ -1,0 +1,28 @@
+import { pillarName } from '@dalmasil/saju/terms';
+import { type Branch, BRANCHES, type Fortune } from '@dalmasil/saju/types';
+import dayjs from 'dayjs';
+import { currentLocale, i18n } from '../../locales/i18n';
+import type { Period } from '../../store/FortuneStore';
+
+/** A day of this year goes without its year. */
+export function periodName({ scope, date }: Period, today: string): string {
+  const format = scope === 'day' && !dayjs(date).isSame(today, 'year') ? 'dayOfYear' : scope;
+  return dayjs(date).format(i18n.t(`fortune.formats.${format}`));
+}
+
+export function periodWithPillar(fortune: Fortune, today: string): string {
+  const pillar = pillarName(fortune.pillar)[currentLocale()];
+  return `${periodName(fortune, today)} · ${i18n.t(`fortune.pillar.${fortune.scope}`, { pillar })}`;
+}
+
+function onClock(hour: number): [number, string] {
+  return [hour % 12, i18n.t(hour % 24 < 12 ? 'fortune.hours.am' : 'fortune.hours.pm')];
+}
+
+/** The first branch begins at 23:00, and each lasts two hours. */
+export function hoursOf(branch: Branch): string {
+  const start = 23 + 2 * BRANCHES.indexOf(branch);
+  const [from, fromHalf] = onClock(start);
+  const [to, toHalf] = onClock(start + 2);
+  return i18n.t(`fortune.hours.${fromHalf === toHalf ? 'within' : 'across'}`, { from, fromHalf, to, toHalf });
+}

@@ -1,0 +1,47 @@
+import type { SessionSummary } from '@dalmasil/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TellerAvatar, Text, Touchable } from '../../components/ui';
+import type { TouchableProps } from '../../components/ui/buttons/Touchable';
+import { spacing } from '../../constants/theme';
+import { lastLineOf } from './sessionWords';
+
+interface SessionRowProps extends Omit<TouchableProps, 'children'> {
+  session: SessionSummary;
+  title: string;
+  time: string;
+}
+
+export function SessionRow({ session, title, time, style, ...props }: SessionRowProps): ReactElement {
+  return (
+    <Touchable style={[styles.row, style]} {...props}>
+      <TellerAvatar tellerId={session.tellerId} size={48} />
+      <View style={styles.words}>
+        <View style={styles.head}>
+          <Text variant="strong" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="caption" color="quiet">
+            {time}
+          </Text>
+        </View>
+        <Text variant="caption" color="quiet" numberOfLines={1}>
+          {lastLineOf(session)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.gap,
+  },
+  words: { flex: 1, gap: 2 },
+  head: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import { LIMITS, type Page, type RouteInput, routes, type SessionSummary } from '@dalmasil/contract';
+import { when } from 'mobx';
+import type { ApiClient } from '../../services/api/ApiClient';
+import type { Shelf } from '../../services/cache/Cache';
+import { Resource } from '../Resource';
+
+const IDS_PER_CHECK = 1_000;
+
+export type Sessions = Page<SessionSummary>;
+export type ListQuery = Omit<RouteInput<typeof routes.listSessions>['query'], 'cursor' | 'limit'>;
+
+function without(sessions: SessionSummary[], ids: string[]): SessionSummary[] {
+  const unwanted = new Set(ids);
+  return sessions.filter(({ id }) => !unwanted.has(id));
+}
+
+function idsOf(sessions: SessionSummary[]): string[] {
+  return sessions.map(({ id }) => id);
+}
+
+function joined(newer: Sessions, older: Sessions): Sessions {
+  return { items: [...newer.items, ...without(older.items, idsOf(newer.items))], next: older.next };
+}
+
+/** The sessions that answer one query, newest first, as far down as they have been read. */
+export class SessionList {
+  readonly sessions: Resource<Sessions>;
+  private hasRead = false;
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly query: ListQuery,
+    shelf: Shelf<Sessions>,
+  ) {
+    this.sessions = new Resource(shelf, 'newest', () => this.readAgain());
+  }
+
+  async loadOlder(): Promise<void> {
+    const cursor = this.sessions.value?.next;
+    if (!cursor) return;
+    const older = await this.page(cursor);
+    await when(() => !this.sessions.loading);
+    const held = this.sessions.value;
+    if (held?.next === cursor) this.sessions.set(joined(held, older));
+  }
+
+  drop(id: string): void {
+    const held = this.sessions.value;
+    if (held) this.sessions.set({ ...held, items: without(held.items, [id]) });
+  }
+
+  private page(cursor?: string): Promise<Sessions> {
+    return this.api.call(routes.listSessions, {
+      query: { ...this.query, cursor, limit: LIMITS.maxPageSize },
+    });
+  }
+
+  /** Rows from the cache may be of any age, so they are all read again. After that, the first page will do. */
+  private async readAgain(): Promise<Sessions> {
+    const held = this.sessions.value ?? { items: [], next: null };
+    let fresh = await this.page();
+    while (!this.hasRead && fresh.next && fresh.items.length < held.items.length) {
+      fresh = joined(fresh, await this.page(fresh.next));
+    }
+    const below = await this.heldBelow(fresh, held);
+    this.hasRead = true;
+    return below.length > 0 ? joined(fresh, { items: below, next: held.next }) : fresh;
+  }
+
+  /** The held rows that go on from the fresh ones with no gap, so that a reader far down keeps their place. */
+  private async heldBelow(fresh: Sessions, held: Sessions): Promise<SessionSummary[]> {
+    if (!fresh.next || !this.hasRead) return [];
+    const last = fresh.items[fresh.items.length - 1];
+    const seam = held.items.findIndex(({ id, updatedAt }) => id === last.id && updatedAt === last.updatedAt);
+    const below = seam < 0 ? [] : held.items.slice(seam + 1);
+    const missing: string[] = [];
+    for (let from = 0; from < below.length; from += IDS_PER_CHECK) {
+      const ids = idsOf(below.slice(from, from + IDS_PER_CHECK));
+      missing.push(...(await this.api.call(routes.findMissingSessions, { body: { ids } })).ids);
+    }
+    return without(below, missing);
+  }
+}
