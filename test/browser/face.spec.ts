@@ -173,13 +173,20 @@ test('a failed reading is refunded, and the photo can be sent again to the same 
   expect(await member.rights()).toBe(2);
 
   stack.model.always(fails());
-  await button(page, 'Send the photo again').click();
-  await sendPhoto(page);
+  await button(page, 'Send it again · 2 rights').click();
+  await expect(page.getByText('The reading didn’t come')).toBeVisible();
+  await expect(button(page, '2 rights')).toBeVisible();
+
+  const halfway = stack.model.hold();
+  await button(page, 'Send it again · 2 rights').click();
+  await halfway.say('A broad brow. And then ');
+  await expect(page.getByText('A broad brow.')).toBeVisible();
+  await halfway.cut();
   await expect(page.getByText('We never keep photos')).toBeVisible();
   expect(await member.rights()).toBe(2);
 
   stack.model.always(says(DEFAULT_REPLY));
-  await button(page, 'Send the photo again').click();
+  await button(page, 'Try again').click();
   await sendPhoto(page);
   await expect(page.getByText(DEFAULT_REPLY)).toBeVisible();
   expect(await member.rights()).toBe(0);

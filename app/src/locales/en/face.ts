@@ -9,12 +9,21 @@ export const face: Translation<typeof ko> = {
     },
     preparing: { title: 'Preparing your photo', hint: 'Making it smaller and removing its location.' },
     checking: { title: 'Looking for a face', hint: 'This check stays on your device.' },
-    ready: { title: 'There you are', hint: 'We found one face. Nothing has been sent yet.' },
+    ready: { title: 'There you are', hint: 'We found one face. Nothing is sent yet.' },
     refused: { title: 'Show one face clearly' },
+    sending: { title: 'Reading your face', hint: 'A careful look, from forehead to chin.' },
+    failed: {
+      title: 'The reading didn’t come',
+      hint: 'Your rights are back. You can send this photo again.',
+    },
+    unsupported: {
+      title: 'Photos can’t be read right now',
+      hint: 'It isn’t your photo: the AI model in use doesn’t accept images. Your rights are back, and Saju and tarot still work.',
+    },
     unreadable: { title: 'We can’t open that photo', hint: 'Choose another, or take a new one.' },
   },
-  foundNone: 'We found no face. Nothing was sent or charged.',
-  foundSeveral: 'We found {{count}} faces. Nothing was sent or charged.',
+  foundNone: 'We found no face.\nNothing was sent or charged.',
+  foundSeveral: 'We found {{count}} faces.\nNothing was sent or charged.',
   terms: {
     title: 'What happens to your photo',
     sent: 'It goes to the AI provider below, without its location, only to write your reading.',
@@ -42,7 +51,7 @@ export const face: Translation<typeof ko> = {
   },
   openSettings: 'Open Settings',
   map: 'The three courts and five features',
-  mapHint: 'A drawing, not your face. Tap any part to learn about it.',
+  mapHint: 'A drawing, not your face. Tap any part.',
   regions: {
     upper: {
       name: 'Upper',
@@ -94,7 +103,6 @@ export const face: Translation<typeof ko> = {
     },
   },
   photoGone: 'Your photo is gone from this app and our server. Follow-up answers draw on this reading.',
-  takesNoImages: 'It isn’t your photo: the AI model in use doesn’t accept images. Saju and tarot still work.',
-  sendAgain: 'Send the photo again',
+  sendAgain: 'Send it again',
   ask: 'Ask {{teller}} more',
 };

@@ -24,17 +24,17 @@ export const FaceResultScreen = observer(function FaceResultScreen({
     );
   }
 
-  const { id: sessionId, tellerId } = session;
+  const map = (
+    <NightCard>
+      <FaceMap />
+    </NightCard>
+  );
   if (opening?.info.status === 'failed') {
-    const chooseAgain = (): void => navigation.navigate('Face', { tellerId, sessionId });
-    const takesNoImages = opening.info.failure === 'images_unsupported';
     return (
-      <Screen
-        title={title}
-        footer={<Button icon="image" label={t('face.sendAgain')} onPress={chooseAgain} />}
-      >
-        <ReadingCard conversation={conversation} onRetry={chooseAgain} />
-        <Notice message={t(takesNoImages ? 'face.takesNoImages' : 'errors.codes.photo_required')} />
+      <Screen title={title}>
+        <ReadingCard conversation={conversation} />
+        <Notice icon="shield" message={t('errors.codes.photo_required')} />
+        {map}
       </Screen>
     );
   }
@@ -44,14 +44,12 @@ export const FaceResultScreen = observer(function FaceResultScreen({
       title={title}
       footer={
         <Button
-          label={t('face.ask', { teller: t(`tellers.${tellerId}.name`) })}
-          onPress={() => navigation.navigate('Chat', { sessionId }, { pop: true })}
+          label={t('face.ask', { teller: t(`tellers.${session.tellerId}.name`) })}
+          onPress={() => navigation.navigate('Chat', route.params, { pop: true })}
         />
       }
     >
-      <NightCard>
-        <FaceMap />
-      </NightCard>
+      {map}
       <ReadingCard conversation={conversation} />
       {opening?.info.status === 'done' && <Notice icon="shield" message={t('face.photoGone')} />}
     </Screen>

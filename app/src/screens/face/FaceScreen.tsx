@@ -1,42 +1,27 @@
-import { routes } from '@dalmasil/contract';
 import { openSettings } from 'expo-linking';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
 import { Dialog, NightCard, Screen } from '../../components/ui';
-import { newId } from '../../helpers/newId';
 import type { ScreenProps } from '../../navigation/types';
-import { useOpenSession } from '../../navigation/useOpenSession';
-import { usePaidAction } from '../../navigation/usePaidAction';
-import { useStores } from '../../store/StoreProvider';
 import type { PhotoSource } from './photo/pickPhoto';
-import { asUpload } from './photo/preparePhoto';
 import { PhotoActions } from './PhotoActions';
 import { PhotoStage } from './PhotoStage';
 import { PhotoTerms } from './PhotoTerms';
 import { useCheckedPhoto } from './useCheckedPhoto';
+import { useSendPhoto } from './useSendPhoto';
 
-export function FaceScreen({ route, navigation }: ScreenProps<'Face'>): ReactElement {
-  const { tellerId, sessionId } = route.params;
+export function FaceScreen({ route }: ScreenProps<'Face'>): ReactElement {
   const { t } = useTranslation();
-  const { api, conversations } = useStores();
-  const openSession = useOpenSession();
-  const { run, busy } = usePaidAction();
-  // One id for every try, so that sending again after a lost answer never pays twice.
-  const [id] = useState(() => sessionId ?? newId());
   const [denied, setDenied] = useState<PhotoSource | null>(null);
   const { photo, progress, choose, discard } = useCheckedPhoto(setDenied);
+  const { sent, send } = useSendPhoto(route.params);
+  const shown = photo.step === 'ready' && sent?.uri === photo.uri ? sent : photo;
 
-  async function send(uri: string): Promise<void> {
-    const session = await run({ item: 'face' }, async () =>
-      conversations.adopt(
-        await api.call(routes.readFace, { body: { id, tellerId }, file: await asUpload(uri) }),
-      ),
-    );
-    if (!session || !navigation.isFocused()) return;
-    if (sessionId) navigation.goBack();
-    else openSession(session);
-  }
+  // The news of each step is at the top, and the user may have scrolled down to the terms.
+  const page = useRef<ScrollView>(null);
+  useEffect(() => void page.current?.scrollTo({ y: 0, animated: false }), [shown.step]);
 
   function goToSettings(): void {
     setDenied(null);
@@ -47,12 +32,19 @@ export function FaceScreen({ route, navigation }: ScreenProps<'Face'>): ReactEle
     <Screen
       title={t('common.sessionTypes.face')}
       right={<BalanceButton compact />}
+      scrollRef={page}
       footer={
-        <PhotoActions photo={photo} sending={busy} onChoose={choose} onDiscard={discard} onSend={send} />
+        <PhotoActions
+          photo={photo}
+          sentStep={shown === sent ? sent.step : undefined}
+          onChoose={choose}
+          onDiscard={discard}
+          onSend={send}
+        />
       }
     >
       <NightCard>
-        <PhotoStage photo={photo} progress={progress} />
+        <PhotoStage photo={shown} progress={progress} />
       </NightCard>
       <PhotoTerms />
       {denied && (

@@ -8,10 +8,12 @@ import { spacing } from '../../constants/theme';
 import { useStores } from '../../store/StoreProvider';
 import type { PhotoSource } from './photo/pickPhoto';
 import type { PhotoState } from './useCheckedPhoto';
+import type { SentPhoto } from './useSendPhoto';
 
 interface PhotoActionsProps {
   photo: PhotoState;
-  sending: boolean;
+  /** What came of sending this photo, once the user has. */
+  sentStep?: SentPhoto['step'];
   onChoose: (source: PhotoSource) => void;
   onDiscard: () => void;
   onSend: (uri: string) => void;
@@ -20,7 +22,7 @@ interface PhotoActionsProps {
 /** The consent box, and the buttons for this step. No photo is chosen or sent while it is unticked. */
 export const PhotoActions = observer(function PhotoActions({
   photo,
-  sending,
+  sentStep,
   onChoose,
   onDiscard,
   onSend,
@@ -30,6 +32,7 @@ export const PhotoActions = observer(function PhotoActions({
   const [agreed, setAgreed] = useState(false);
   const [reminded, setReminded] = useState(false);
   const ifAgreed = (action: () => void) => () => (agreed ? action() : setReminded(true));
+  const sending = sentStep === 'sending';
   const provider = config.value?.modelProvider.name ?? t('face.unnamedProvider');
 
   if (photo.step === 'preparing' || photo.step === 'checking') {
@@ -49,7 +52,7 @@ export const PhotoActions = observer(function PhotoActions({
       {photo.step === 'ready' ? (
         <>
           <Button
-            label={`${t('face.send')} · ${t('common.rights', { count: COSTS.face })}`}
+            label={`${t(sentStep && !sending ? 'face.sendAgain' : 'face.send')} · ${t('common.rights', { count: COSTS.face })}`}
             busy={sending}
             disabled={!connectivity.online}
             onPress={ifAgreed(() => onSend(photo.uri))}

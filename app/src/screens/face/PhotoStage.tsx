@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -9,17 +9,35 @@ import { Icon, Text } from '../../components/ui';
 import { useAnnouncement } from '../../components/ui/feedback/useAnnouncement';
 import { makeStyles } from '../../constants/theme';
 import type { PhotoState } from './useCheckedPhoto';
+import type { SentPhoto } from './useSendPhoto';
 
 const PICTURE = 184;
+const WIDEST = 232;
 const BADGE = 36;
+const SETBACKS = ['refused', 'unreadable', 'failed', 'unsupported'];
 
-function hintFor(photo: PhotoState, t: TFunction): string {
+function hintFor(photo: PhotoState | SentPhoto, t: TFunction): string {
   if (photo.step !== 'refused') return t(`face.steps.${photo.step}.hint`);
   return photo.faces === 0 ? t('face.foundNone') : t('face.foundSeveral', { count: photo.faces });
 }
 
+/** The whole photo, kept out of expo-image's caches. */
+function Preview({ uri }: { uri: string }): ReactElement {
+  const styles = useStyles();
+  const [ratio, setRatio] = useState(3 / 4);
+  const width = Math.min(PICTURE * ratio, WIDEST);
+  return (
+    <Image
+      source={uri}
+      cachePolicy="none"
+      onLoad={({ source }) => setRatio(source.width / source.height)}
+      style={[styles.photo, { width, height: width / ratio }]}
+    />
+  );
+}
+
 interface PhotoStageProps {
-  photo: PhotoState;
+  photo: PhotoState | SentPhoto;
   progress: SharedValue<number>;
 }
 
@@ -31,17 +49,13 @@ export function PhotoStage({ photo, progress }: PhotoStageProps): ReactElement {
   const { step } = photo;
   const title = t(`face.steps.${step}.title`);
   const hint = hintFor(photo, t);
-  const isWrong = step === 'refused' || step === 'unreadable';
+  const isWrong = SETBACKS.includes(step);
   useAnnouncement(step === 'empty' ? undefined : `${title}. ${hint}`);
 
   return (
     <View style={styles.stage}>
       <View aria-hidden>
-        {'uri' in photo ? (
-          <Image source={photo.uri} cachePolicy="none" contentFit="contain" style={styles.photo} />
-        ) : (
-          <FaceDrawing height={PICTURE} />
-        )}
+        {'uri' in photo ? <Preview uri={photo.uri} /> : <FaceDrawing height={PICTURE} />}
         {(step === 'ready' || step === 'refused') && (
           <View style={[styles.badge, isWrong && styles.wrong]}>
             <Icon name={isWrong ? 'x' : 'check'} size={20} color={isWrong ? 'onDanger' : 'onPrimary'} />
@@ -67,7 +81,7 @@ export function PhotoStage({ photo, progress }: PhotoStageProps): ReactElement {
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   stage: { alignItems: 'center', gap: spacing.page },
-  photo: { width: PICTURE, height: PICTURE, borderRadius: radius.card, backgroundColor: colors.card },
+  photo: { borderRadius: radius.field, backgroundColor: colors.card },
   badge: {
     position: 'absolute',
     right: -spacing.sm,

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProviderFacts } from '../../components/consent';
-import { Card, Icon, SectionHeading, Text } from '../../components/ui';
+import { Card, Icon, SectionHeading, Text, TextLink } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 
 const TERMS = [
@@ -14,6 +15,7 @@ const TERMS = [
 /** What happens to the photo, which is what the user agrees to. */
 export function PhotoTerms(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Card>
       <SectionHeading title={t('face.terms.title')} />
@@ -26,6 +28,10 @@ export function PhotoTerms(): ReactElement {
         </View>
       ))}
       <ProviderFacts />
+      <TextLink
+        label={t('legal.titles.privacy')}
+        onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
+      />
     </Card>
   );
 }
