@@ -11,6 +11,10 @@ function flatten(words: object, prefix = ''): [string, string][] {
 }
 
 const slots = (text: string) => [...new Set(text.match(/(?<={{)\w+|<\w+>/g))].sort();
+/** Of a chart's character, each language chooses among the same three words. */
+const oneCharacterWord = (key: string, text: string) =>
+  /^saju\..*(stem|branch)/i.test(key) ? text.replace(/{{(reading|element)}}/g, '{{name}}') : text;
+
 const korean = new Map(flatten(ko));
 const english = new Map(flatten(en).filter(([key]) => !key.endsWith('_one')));
 
@@ -21,7 +25,7 @@ describe('the two languages', () => {
 
   it('fill the same placeholders and tags', () => {
     const slotsByKey = (words: Map<string, string>) =>
-      Object.fromEntries([...words].map(([key, text]) => [key, slots(text)]));
+      Object.fromEntries([...words].map(([key, text]) => [key, slots(oneCharacterWord(key, text))]));
     expect(slotsByKey(english)).toEqual(slotsByKey(korean));
   });
 
@@ -46,6 +50,10 @@ it.each([
   ['Mia', 'Mia가 Mia와'],
 ])('chooses the particles after %s', (name, expected) => {
   expect(i18n.t('none', { lng: 'ko', defaultValue: '{{name, 이/가}} {{name, 와/과}}', name })).toBe(expected);
+});
+
+it.each(['$& $1', '{{teller}}', '$t(common.free)', '<b>&'])('leaves the name %s as it was typed', (name) => {
+  expect(i18n.t('tellers.picker.sajuOf', { lng: 'ko', name })).toBe(`${name}의 사주`);
 });
 
 it('counts and writes dates in the chosen language', async () => {

@@ -114,7 +114,8 @@ function Calendar({
 export function DatePicker(props: DatePickerProps): ReactElement {
   return (
     <Sheet visible={props.visible} title={props.title} onClose={props.onClose} scroll={false}>
-      <Calendar {...props} />
+      {/* The key starts it afresh even when it is reopened while still fading out. */}
+      <Calendar key={String(props.visible)} {...props} />
     </Sheet>
   );
 }

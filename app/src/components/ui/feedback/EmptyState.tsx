@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { IconTile, type IconName } from '../basics/Icon';
 import { TellerAvatar } from '../basics/TellerAvatar';
-import { Text } from '../basics/Text';
 import { Button, type ButtonProps } from '../buttons/Button';
+import { Statement } from './Statement';
 
 interface EmptyStateProps {
   title: string;
@@ -27,16 +27,7 @@ export function EmptyState({
   return (
     <View style={styles.state}>
       {tellerId ? <TellerAvatar tellerId={tellerId} size={88} /> : <IconTile name={icon} size={64} />}
-      <View style={styles.words}>
-        <Text role="heading" aria-level={2} variant="headline" align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text color="quiet" align="center">
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      <Statement title={title} message={message} />
       {action && <Button variant="tinted" compact {...action} />}
     </View>
   );
@@ -62,5 +53,4 @@ const styles = StyleSheet.create({
     gap: spacing.page,
     padding: spacing.xl,
   },
-  words: { alignSelf: 'stretch', gap: 6 },
 });

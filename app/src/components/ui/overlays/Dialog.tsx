@@ -4,8 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../../../constants/theme';
 import { IconTile, type IconName } from '../basics/Icon';
 import { Rise } from '../basics/Rise';
-import { Text } from '../basics/Text';
 import { Button, type ButtonProps } from '../buttons/Button';
+import { Statement } from '../feedback/Statement';
 import { Overlay } from './Overlay';
 
 interface DialogProps {
@@ -30,14 +30,7 @@ function Panel({ title, message, icon, action, cancelLabel, onClose, children }:
           {icon && (
             <IconTile name={icon} size={52} accent={action.variant === 'danger' ? 'rose' : 'purple'} />
           )}
-          <Text role="heading" aria-level={2} variant="headline" align="center">
-            {title}
-          </Text>
-          {message ? (
-            <Text color="quiet" align="center">
-              {message}
-            </Text>
-          ) : null}
+          <Statement title={title} message={message} />
         </View>
         {children}
         <View style={styles.buttons}>
