@@ -27,7 +27,7 @@ export const rights: Translation<typeof ko> = {
     title: 'Daily check-in',
     days: '{{count}} days this month',
     days_one: '{{count}} day this month',
-    invitation: 'A free right every day',
+    invitation: 'One free a day',
     action: 'Check in for +{{count}}',
     shortAction: 'Get +{{count}}',
     done: 'Checked in today',
