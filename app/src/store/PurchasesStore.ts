@@ -1,11 +1,4 @@
-import {
-  type Config,
-  type Pack,
-  type Purchase,
-  type Receipt,
-  type RouteAnswer,
-  routes,
-} from '@dalmasil/contract';
+import { type Config, type Pack, type Purchase, type Receipt, routes } from '@dalmasil/contract';
 import type { ApiClient } from '../services/api/ApiClient';
 import { isApiError } from '../services/api/ApiError';
 import type { BillingService } from '../services/BillingService';
@@ -15,7 +8,7 @@ import { Resource } from './Resource';
 
 const RETRY_MS = 60_000;
 
-type Redemption = RouteAnswer<typeof routes.redeemPurchase>;
+type Redemption = Pick<Purchase, 'status'> & { granted: number };
 type Prices = Awaited<ReturnType<BillingService['listPacks']>>;
 
 /** The phone's store holds a paid purchase until it is finished, and it is finished only on the server's word. */
@@ -44,7 +37,7 @@ export class PurchasesStore {
     const receipt = userId && (await this.billing?.buy(packId, userId));
     if (!receipt) return null;
     try {
-      return (await this.redeem(receipt)).purchase.status;
+      return (await this.redeem(receipt)).status;
     } catch (error) {
       if (isApiError(error, 'invalid_receipt')) throw error;
       return 'delayed';
@@ -72,14 +65,25 @@ export class PurchasesStore {
   }
 
   private async redeem(receipt: Receipt): Promise<Redemption> {
-    const answer = await this.api.call(routes.redeemPurchase, { body: receipt }).catch((error: unknown) => {
+    const redemption = await this.submit(receipt);
+    // One that fails to finish is offered again, and the server grants nothing twice.
+    if (redemption.status !== 'pending') await this.billing?.finish(receipt).catch(() => null);
+    return redemption;
+  }
+
+  private async submit(body: Receipt): Promise<Redemption> {
+    try {
+      const { purchase, granted, rights } = await this.api.call(routes.redeemPurchase, { body });
+      if (purchase.userId === this.account.userId) this.account.setRights(rights);
+      return { status: purchase.status, granted };
+    } catch (error) {
+      if (isApiError(error, 'receipt_used')) {
+        await this.account.refresh();
+        return { status: 'paid', granted: 0 };
+      }
       if (!isApiError(error, 'invalid_receipt')) this.retryLater();
       throw error;
-    });
-    // One that fails to finish is offered again, and the server grants nothing twice.
-    if (answer.purchase.status !== 'pending') await this.billing?.finish(receipt).catch(() => null);
-    if (answer.purchase.userId === this.account.userId) this.account.setRights(answer.rights);
-    return answer;
+    }
   }
 
   private retryLater(): void {

@@ -19,6 +19,7 @@ export const PROBLEM_STATUS = {
   reply_in_progress: 409,
   photo_required: 409,
   too_many_profiles: 409,
+  receipt_used: 409,
   invite_expired: 410,
   too_large: 413,
   rate_limited: 429,

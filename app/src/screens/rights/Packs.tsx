@@ -30,7 +30,7 @@ export const Packs = observer(function Packs({ onBought }: { onBought: () => voi
     const redeemed = await purchases.restore();
     const count = redeemed.reduce((sum, { granted }) => sum + granted, 0);
     if (count > 0) return t('rights.earned', { count });
-    const isWaiting = redeemed.some(({ purchase }) => purchase.status === 'pending');
+    const isWaiting = redeemed.some(({ status }) => status === 'pending');
     return isWaiting ? t('rights.packs.outcomes.pending') : t('rights.packs.nothingToRestore');
   }
 

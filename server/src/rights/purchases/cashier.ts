@@ -1,6 +1,6 @@
 import type { Receipt, RouteAnswer, routes, Store } from '@dalmasil/contract';
 import type { Platform } from '../../platform/platform';
-import { notFound } from '../../platform/problem';
+import { notFound, Refusal } from '../../platform/problem';
 import type { Commerce } from '../commerce';
 import { lockBalance } from '../ledger';
 import { invalidReceipt, type Sale } from './billingStore';
@@ -24,6 +24,14 @@ export class Cashier {
   ) {}
 
   async redeem(userId: string, receipt: Receipt): Promise<Redemption> {
+    const redemption = await this.check(userId, receipt);
+    if (redemption.purchase.status === 'paid' && redemption.granted === 0) {
+      throw new Refusal('receipt_used', 'This purchase has been granted already.');
+    }
+    return redemption;
+  }
+
+  private async check(userId: string, receipt: Receipt): Promise<Redemption> {
     const store = this.commerce.stores[receipt.store];
     if (!store) throw invalidReceipt('This server takes no purchases from that store.');
     const sale = await store.verify(receipt);
@@ -51,7 +59,7 @@ export class Cashier {
       [now()],
     );
     for (const { userId, ...receipt } of open) {
-      await this.redeem(userId, receipt).catch((err: unknown) => log.warn({ err }, 'a purchase stays open'));
+      await this.check(userId, receipt).catch((err: unknown) => log.warn({ err }, 'a purchase stays open'));
     }
   }
 
