@@ -3,6 +3,7 @@ import escapeHtml from 'escape-html';
 import express, { type Response, type Router } from 'express';
 import type { Platform } from '../platform/platform';
 import { type InviteLookup, lookUpInvite } from '../rooms/invites';
+import { deletionPage } from './deletionPage';
 import type { WebBuild } from './webBuild';
 
 interface Card {
@@ -31,7 +32,7 @@ function inviteCard({ state, invite }: InviteLookup): Card {
 }
 
 /** The app's pages, each with the preview card that messengers show for its link. */
-export function webPages({ db, now, publicUrl }: Platform, web: WebBuild): Router {
+export function webPages({ db, now, publicUrl, settings }: Platform, web: WebBuild): Router {
   async function send(res: Response, card: Card): Promise<void> {
     const properties = {
       ...card,
@@ -53,6 +54,7 @@ export function webPages({ db, now, publicUrl }: Platform, web: WebBuild): Route
       res.set('X-Robots-Tag', 'noindex');
       await send(res, inviteCard(await lookUpInvite(db, req.params.token, undefined, now())));
     })
+    .get('/delete-data', (_req, res) => res.send(deletionPage(settings.SUPPORT_EMAIL)))
     .get('/', (_req, res) => send(res, APP_CARD))
     .get('/*path', (req, res, next) =>
       req.accepts('json', 'html') === 'html' ? send(res, APP_CARD) : next(),
