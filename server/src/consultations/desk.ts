@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { koreaDay, type Message } from '@dalmasil/contract';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { brokenConstraint, type Sql } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import { notFound, Refusal } from '../platform/problem';
@@ -15,21 +16,11 @@ import type { ReplyWriter } from './writer';
 
 /** The reply being written and the questions that wait behind it. */
 const OPEN_REPLIES_IN_A_ROOM = 6;
+const WAITING_REQUESTS = 5_000;
 const TURN_CHECK_MS = 2_000;
 
 /** The session changed between reading and writing, so the decision must be made again. */
 export class Stale extends Error {}
-
-/** Each round that goes stale was beaten by a request that went through, so the rounds end. */
-export async function untilSettled<Result>(round: () => Promise<Result>): Promise<Result> {
-  for (;;) {
-    try {
-      return await round();
-    } catch (error) {
-      if (!(error instanceof Stale) && brokenConstraint(error) !== 'one_use_per_slot') throw error;
-    }
-  }
-}
 
 /** A session as one asker found it. */
 export interface Visit {
@@ -58,6 +49,7 @@ export interface Stored {
 export class Desk {
   /** For messages that cost nothing and call no model. */
   readonly limitFreeMessages: Limit;
+  private readonly inTurn: LimitFunction;
 
   constructor(
     readonly platform: Platform,
@@ -65,6 +57,24 @@ export class Desk {
     readonly writer: ReplyWriter,
   ) {
     this.limitFreeMessages = platform.limits.shared('messages', { times: 120, seconds: 60 });
+    this.inTurn = pLimit(platform.settings.DATABASE_CONNECTIONS);
+  }
+
+  /**
+   * Runs a round of reading, deciding and writing until it is not stale. A stale round was beaten by one
+   * that went through, so the rounds end. In a rush they take turns: otherwise every request's write
+   * would queue behind every other's read, and all would reach the model last.
+   */
+  async settle<Result>(round: () => Promise<Result>): Promise<Result> {
+    if (this.inTurn.pendingCount >= WAITING_REQUESTS)
+      throw new Refusal('unavailable', 'The server is busy. Try again shortly.');
+    for (;;) {
+      try {
+        return await this.inTurn(round);
+      } catch (error) {
+        if (!(error instanceof Stale) && brokenConstraint(error) !== 'one_use_per_slot') throw error;
+      }
+    }
   }
 
   async visit(sql: Sql, sessionId: string, asker: Asker, wanted: Wanted): Promise<Visit | null> {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Facts, Session, SessionSummary } from '@dalmasil/contract';
 import type { Sql } from '../platform/database';
 import { notFound } from '../platform/problem';
-import { type Desk, type ReplyRequest, Stale, untilSettled } from './desk';
+import { type Desk, type ReplyRequest, Stale } from './desk';
 import type { Asker } from './freeCalls';
 import { resume, unpaidExchange } from './questions';
 import { readSession, requireSession } from './sessions';
@@ -47,7 +47,7 @@ export async function openSession(
   photo?: ReplyRequest['photo'],
 ): Promise<Session> {
   const { db, now } = desk.platform;
-  await untilSettled(async () => {
+  await desk.settle(async () => {
     const earlier = await desk.visit(db, heading.id, asker, 'opening');
     if (earlier) return resume(desk, earlier, photo);
     const subject = await describe();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Message, RouteRequest, routes } from '@dalmasil/contract';
 import { notFound } from '../platform/problem';
 import { careReplyFor } from '../tellers';
-import { type Desk, refuseIfClosed, type ReplyRequest, untilSettled, type Visit } from './desk';
+import { type Desk, refuseIfClosed, type ReplyRequest, type Visit } from './desk';
 import type { Asker } from './freeCalls';
 import type { Wanted } from './situation';
 import type { NewMessage } from './tries';
@@ -36,7 +36,7 @@ function inSession(
   wanted: Wanted,
   act: (visit: Visit) => Promise<Message[]>,
 ): Promise<Message[]> {
-  return untilSettled(async () =>
+  return desk.settle(async () =>
     act((await desk.visit(desk.platform.db, sessionId, asker, wanted)) ?? notFound('session')),
   );
 }

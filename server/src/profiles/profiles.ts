@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { koreaDay, LIMITS, type NamedBirth, type Profile, type ProfileInput } from '@dalmasil/contract';
+import { koreaDay, LIMITS, type Profile, type ProfileInput } from '@dalmasil/contract';
 import { computePillars, normalizeBirth } from '@dalmasil/saju';
 import type { Birth } from '@dalmasil/saju/types';
 import type { Sql } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import { notFound, Refusal } from '../platform/problem';
+import { birthReader } from './births';
 
 type ProfileRow = Omit<Profile, keyof Birth | 'pillars'> & { birth: Birth };
 
@@ -23,15 +24,6 @@ export async function readProfiles({ db, now }: Platform, userId: string, id?: s
   );
   const today = koreaDay(now());
   return rows.map(({ birth, ...row }) => ({ ...row, ...birth, pillars: computePillars(birth, today) }));
-}
-
-export async function readBirth(sql: Sql, id: string, userId: string): Promise<NamedBirth> {
-  const { name, birth } =
-    (await sql.one<{ name: string; birth: Birth }>(
-      'select name, birth from profiles where id = $1 and user_id = $2',
-      [id, userId],
-    )) ?? notFound('profile');
-  return { ...birth, name };
 }
 
 /** Checks the birth, runs `write` with the user's other saves held off, and keeps one profile as their own. */
@@ -55,7 +47,7 @@ async function save(
         userId,
       ]);
     await write(tx, [id, userId, name, birth, isSelf]);
-    await readBirth(tx, id, userId);
+    await birthReader(tx)(id, userId);
   });
   return (await readProfiles(platform, userId, id)).at(0) ?? notFound('profile');
 }

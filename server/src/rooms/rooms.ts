@@ -1,30 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import { COSTS, koreaDay, LIMITS, type RouteRequest, type routes } from '@dalmasil/contract';
-import { type Desk, Stale, type Stored, untilSettled } from '../consultations/desk';
+import { type Desk, Stale, type Stored } from '../consultations/desk';
 import type { Asker } from '../consultations/freeCalls';
 import { insertSession } from '../consultations/opening';
 import { VISIBLE_SESSION } from '../consultations/sessions';
 import { coupleSubject, personOf } from '../consultations/subjects';
 import { refuseIfShort } from '../consultations/terms';
 import type { Sql } from '../platform/database';
-import type { Platform } from '../platform/platform';
 import { notFound, Refusal } from '../platform/problem';
-import { readBirth } from '../profiles/profiles';
+import { birthReader } from '../profiles/births';
 import { addEntry } from '../rights/ledger';
 import { type Invite, lookUpInvite, newInviteToken } from './invites';
 
 /** Charges the inviter and makes the invite. The same id again changes nothing. */
 export function createRoom(
-  { db, now }: Platform,
+  desk: Desk,
   userId: string,
   { id, tellerId, profileId }: RouteRequest<typeof routes.createRoom>['body'],
 ): Promise<void> {
-  return untilSettled(() =>
+  const { db, now } = desk.platform;
+  return desk.settle(() =>
     db.transaction(async (tx) => {
       if (await tx.one(`select from ${VISIBLE_SESSION}`, [id, userId])) return;
       const at = now();
       const [chargeId, cost] = [randomUUID(), COSTS.compatRoom];
-      const inviter = personOf(await readBirth(tx, profileId, userId), koreaDay(at));
+      const inviter = personOf(await birthReader(tx)(profileId, userId), koreaDay(at));
       const subject = { profileIds: [profileId], names: [inviter.name], facts: null };
       await insertSession(tx, userId, { id, tellerId, type: 'compatRoom' }, subject, at);
       await tx.query(
@@ -53,7 +53,7 @@ async function beginReading(
   profileId: string,
 ): Promise<Stored | null> {
   if (!invite.chargeId) return null;
-  const person = personOf(await readBirth(tx, profileId, partner.id), koreaDay(desk.platform.now()));
+  const person = personOf(await birthReader(tx)(profileId, partner.id), koreaDay(desk.platform.now()));
   const { profileIds, names, facts } = coupleSubject(
     [...invite.profileIds, profileId],
     [invite.inviter, person],
@@ -70,7 +70,7 @@ async function beginReading(
 /** Seats the partner, and gives the session's id. Someone who is in the room already just goes back in. */
 export function joinRoom(desk: Desk, partner: Asker, token: string, profileId: string): Promise<string> {
   const { db, now } = desk.platform;
-  return untilSettled(async () => {
+  return desk.settle(async () => {
     const { state, invite } = await lookUpInvite(db, token, partner.id, now());
     if (!invite) notFound('room');
     if (state === 'full') throw new Refusal('room_full', 'Room full: it has two members already.');

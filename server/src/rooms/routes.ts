@@ -21,7 +21,7 @@ export function serveRooms(api: Api, desk: Desk): void {
   }
 
   api.serve(routes.createRoom, async ({ caller, body }) => {
-    await createRoom(platform, caller.id, body);
+    await createRoom(desk, caller.id, body);
     const { id, room } = await readSession(platform, body.id, caller.id);
     const { inviteToken, inviteUrl, expiresAt } = room ?? notFound('room');
     return { id, inviteToken, inviteUrl, expiresAt };
