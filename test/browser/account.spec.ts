@@ -114,7 +114,7 @@ test('check 12: Delete my data signs the member out, and History is empty on the
   await expect(field(page, '생년월일')).toHaveValue('');
   await button(page, '뒤로').click();
   await tab(page, '기록').click();
-  await expect(page).toHaveURL('/history');
+  await expect(page.getByRole('heading', { name: '아직 나눈 이야기가 없어요' })).toBeVisible();
   expect((await (await stack.signIn(EMAIL)).call(routes.listSessions)).items).toEqual([]);
 });
 
