@@ -38,7 +38,7 @@ test('a typed lunar partner gives both charts, their links, the score and a read
     gender: '남성',
   });
   await consultYeonu(page);
-  await expect(page.getByText('서로를 부드럽게 하는 사이예요.')).toBeVisible();
+  await expect(page.getByText('서로를 부드럽게 하는 사이예요.', { exact: true })).toBeVisible();
   await expect(characters(page, '달님')).toContainText([...'癸庚辛庚未辰巳午']);
   await expect(characters(page, '별님')).toContainText([...'己乙癸戊卯酉亥辰']);
 
@@ -49,7 +49,7 @@ test('a typed lunar partner gives both charts, their links, the score and a read
     `${parts.attraction}`,
   );
   await page.getByRole('checkbox', { name: `${links[0].label.ko} 달님의 일간 · 별님의 일간` }).click();
-  await expect(page.getByRole('img', { name: /근거/ })).toContainText(['庚', '乙']);
+  await expect(page.getByRole('img', { name: /강조됨$/ })).toContainText(['庚', '乙']);
   await page.getByText(findings[0].text.ko).click();
   await expect(page.getByRole('dialog')).toContainText(findings[0].label.ko);
   await page.keyboard.press('Escape');
@@ -57,7 +57,7 @@ test('a typed lunar partner gives both charts, their links, the score and a read
   await button(page, '연우에게 우리 사이 물어보기').click();
   await field(page, '질문').fill('다투면 어떻게 풀까요?');
   await button(page, '보내기').click();
-  await expect(page.getByText('먼저 들어 주세요.')).toBeVisible();
+  await expect(page.getByText('먼저 들어 주세요.', { exact: true })).toBeVisible();
   expect(await member.rights()).toBe(0);
   expect((await member.call(routes.listProfiles)).items).toHaveLength(1);
 });

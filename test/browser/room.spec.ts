@@ -53,7 +53,7 @@ for (const blocked of [false, true]) {
       await button(b, '다음').click();
 
       const bothSee = (text: string) =>
-        Promise.all([a, b].map((page) => expect(page.getByText(text)).toBeVisible()));
+        Promise.all([a, b].map((page) => expect(page.getByRole('log').getByText(text)).toBeVisible()));
       await bothSee('두 분, 어서 오세요.');
       await say(a, '여행은 언제 갈까요?');
       await bothSee('봄이 좋겠어요.');

@@ -48,7 +48,7 @@ test('a member draws three cards, reads them and asks a follow-up that remembers
   expect(await member.rights()).toBe(3);
 
   await button(page, 'Read my cards · 2 rights').click();
-  await expect(page.getByText('Send that text!')).toBeVisible();
+  await expect(page.getByText('Send that text!', { exact: true })).toBeVisible();
   expect(await cardsShown(page)).toEqual(drawn);
   const cards = await cardsOnServer(member);
   expect(cards).toHaveLength(3);
@@ -57,7 +57,7 @@ test('a member draws three cards, reads them and asks a follow-up that remembers
   await button(page, 'Ask Bori more').click();
   await page.getByRole('textbox').fill('Tonight or tomorrow?');
   await button(page, 'Send').click();
-  await expect(page.getByText('Tonight is fine.')).toBeVisible();
+  await expect(page.getByText('Tonight is fine.', { exact: true })).toBeVisible();
   for (const { name } of cards) expect(stack.model.requests[1].prompt).toContain(name.en);
   expect(await member.rights()).toBe(0);
 });
@@ -84,7 +84,7 @@ test('going back, a lost answer and a failed reading all keep the cards, and cha
   stack.model.always(says('Same cards, second try.'));
   await button(page, 'Try again').press('Enter');
 
-  await expect(page.getByText('Same cards, second try.')).toBeVisible();
+  await expect(page.getByText('Same cards, second try.', { exact: true })).toBeVisible();
   expect(await cardsShown(page)).toEqual(drawn);
   expect(await member.rights()).toBe(2);
 });
@@ -94,6 +94,7 @@ test('cards can be drawn without pointing at them, but not offline', async ({ st
   await shuffle(page);
   await button(page, 'Draw card 78 of 78').press('Enter');
   await expect(faceUp(page)).toHaveCount(1);
+  await expect(button(page, 'Draw card 77 of 78')).toBeInViewport({ ratio: 0.99 });
 
   await page.context().setOffline(true);
   await expect(page.getByText('You can draw cards once you’re back online.')).toBeVisible();

@@ -1,9 +1,9 @@
-import { type Font, openSync } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
 import { place, solid } from './svg';
 
-const font = openSync(
-  require.resolve('@expo-google-fonts/gowun-batang/700Bold/GowunBatang_700Bold.ttf'),
-) as Font;
+const FONT_FILE = require.resolve('@expo-google-fonts/gowun-batang/700Bold/GowunBatang_700Bold.ttf');
+const font = create(readFileSync(FONT_FILE)) as Font;
 const TRACKING = font.unitsPerEm * 0.06;
 
 /** Outlines centred on 0, 0, so that no font needs to be installed. Shrinks to fit `maxWidth`. */

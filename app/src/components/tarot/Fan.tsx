@@ -1,7 +1,7 @@
 import { DECK_SIZE } from '@dalmasil/tarot';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, {
   clamp,
   interpolate,
@@ -123,10 +123,13 @@ export function Fan({ taken, lifted, disabled, onPick }: FanProps): ReactElement
   );
 }
 
+// A browser scrolls `hidden` overflow to show a focused card, which would push the arc out of its frame.
+const CLIPPED = (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow'];
+
 const styles = StyleSheet.create({
   fan: { flexGrow: 0 },
   disabled: { opacity: 0.4 },
-  cards: { width: FAN_WIDTH, height: 262, overflow: 'hidden' },
+  cards: { width: FAN_WIDTH, height: 262, overflow: CLIPPED },
   card: { position: 'absolute', top: LIFT + 4, width: CARD_WIDTH, transformOrigin: 'top' },
   taken: { pointerEvents: 'none' },
   pressed: { transform: [{ translateY: -LIFT / 3 }] },

@@ -1,5 +1,5 @@
 import type { DrawnCard } from '@dalmasil/tarot';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
@@ -7,13 +7,27 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { CardPicture } from './CardPicture';
 
-/** Arrives face down and turns over, once. */
-export function FlippingCard({ card }: { card: DrawnCard }): ReactElement {
+/** Runs from 0, face down, to 1, face up. */
+function useTurn(): SharedValue<number> {
   const turn = useSharedValue(useReducedMotion() ? 1 : 0);
   useEffect(() => turn.set(withTiming(1, { duration: 700 })), [turn]);
+  return turn;
+}
+
+/** Holds back a card's name until its face shows. */
+export function AfterFlip({ children }: { children: ReactNode }): ReactElement {
+  const turn = useTurn();
+  const appearing = useAnimatedStyle(() => ({ opacity: interpolate(turn.get(), [0, 0.6, 1], [0, 0, 1]) }));
+  return <Animated.View style={appearing}>{children}</Animated.View>;
+}
+
+/** Arrives face down and turns over, once. */
+export function FlippingCard({ card }: { card: DrawnCard }): ReactElement {
+  const turn = useTurn();
 
   // The card turns edge-on and back again, so the face is never drawn mirrored.
   const turning = useAnimatedStyle(() => ({
@@ -27,7 +41,7 @@ export function FlippingCard({ card }: { card: DrawnCard }): ReactElement {
   const back = useAnimatedStyle(() => ({ opacity: turn.get() < 0.5 ? 1 : 0 }));
 
   return (
-    <Animated.View style={turning}>
+    <Animated.View style={[styles.raised, turning]}>
       <CardPicture card={card} />
       <Animated.View style={[StyleSheet.absoluteFill, back]}>
         <CardPicture />
@@ -35,3 +49,7 @@ export function FlippingCard({ card }: { card: DrawnCard }): ReactElement {
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  raised: { zIndex: 1 },
+});

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GOLD, spacing } from '../../constants/theme';
 import { Text } from '../ui';
 import { CARD_SHAPE, CardPicture } from './CardPicture';
-import { FlippingCard } from './FlippingCard';
+import { AfterFlip, FlippingCard } from './FlippingCard';
 import { useSpreadWords } from './useSpreadWords';
 
 interface SpreadProps {
@@ -19,6 +19,7 @@ export function Spread({ draw, drawing }: SpreadProps): ReactElement {
   const { t } = useTranslation();
   const places = useSpreadWords(draw);
   const Face = drawing ? FlippingCard : CardPicture;
+  const Caption = drawing ? AfterFlip : View;
 
   return (
     <View style={styles.spread}>
@@ -53,14 +54,16 @@ export function Spread({ draw, drawing }: SpreadProps): ReactElement {
                 {name}
               </Text>
               {card && (
-                <Text variant="label" align="center">
-                  {card.name}
-                </Text>
-              )}
-              {card?.reversed && (
-                <Text variant="small" color="primary" align="center">
-                  {card.direction}
-                </Text>
+                <Caption>
+                  <Text variant="label" align="center">
+                    {card.name}
+                  </Text>
+                  {card.reversed && (
+                    <Text variant="small" color="primary" align="center">
+                      {card.direction}
+                    </Text>
+                  )}
+                </Caption>
               )}
             </View>
           </View>

@@ -1,4 +1,3 @@
-import { partOf } from '@dalmasil/saju';
 import type { Compatibility, Position } from '@dalmasil/saju/types';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +41,8 @@ export function LinkThreads({ links, chosen }: { links: Link[]; chosen: number |
 
   const threads = links.map((link, index) => {
     // The same two pillars can be linked by their stems and by their branches.
-    const aside = partOf(link.kind) === 'stem' ? -10 : 10;
+    const twins = links.filter(({ from, to }) => from === link.from && to === link.to);
+    const aside = (twins.indexOf(link) - (twins.length - 1) / 2) * KNOT_SIZE;
     const xOf = (position: Position): number =>
       ((COLUMNS.indexOf(position) + 0.5) * width) / COLUMNS.length + aside;
     return {
