@@ -1,0 +1,70 @@
+import { spreadById } from '@dalmasil/tarot';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CARD_FACES } from '../../../../assets/tarot/faces';
+import { useLocalized } from '../../../locales';
+import { useSpreadWords, type WordedCard } from '../../tarot/useSpreadWords';
+import type { CardProps } from '../shareable';
+import { Band } from './bands';
+import { Glow } from './Drawing';
+import { Frame } from './Frame';
+import { Picture } from './Picture';
+import { unit } from './units';
+import { Words } from './Words';
+
+const SHORT_QUESTION = 22;
+const LONGEST_QUESTION = 60;
+
+/** Cut here and not by `numberOfLines`, whose ellipsis a browser's capture leaves out. */
+function shorten(question: string): string {
+  const characters = [...question.replace(/\s+/g, ' ')];
+  const kept = characters.slice(0, LONGEST_QUESTION).join('');
+  return characters.length > LONGEST_QUESTION ? `${kept.trimEnd()}…` : kept;
+}
+
+function Place({ name, card }: { name: string; card: WordedCard }): ReactElement {
+  return (
+    <View style={styles.place}>
+      <View style={styles.placeName}>
+        <Words size={9.5} color="quiet">
+          {name}
+        </Words>
+      </View>
+      <Picture source={CARD_FACES[card.cardId]} style={[styles.picture, card.reversed && styles.reversed]} />
+      <Words variant="heading" size={11.5} color="primary">
+        {card.reversed ? `${card.name} · ${card.direction}` : card.name}
+      </Words>
+      <Words size={9}>{card.keywords}</Words>
+    </View>
+  );
+}
+
+export function TarotCard({ facts, personal }: CardProps<'tarot'>): ReactElement {
+  const { t } = useTranslation();
+  const localized = useLocalized();
+  const places = useSpreadWords(facts);
+  const heading = personal ? shorten(facts.question) : localized(spreadById(facts.spreadId).name);
+
+  return (
+    <Frame title={t('share.tarot.title')} art={<Glow x={180} y={220} radius={170} />}>
+      <Band top={56} height={56}>
+        <Words variant="heading" size={heading.length > SHORT_QUESTION ? 13 : 20} style={styles.heading}>
+          {heading}
+        </Words>
+      </Band>
+      <View style={styles.spread}>
+        {places.map(({ name, card }) => card && <Place key={name} name={name} card={card} />)}
+      </View>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: unit(22) },
+  spread: { position: 'absolute', top: unit(108), left: unit(28), flexDirection: 'row', gap: unit(8) },
+  place: { width: unit(96), gap: unit(1) },
+  placeName: { height: unit(28), justifyContent: 'flex-end' },
+  picture: { height: unit(160), marginVertical: unit(5), borderRadius: unit(6) },
+  reversed: { transform: [{ rotate: '180deg' }] },
+});
