@@ -3,5 +3,12 @@ import { makeIcons } from './icons';
 import { makeLicenses } from './licenses';
 import { makePortraits } from './portraits';
 import { makePreview } from './preview';
+import { makeShareArt } from './shareArt';
 
-void Promise.all([makeFonts().then(makePreview), makePortraits(), makeIcons(), makeLicenses()]);
+void Promise.all([
+  makeFonts().then(makePreview),
+  makePortraits(),
+  makeIcons(),
+  makeShareArt(),
+  makeLicenses(),
+]);

@@ -72,8 +72,8 @@ export const legal: Translation<typeof ko> = {
       body: 'Pretendard (Kil Hyung-jin), Gowun Batang (The Gowun Batang Project Authors) and Noto Serif KR (Google) are used under the SIL Open Font License 1.1.',
     },
     tarot: {
-      title: 'Tarot art',
-      body: 'The figures on the cards are icons by Lorc, Delapouite and others at game-icons.net, recoloured and combined under CC BY 3.0 (creativecommons.org/licenses/by/3.0).',
+      title: 'Tarot and zodiac art',
+      body: 'The tarot figures and the twelve zodiac animals are icons by Lorc, Delapouite and others at game-icons.net, recoloured and combined under CC BY 3.0 (creativecommons.org/licenses/by/3.0).',
     },
     icons: { title: 'Icons', body: 'Feather icons by Cole Bemis are used under the MIT licence.' },
     face: {

@@ -69,8 +69,8 @@ export const legal = {
       body: 'Pretendard(길형진), 고운바탕(The Gowun Batang Project Authors), Noto Serif KR(Google)을 SIL Open Font License 1.1에 따라 써요.',
     },
     tarot: {
-      title: '타로 그림',
-      body: '카드의 도안은 game-icons.net의 Lorc, Delapouite 등이 만든 아이콘을 CC BY 3.0(creativecommons.org/licenses/by/3.0)에 따라 색을 바꾸고 조합한 것이에요.',
+      title: '타로와 십이지 그림',
+      body: '타로 카드와 십이지 동물의 도안은 game-icons.net의 Lorc, Delapouite 등이 만든 아이콘을 CC BY 3.0(creativecommons.org/licenses/by/3.0)에 따라 색을 바꾸고 조합한 것이에요.',
     },
     icons: { title: '아이콘', body: 'Cole Bemis의 Feather 아이콘을 MIT 라이선스에 따라 써요.' },
     face: {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EvidenceSheet } from '../../components/chart/EvidenceSheet';
 import { FindingCard } from '../../components/chart/FindingCard';
 import { ConversationFallback, ReadingCard } from '../../components/chat';
+import { ShareButton } from '../../components/share/ShareButton';
 import { Button, EmptyState, Screen, SectionHeading } from '../../components/ui';
 import { useConversation } from '../../helpers/hooks/useConversation';
 import type { ScreenProps } from '../../navigation/types';
@@ -42,6 +43,7 @@ export const CompatibilityResultScreen = observer(function CompatibilityResultSc
   return (
     <Screen
       title={title}
+      right={<ShareButton facts={facts} />}
       footer={
         <Button
           label={t('compatibility.ask', { teller: t(`tellers.${session.tellerId}.name`) })}

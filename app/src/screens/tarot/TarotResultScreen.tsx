@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConversationFallback, ReadingCard } from '../../components/chat';
+import { ShareButton } from '../../components/share/ShareButton';
 import { Spread } from '../../components/tarot/Spread';
 import { Button, NightCard, Screen } from '../../components/ui';
 import { useConversation } from '../../helpers/hooks/useConversation';
@@ -28,6 +29,7 @@ export const TarotResultScreen = observer(function TarotResultScreen({
   return (
     <Screen
       title={title}
+      right={<ShareButton facts={session.facts} />}
       footer={
         <Button
           label={t('tarot.ask', { teller: t(`tellers.${session.tellerId}.name`) })}

@@ -24,7 +24,7 @@ export const Frame = observer(function Frame({ title, art, children }: FrameProp
   const address = useStores().config.value?.publicUrl;
 
   return (
-    <NightSky stars={110} style={styles.sky}>
+    <NightSky stars={0} style={styles.sky}>
       <Drawing>
         {art}
         <Scenery />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { G, Path, Rect } from 'react-native-svg';
-import { GOLD, NIGHT_GRADIENT } from '../../../constants/theme';
+import { Circle, G, Path, Rect } from 'react-native-svg';
+import { GOLD, MOONLIGHT, NIGHT_GRADIENT } from '../../../constants/theme';
 import { Sparkle } from './Drawing';
 import { CARD } from './units';
 
@@ -16,12 +16,21 @@ const MIRRORS = [
   `translate(${CARD.width} ${CARD.height}) scale(-1 -1)`,
 ];
 
-/** What every card has behind its subject: hills, a few bright stars and a gold border. */
+/** Only down the two sides: a star among Hangul reads as a stroke. */
+const STARS = Array.from({ length: 26 }, (_, index) => {
+  const inset = 19 + ((index * index * 7) % (index < 14 ? 31 : 9));
+  return { cx: index % 2 ? inset : CARD.width - inset, cy: 38 + index ** 1.72, r: 0.5 + (index % 3) / 4 };
+});
+
+/** What every card has behind its subject: hills, stars and a gold border. */
 export function Scenery(): ReactElement {
   return (
     <>
       <Path d={FAR_HILLS} fill={NIGHT_GRADIENT[0]} opacity={0.35} />
       <Path d={NEAR_HILLS} fill={NIGHT_GRADIENT[0]} stroke={GOLD} strokeWidth={0.5} strokeOpacity={0.6} />
+      {STARS.map((star) => (
+        <Circle key={star.cy} {...star} fill={MOONLIGHT} opacity={0.6} />
+      ))}
       <Sparkle x={34} y={78} radius={6} />
       <Sparkle x={46} y={92} radius={3} />
       <Sparkle x={328} y={70} radius={4.5} />

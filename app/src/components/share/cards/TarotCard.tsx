@@ -14,13 +14,13 @@ import { unit } from './units';
 import { Words } from './Words';
 
 const SHORT_QUESTION = 22;
-const LONGEST_QUESTION = 60;
+const LONGEST_QUESTION = 50;
 
 /** Cut here and not by `numberOfLines`, whose ellipsis a browser's capture leaves out. */
 function shorten(question: string): string {
   const characters = [...question.replace(/\s+/g, ' ')];
   const kept = characters.slice(0, LONGEST_QUESTION).join('');
-  return characters.length > LONGEST_QUESTION ? `${kept.trimEnd()}…` : kept;
+  return characters.length > LONGEST_QUESTION ? `${kept.replace(/ \S{0,12}$/, '')}…` : kept;
 }
 
 function Place({ name, card }: { name: string; card: WordedCard }): ReactElement {
@@ -33,7 +33,10 @@ function Place({ name, card }: { name: string; card: WordedCard }): ReactElement
       </View>
       <Picture source={CARD_FACES[card.cardId]} style={[styles.picture, card.reversed && styles.reversed]} />
       <Words variant="heading" size={11.5} color="primary">
-        {card.reversed ? `${card.name} · ${card.direction}` : card.name}
+        {card.name}
+      </Words>
+      <Words variant="label" size={8.5} color="quiet">
+        {card.direction}
       </Words>
       <Words size={9}>{card.keywords}</Words>
     </View>
