@@ -12,7 +12,9 @@ export interface Purpose {
 
 export type TabParams = {
   Home: undefined;
-  Fortune: undefined;
+  /** With no params, today's fortune of the main profile. `month` is any date in that month. */
+  Fortune:
+    { view?: 'today' | 'month' | 'date'; month?: string; date?: string; profileId?: string } | undefined;
   History: undefined;
   Settings: undefined;
 };

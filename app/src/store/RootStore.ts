@@ -53,7 +53,7 @@ export class RootStore {
     this.purchases = new PurchasesStore(api, cache, this.account, this.config, services.billing);
     this.ledger = new LedgerStore(api, cache, this.account);
     this.fortunes = new FortuneStore(api, cache, this.account, this.profiles);
-    this.history = new HistoryStore(api, cache, this.account);
+    this.history = new HistoryStore(api, cache, this.account, this.connectivity, this.conversations);
   }
 
   /** Resolves once the first screen can be drawn, which needs no network. */

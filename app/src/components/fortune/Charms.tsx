@@ -15,6 +15,10 @@ interface Charm {
   values: string[];
 }
 
+function unbroken(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
 function useCharms({ luckyColor, luckyDirection, goodHours }: Fortune, size: number): Charm[] {
   const { t } = useTranslation();
   const localized = useLocalized();
@@ -65,13 +69,9 @@ export function CharmsCard({ fortune }: { fortune: Fortune }): ReactElement {
           <Text color="quiet" style={styles.name}>
             {name}
           </Text>
-          <View style={styles.values}>
-            {values.map((value) => (
-              <Text key={value} variant="strong" align="right">
-                {value}
-              </Text>
-            ))}
-          </View>
+          <Text variant="strong" align="right" style={styles.values}>
+            {values.map(unbroken).join(', ')}
+          </Text>
         </View>
       ))}
     </Card>
@@ -84,12 +84,5 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   brief: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
-  values: {
-    flex: 1,
-    minWidth: '40%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.gap,
-  },
+  values: { flex: 1, minWidth: '40%' },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocalized } from '../../locales';
 import { NightCard, ScoreRing, Text } from '../ui';
-import { periodWithPillar } from './fortuneWords';
+import { captionOf } from './fortuneWords';
 
 interface FortuneCardProps {
   fortune: Fortune;
@@ -19,7 +19,7 @@ export function FortuneCard({ fortune, today, children }: FortuneCardProps): Rea
       <View style={styles.summary}>
         <View style={styles.words}>
           <Text variant="caption" color="quiet">
-            {periodWithPillar(fortune, today)}
+            {captionOf(fortune, today)}
           </Text>
           <Text variant="headline">{localized(fortune.headline)}</Text>
         </View>

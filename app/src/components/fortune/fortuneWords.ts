@@ -10,9 +10,11 @@ export function periodName({ scope, date }: Period, today: string): string {
   return dayjs(date).format(i18n.t(`fortune.formats.${format}`));
 }
 
-export function periodWithPillar(fortune: Fortune, today: string): string {
+/** A month's name stands above its card already. */
+export function captionOf(fortune: Fortune, today: string): string {
   const pillar = pillarName(fortune.pillar)[currentLocale()];
-  return `${periodName(fortune, today)} · ${i18n.t(`fortune.pillar.${fortune.scope}`, { pillar })}`;
+  const name = i18n.t(`fortune.pillar.${fortune.scope}`, { pillar });
+  return fortune.scope === 'month' ? name : `${periodName(fortune, today)} · ${name}`;
 }
 
 function onClock(hour: number): [number, string] {

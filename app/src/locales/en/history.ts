@@ -69,5 +69,6 @@ export const history: Translation<typeof ko> = {
   },
   savedOnly: 'Showing only what is saved on this device.',
   stale: 'Your latest history didn’t load.',
+  older: 'Show older',
   olderFailed: 'Older conversations didn’t load.',
 };

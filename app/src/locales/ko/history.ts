@@ -57,5 +57,6 @@ export const history = {
   notSaved: { title: '이 기기에 저장된 기록이 없어요', message: '다시 연결되면 바로 불러올게요.' },
   savedOnly: '이 기기에 저장된 기록만 보여요.',
   stale: '최신 기록을 불러오지 못했어요.',
+  older: '이전 기록 더 보기',
   olderFailed: '이전 기록을 불러오지 못했어요.',
 } as const;

@@ -4,6 +4,7 @@ import type { ApiClient } from '../../services/api/ApiClient';
 import type { Shelf } from '../../services/cache/Cache';
 import { Resource } from '../Resource';
 
+const CACHED_ROWS = 500;
 const IDS_PER_CHECK = 1_000;
 
 export type Sessions = Page<SessionSummary>;
@@ -22,6 +23,19 @@ function joined(newer: Sessions, older: Sessions): Sessions {
   return { items: [...newer.items, ...without(older.items, idsOf(newer.items))], next: older.next };
 }
 
+/** Keeps a list's newest rows on a shelf. With no shelf, it keeps nothing. */
+function newestOn(shelf?: Shelf<SessionSummary[]>): Shelf<Sessions> {
+  return {
+    get: async (id) => {
+      const items = await shelf?.get(id);
+      return items && { items, next: null };
+    },
+    set: async (id, { items }) => shelf?.set(id, items.slice(0, CACHED_ROWS)),
+    remove: async (id) => shelf?.remove(id),
+    ids: async () => shelf?.ids() ?? [],
+  };
+}
+
 /** The sessions that answer one query, newest first, as far down as they have been read. */
 export class SessionList {
   readonly sessions: Resource<Sessions>;
@@ -29,24 +43,27 @@ export class SessionList {
 
   constructor(
     private readonly api: ApiClient,
-    private readonly query: ListQuery,
-    shelf: Shelf<Sessions>,
+    readonly query: ListQuery,
+    shelf?: Shelf<SessionSummary[]>,
   ) {
-    this.sessions = new Resource(shelf, 'newest', () => this.readAgain());
+    this.sessions = new Resource(newestOn(shelf), 'newest', () => this.readAgain());
   }
 
   async loadOlder(): Promise<void> {
     const cursor = this.sessions.value?.next;
     if (!cursor) return;
     const older = await this.page(cursor);
-    await when(() => !this.sessions.loading);
-    const held = this.sessions.value;
-    if (held?.next === cursor) this.sessions.set(joined(held, older));
+    await this.change((held) => (held.next === cursor ? joined(held, older) : held));
   }
 
-  drop(id: string): void {
-    const held = this.sessions.value;
-    if (held) this.sessions.set({ ...held, items: without(held.items, [id]) });
+  drop(id: string): Promise<void> {
+    return this.change((held) => ({ ...held, items: without(held.items, [id]) }));
+  }
+
+  /** Waits for a refresh that is under way, which a change would cancel. */
+  private async change(edit: (held: Sessions) => Sessions): Promise<void> {
+    await when(() => !this.sessions.loading);
+    if (this.sessions.value) this.sessions.set(edit(this.sessions.value));
   }
 
   private page(cursor?: string): Promise<Sessions> {
