@@ -78,5 +78,6 @@ export class FortuneStore {
 
   private forget(): void {
     for (const entry of this.entries.values()) entry.reset();
+    this.entries.clear();
   }
 }

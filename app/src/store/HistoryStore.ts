@@ -1,5 +1,5 @@
 import type { Message, Session, SessionSummary } from '@dalmasil/contract';
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, reaction, runInAction, when } from 'mobx';
 import type { ApiClient } from '../services/api/ApiClient';
 import type { Cache } from '../services/cache/Cache';
 import type { AccountStore } from './AccountStore';
@@ -72,7 +72,7 @@ export class HistoryStore {
 
   private get held(): SessionSummary[] {
     const listed = this.all.sessions.value?.items ?? [];
-    return this.saved.length > 0 ? merged([...this.saved.map(({ session }) => session), ...listed]) : listed;
+    return this.saved.length > 0 ? merged([...listed, ...this.saved.map(({ session }) => session)]) : listed;
   }
 
   private get said(): Map<string, string> {
@@ -88,8 +88,15 @@ export class HistoryStore {
     if (!this.account.user) return;
     const before = this.held;
     await Promise.all([this.deletions.resume(), this.all.sessions.load(), this.found?.sessions.load()]);
+    this.awaitReply();
     const kept = new Set(this.held.map(({ id }) => id));
     if (before.some(({ id }) => !kept.has(id))) await this.conversations.prune();
+  }
+
+  /** Someone who leaves a reply half written sees its first line in the list once it ends. */
+  private awaitReply(): void {
+    const conversation = this.latest && this.conversations.get(this.latest.id);
+    if (conversation?.replying) when(() => !conversation.replying, this.refresh);
   }
 
   private search(): void {

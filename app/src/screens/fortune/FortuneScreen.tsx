@@ -2,18 +2,19 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type CompositeScreenProps, useScrollToTop } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { NoProfile } from '../../components/fortune/FortuneStates';
-import { Chip, EmptyState, Screen, SegmentedControl } from '../../components/ui';
+import { ShareButton } from '../../components/share/ShareButton';
+import { EmptyState, Screen, SegmentedControl } from '../../components/ui';
 import type { ScreenProps, TabParams } from '../../navigation/types';
 import type { Period } from '../../store/FortuneStore';
 import { useStores } from '../../store/StoreProvider';
-import { ProfileSheet } from '../profile/ProfileSheet';
 import { DateChooser } from './DateChooser';
 import { FortuneDetails } from './FortuneDetails';
 import { MonthStepper } from './MonthStepper';
+import { ProfileSwitch } from './ProfileSwitch';
 import { readTypedDate } from './typedDate';
 
 const VIEWS = ['today', 'month', 'date'] as const;
@@ -31,7 +32,6 @@ export const FortuneScreen = observer(function FortuneScreen({
   const { t } = useTranslation();
   const { fortunes, profiles } = useStores();
   const scrollRef = useRef<ScrollView>(null);
-  const [askingWhose, setAskingWhose] = useState(false);
 
   const today = fortunes.day;
   const view = VIEWS.find((known) => known === params?.view) ?? 'today';
@@ -62,20 +62,18 @@ export const FortuneScreen = observer(function FortuneScreen({
       </Screen>
     );
   }
+  const lacksDate = view === 'date' && !date;
+  const fortune = lacksDate ? undefined : fortunes.of(profile, periods[view]).value;
   return (
     <Screen
       tab
       title={t('common.tabs.fortune')}
       scrollRef={scrollRef}
       right={
-        <Chip
-          variant="outlined"
-          label={profile.name}
-          aria-label={t('fortune.changeProfile', { name: profile.name })}
-          trailingIcon="chevron-down"
-          onPress={() => setAskingWhose(true)}
-          style={styles.whose}
-        />
+        <>
+          <ProfileSwitch profile={profile} onChange={(profileId) => navigation.setParams({ profileId })} />
+          {fortune && <ShareButton facts={{ kind: 'fortune', name: profile.name, fortune }} />}
+        </>
       }
     >
       <SegmentedControl
@@ -92,7 +90,7 @@ export const FortuneScreen = observer(function FortuneScreen({
         />
       )}
       {view === 'date' && <DateChooser date={date} today={today} onChange={showDate} />}
-      {view === 'date' && !date ? (
+      {lacksDate ? (
         <EmptyState
           icon="calendar"
           title={t('fortune.date.emptyTitle')}
@@ -109,15 +107,6 @@ export const FortuneScreen = observer(function FortuneScreen({
           onPickDay={(day) => navigation.setParams({ view: 'date', date: day })}
         />
       )}
-      <ProfileSheet
-        visible={askingWhose}
-        title={t('fortune.whose')}
-        onPick={(profileId) => navigation.setParams({ profileId })}
-        onAdd={() => navigation.navigate('ProfileSetup')}
-        onClose={() => setAskingWhose(false)}
-      />
     </Screen>
   );
 });
-
-const styles = StyleSheet.create({ whose: { maxWidth: '55%' } });

@@ -66,7 +66,7 @@ export const HistoryList = observer(function HistoryList({ editing }: { editing:
           <HistoryRow {...item} editing={editing} onSwipe={closeOtherRow} onDelete={request} />
         )}
         windowSize={WINDOW_SIZE}
-        onEndReached={loadOlder}
+        onEndReached={paging.failure ? null : loadOlder}
         onEndReachedThreshold={3}
         onScrollBeginDrag={() => closeOtherRow(null)}
         keyboardDismissMode="on-drag"

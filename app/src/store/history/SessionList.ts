@@ -7,7 +7,7 @@ import { Resource } from '../Resource';
 const CACHED_ROWS = 500;
 const IDS_PER_CHECK = 1_000;
 
-export type Sessions = Page<SessionSummary>;
+type Sessions = Page<SessionSummary> & { fromCache?: true };
 export type ListQuery = Omit<RouteInput<typeof routes.listSessions>['query'], 'cursor' | 'limit'>;
 
 function without(sessions: SessionSummary[], ids: string[]): SessionSummary[] {
@@ -28,7 +28,7 @@ function newestOn(shelf?: Shelf<SessionSummary[]>): Shelf<Sessions> {
   return {
     get: async (id) => {
       const items = await shelf?.get(id);
-      return items && { items, next: null };
+      return items && { items, next: null, fromCache: true };
     },
     set: async (id, { items }) => shelf?.set(id, items.slice(0, CACHED_ROWS)),
     remove: async (id) => shelf?.remove(id),
@@ -39,7 +39,6 @@ function newestOn(shelf?: Shelf<SessionSummary[]>): Shelf<Sessions> {
 /** The sessions that answer one query, newest first, as far down as they have been read. */
 export class SessionList {
   readonly sessions: Resource<Sessions>;
-  private hasRead = false;
 
   constructor(
     private readonly api: ApiClient,
@@ -76,17 +75,16 @@ export class SessionList {
   private async readAgain(): Promise<Sessions> {
     const held = this.sessions.value ?? { items: [], next: null };
     let fresh = await this.page();
-    while (!this.hasRead && fresh.next && fresh.items.length < held.items.length) {
+    while (held.fromCache && fresh.next && fresh.items.length < held.items.length) {
       fresh = joined(fresh, await this.page(fresh.next));
     }
     const below = await this.heldBelow(fresh, held);
-    this.hasRead = true;
     return below.length > 0 ? joined(fresh, { items: below, next: held.next }) : fresh;
   }
 
   /** The held rows that go on from the fresh ones with no gap, so that a reader far down keeps their place. */
   private async heldBelow(fresh: Sessions, held: Sessions): Promise<SessionSummary[]> {
-    if (!fresh.next || !this.hasRead) return [];
+    if (!fresh.next || held.fromCache) return [];
     const last = fresh.items[fresh.items.length - 1];
     const seam = held.items.findIndex(({ id, updatedAt }) => id === last.id && updatedAt === last.updatedAt);
     const below = seam < 0 ? [] : held.items.slice(seam + 1);

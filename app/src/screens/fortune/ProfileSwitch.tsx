@@ -1,0 +1,53 @@
+import type { Profile } from '@dalmasil/contract';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../components/ui';
+import { useStores } from '../../store/StoreProvider';
+import { ProfileSheet } from '../profile/ProfileSheet';
+
+interface ProfileSwitchProps {
+  profile: Profile;
+  onChange: (profileId: string) => void;
+}
+
+export function ProfileSwitch({ profile: { name }, onChange }: ProfileSwitchProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { profiles } = useStores();
+  const [open, setOpen] = useState(false);
+
+  /** Whoever has been added by the time the user is back is the one to show. */
+  function add(): void {
+    const known = profiles.all.map(({ id }) => id);
+    const stop = navigation.addListener('focus', () => {
+      stop();
+      const added = profiles.all.find(({ id }) => !known.includes(id));
+      if (added) onChange(added.id);
+    });
+    navigation.navigate('ProfileSetup');
+  }
+
+  return (
+    <>
+      <Chip
+        variant="outlined"
+        label={name}
+        aria-label={t('fortune.changeProfile', { name })}
+        trailingIcon="chevron-down"
+        onPress={() => setOpen(true)}
+        style={styles.chip}
+      />
+      <ProfileSheet
+        visible={open}
+        title={t('fortune.whose')}
+        onPick={onChange}
+        onAdd={add}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chip: { maxWidth: '45%' } });
