@@ -104,7 +104,7 @@ export const MessageList = observer(function MessageList({
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   frame: { flex: 1 },
-  content: { paddingHorizontal: spacing.gap, paddingBottom: spacing.gap },
+  content: { paddingHorizontal: spacing.gap, paddingBottom: spacing.xxl },
   toLatest: {
     position: 'absolute',
     right: spacing.gap,

@@ -66,7 +66,8 @@ export function ResultCard({ session, facts }: { session: Session; facts: Facts 
 }
 
 const styles = StyleSheet.create({
-  target: { marginHorizontal: spacing.gap, marginVertical: spacing.sm },
+  // The messages slide under its lower corners.
+  target: { zIndex: 1, margin: spacing.sm, marginBottom: -radius.card },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.gap },
   words: { flex: 1 },
   headline: { fontSize: 16, lineHeight: 22 },

@@ -1,5 +1,5 @@
 import { LIMITS, type Message, routes, type Session, type SessionEvent } from '@dalmasil/contract';
-import { makeAutoObservable, observableRef, reaction, runInAction, when } from 'mobx';
+import { makeAutoObservable, observableRef, observableStruct, reaction, runInAction, when } from 'mobx';
 import type { ApiClient } from '../../services/api/ApiClient';
 import { isApiError } from '../../services/api/ApiError';
 import type { Shelf } from '../../services/cache/Cache';
@@ -63,7 +63,7 @@ export class Conversation {
     });
     makeAutoObservable<this, 'context' | 'params'>(
       this,
-      { session: observableRef, error: observableRef, context: false, params: false },
+      { session: observableStruct, error: observableRef, context: false, params: false },
       { autoBind: true },
     );
     // A reply is followed to its end even unwatched, so that a refund shows in the balance.
@@ -138,7 +138,7 @@ export class Conversation {
 
   setSession(session: Session): void {
     if (this.session && this.session.status !== session.status) void this.context.account.refresh();
-    if (JSON.stringify(session) !== JSON.stringify(this.session)) this.session = session;
+    this.session = session;
     if (this.revision === null || session.erasedRevision <= this.revision) return;
     this.transcript.replace([]);
     void this.context.snapshots.remove(this.id);

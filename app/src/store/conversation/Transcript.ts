@@ -1,5 +1,5 @@
 import type { Message } from '@dalmasil/contract';
-import { makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable, observableRef, observableStruct } from 'mobx';
 
 /** A message whose text is observed apart from the rest, so that a streaming reply redraws only itself. */
 export class LiveMessage {
@@ -11,7 +11,7 @@ export class LiveMessage {
     this.id = info.id;
     this.text = text;
     this.info = info;
-    makeAutoObservable(this, { id: false, info: observableRef });
+    makeAutoObservable(this, { id: false, info: observableStruct });
   }
 
   update({ text = this.text, ...info }: Partial<Message>): void {

@@ -1,0 +1,98 @@
+import { readFileSync } from 'node:fs';
+import { routes } from '@dalmasil/contract';
+import { afterEach, expect, it } from 'vitest';
+import { MOON } from '../support/client';
+import { useStack } from '../support/useStack';
+import { eventually, newDevice } from './device';
+import { startProxy } from './proxy';
+
+const stack = await useStack();
+const expireAccessTokens = () => stack.clock.advance(60 * 60_000);
+afterEach(stack.clock.reset);
+
+async function signedIn() {
+  const [person, proxy] = await Promise.all([stack.member({ rights: 2 }), startProxy(stack.url)]);
+  const session = await person.consult();
+  const device = await newDevice(proxy.url, person);
+  const app = await device.launch();
+  await eventually(() => app.profiles.all).toHaveLength(1);
+  return { person, proxy, session, device, app };
+}
+
+it('gives a refusal as a typed error', async () => {
+  const { app } = await signedIn();
+  await expect(
+    app.api.call(routes.computePillars, { body: { ...MOON, birthDate: '1899-01-01' } }),
+  ).rejects.toMatchObject({
+    code: 'invalid_input',
+    problem: { reason: 'before-1900' },
+  });
+});
+
+it('refreshes once, however many requests and streams failed together', async () => {
+  const { app, proxy, session } = await signedIn();
+  expireAccessTokens();
+  await Promise.all([
+    ...Array.from({ length: 8 }, () => app.api.call(routes.getMe)),
+    app.api.openStream(routes.watchSession, { params: session, query: {} }, new AbortController().signal),
+  ]);
+  expect(proxy.count(/refresh/)).toBe(1);
+});
+
+it('keeps two tabs signed in while both refresh, again and again', async () => {
+  const { app, device, person } = await signedIn();
+  const tabs = [app, await device.launch()];
+  for (let round = 0; round < 4; round++) {
+    expireAccessTokens();
+    const users = await Promise.all(tabs.map(({ api }) => api.call(routes.getMe)));
+    expect(users.map(({ id }) => id)).toEqual([person.id, person.id]);
+  }
+});
+
+it.each(['drop', 'lose'] as const)('signs nobody out when the network fails a refresh: %s', async (fault) => {
+  const { app, proxy, person } = await signedIn();
+  proxy.faults.set(/refresh/, fault);
+  expireAccessTokens();
+  await expect(app.api.call(routes.getMe)).rejects.toMatchObject({ code: 'unreachable' });
+  proxy.faults.clear();
+  await eventually(() => app.api.call(routes.getMe)).toMatchObject({ id: person.id });
+  expect(app.account.prompt).toBeNull();
+});
+
+it('asks for a sign-in when the refresh is refused', async () => {
+  const { app, person, device } = await signedIn();
+  await person.call(routes.deleteMe);
+  await expect(app.api.call(routes.getMe)).rejects.toMatchObject({ code: 'unauthorized' });
+  expect([app.account.user, app.account.prompt, await device.vault.read('credentials')]).toEqual([
+    null,
+    'expired',
+    null,
+  ]);
+});
+
+it('clears the phone on sign-out, even offline', async () => {
+  const { app, proxy, device, session } = await signedIn();
+  (await app.open(session.id)).outbox.setDraft('달님의 비밀');
+  const holdsName = () => readFileSync(device.file.path).includes('달님');
+  await eventually(holdsName).toBe(true);
+  proxy.faults.set(/./, 'drop');
+  await app.account.signOut();
+  expect([holdsName(), app.profiles.all, await device.vault.read('user')]).toEqual([false, [], null]);
+});
+
+it('counts an unreachable API as offline, and catches up by itself', async () => {
+  const { app, proxy, person } = await signedIn();
+  proxy.faults.set(/./, 'drop');
+  await app.account.refresh();
+  await eventually(() => app.connectivity.online).toBe(false);
+  await stack.grant(person, 3);
+  proxy.faults.clear();
+  await eventually(() => [app.connectivity.online, app.account.rights]).toEqual([true, 5]);
+});
+
+it('keeps the chosen language, and has the tellers follow it', async () => {
+  const { app, device, person } = await signedIn();
+  app.preferences.update({ language: 'en' });
+  await eventually(() => person.call(routes.getMe)).toMatchObject({ locale: 'en' });
+  expect((await device.launch()).preferences.locale).toBe('en');
+});
