@@ -1,3 +1,4 @@
+import { withHonorific } from '@dalmasil/saju';
 import { withParticle } from '@dalmasil/saju/terms';
 import type { Localized } from '@dalmasil/saju/types';
 import { MANNERS } from './manners';
@@ -22,9 +23,9 @@ function toldFact(label: string, name: Localized, { facts, names, locale, teller
     .map((line, person) => {
       const value = line.replace(/\)[^,]*/g, ')');
       const owner = names.length > 1 ? names[person] : null;
-      const honorific = tellerId === 'love' || tellerId === 'action' ? ' 님' : '';
+      const isPolite = tellerId === 'love' || tellerId === 'action';
       return {
-        ko: `${owner ? `${owner}${honorific}의 ` : ''}${withParticle(name.ko, '은/는')} ${is(value)}.`,
+        ko: `${owner ? `${isPolite ? withHonorific(owner) : owner}의 ` : ''}${withParticle(name.ko, '은/는')} ${is(value)}.`,
         en: `${owner ? `${owner}'s` : 'Your'} ${name.en} is ${value}.`,
       }[locale];
     })

@@ -1,4 +1,5 @@
 import type { TellerId } from '@dalmasil/contract';
+import { withHonorific } from '@dalmasil/saju';
 import { withParticle } from '@dalmasil/saju/terms';
 import type { Locale, Tone } from '@dalmasil/saju/types';
 
@@ -47,7 +48,7 @@ export const MANNERS: Record<TellerId, Record<Locale, Manner>> = {
   },
   love: {
     ko: {
-      address: (name) => `${name} 님`,
+      address: withHonorific,
       greeting: '와 줘서 반가워요. 편하게 앉아서 같이 들여다봐요.',
       verdicts: {
         good: '마음 놓아도 좋아요. 반가운 기운이 보이거든요.',
@@ -77,7 +78,7 @@ export const MANNERS: Record<TellerId, Record<Locale, Manner>> = {
   },
   action: {
     ko: {
-      address: (name) => `${name} 님`,
+      address: withHonorific,
       greeting: '바로 본론으로 들어가겠습니다.',
       verdicts: {
         good: '결론부터 말하면, 유리합니다.',

@@ -17,3 +17,4 @@ export { controlledBy, controls, elementSteps, generatedBy, generates } from './
 export { type PlacedPillar, placedPillars } from './rules/positions';
 export { type PlacedRelation, type Relation, partOf, relationsBetween } from './rules/relations';
 export { yearPillar } from './rules/sixty';
+export { withHonorific } from './honorific';

@@ -1,3 +1,4 @@
+import { withHonorific } from '@dalmasil/saju';
 import type { Localized } from '@dalmasil/saju/types';
 import escapeHtml from 'escape-html';
 import express, { type Response, type Router } from 'express';
@@ -25,7 +26,7 @@ function inviteCard({ state, invite }: InviteLookup): Card {
   if (state !== 'open') return APP_CARD;
   const { name } = invite.inviter;
   const title: Localized = {
-    ko: `${name.endsWith('님') ? name : `${name}님`}이 궁합을 함께 보자고 해요`,
+    ko: `${withHonorific(name)}이 궁합을 함께 보자고 해요`,
     en: `${name} invites you to a compatibility reading`,
   };
   return { title: title[invite.inviterLocale], description: INVITE_DESCRIPTION[invite.inviterLocale] };

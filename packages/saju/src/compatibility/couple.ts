@@ -1,6 +1,7 @@
 import { sum } from '../arithmetic';
 import { balanceOf } from '../chart/balance';
 import { elementFavour } from '../chart/luck';
+import { withHonorific } from '../honorific';
 import { elementOf } from '../rules/characters';
 import { elementSteps } from '../rules/elements';
 import { placedPillars } from '../rules/positions';
@@ -45,7 +46,7 @@ function partnerOf({ name, pillars }: Person, other: FourPillars, person: 0 | 1)
   const offered = ELEMENTS.map((element) => other.elements[element] * elementFavour(needs, element));
   return {
     person,
-    name: { ko: name.endsWith('님') ? name : `${name}님`, en: name },
+    name: { ko: withHonorific(name), en: name },
     pillars,
     helpfulElement: needs.helpfulElement,
     welcome: sum(offered) / sum(Object.values(other.elements)),
