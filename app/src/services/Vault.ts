@@ -1,5 +1,6 @@
 import type { Tokens, User } from '@dalmasil/contract';
 import type { Locale } from '@dalmasil/saju/types';
+import type { WidgetContent } from './WidgetService';
 
 export type Credentials = Omit<Tokens, 'user'>;
 
@@ -8,12 +9,16 @@ export interface Preferences {
   language: Locale | null;
   theme: 'system' | 'light' | 'dark';
   consented: boolean;
+  morningOn: boolean;
+  /** When the daily notification comes: HH:mm on the phone's clock. */
+  morningTime: string;
 }
 
 interface Contents {
   credentials: Credentials;
   user: User;
   preferences: Preferences;
+  widget: WidgetContent;
 }
 
 export interface TextStorage {

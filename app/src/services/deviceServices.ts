@@ -4,9 +4,11 @@ import * as SecureStore from 'expo-secure-store';
 import * as SQLite from 'expo-sqlite';
 import { fetch } from 'expo/fetch';
 import { AppState, Platform } from 'react-native';
+import type { ApiAccess } from '../widget/deviceWidget';
 import type { AppServices } from './AppServices';
 import { Cache } from './cache/Cache';
 import type { NetworkMonitor } from './NetworkMonitor';
+import { loadPush, loadWidget } from './phoneOnly';
 import { type TextStorage, Vault } from './Vault';
 
 const CACHE_FILE = 'cache.db';
@@ -43,10 +45,13 @@ function monitorNetwork(apiUrl: string): NetworkMonitor {
 
 /** The real services of the phone or the browser that the app runs on. */
 export function createDeviceServices(apiUrl = configuredApiUrl()): AppServices {
-  return {
+  const access: ApiAccess = {
     apiUrl,
     fetch: (url, init) => fetch(url, init),
     vault: new Vault(Platform.OS === 'web' ? window.localStorage : secureStorage),
+  };
+  return {
+    ...access,
     cache: new Cache({
       open: () => SQLite.openDatabaseAsync(CACHE_FILE),
       destroy: () => SQLite.deleteDatabaseAsync(CACHE_FILE),
@@ -54,7 +59,7 @@ export function createDeviceServices(apiUrl = configuredApiUrl()): AppServices {
     network: monitorNetwork(apiUrl),
     ads: null,
     billing: null,
-    push: null,
-    widget: null,
+    push: loadPush(),
+    widget: loadWidget(access),
   };
 }

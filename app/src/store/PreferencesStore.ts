@@ -3,7 +3,13 @@ import { makeAutoObservable, runInAction } from 'mobx';
 import type { Preferences, Vault } from '../services/Vault';
 
 export class PreferencesStore {
-  private chosen: Preferences = { language: null, theme: 'system', consented: false };
+  private chosen: Preferences = {
+    language: null,
+    theme: 'system',
+    consented: false,
+    morningOn: false,
+    morningTime: '08:00',
+  };
 
   constructor(
     private readonly vault: Vault,
@@ -22,6 +28,14 @@ export class PreferencesStore {
 
   get consented(): boolean {
     return this.chosen.consented;
+  }
+
+  get morningOn(): boolean {
+    return this.chosen.morningOn;
+  }
+
+  get morningTime(): string {
+    return this.chosen.morningTime;
   }
 
   async restore(): Promise<void> {

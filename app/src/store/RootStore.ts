@@ -7,9 +7,11 @@ import { AccountStore } from './AccountStore';
 import { ConnectivityStore } from './ConnectivityStore';
 import { ConversationsStore } from './ConversationsStore';
 import { EarningStore } from './EarningStore';
+import { feedWidget } from './feedWidget';
 import { FortuneStore } from './FortuneStore';
 import { HistoryStore } from './HistoryStore';
 import { LedgerStore } from './LedgerStore';
+import { MorningStore } from './MorningStore';
 import { PreferencesStore } from './PreferencesStore';
 import { ProfilesStore } from './ProfilesStore';
 import { PurchasesStore } from './PurchasesStore';
@@ -31,6 +33,8 @@ export class RootStore {
   readonly ledger: LedgerStore;
   readonly fortunes: FortuneStore;
   readonly history: HistoryStore;
+  /** Null where nothing can be scheduled. */
+  readonly morning: MorningStore | null;
 
   constructor(
     readonly services: AppServices,
@@ -52,6 +56,7 @@ export class RootStore {
     this.earning = new EarningStore(api, cache, this.account, this.config, services.ads);
     this.purchases = new PurchasesStore(api, cache, this.account, this.config, services.billing);
     this.ledger = new LedgerStore(api, cache, this.account);
+    this.morning = services.push && new MorningStore(services.push, this.account, this.preferences);
     this.fortunes = new FortuneStore(api, cache, this.account, this.profiles);
     this.history = new HistoryStore(api, cache, this.account, this.connectivity, this.conversations);
   }
@@ -60,6 +65,8 @@ export class RootStore {
   async start(): Promise<void> {
     // A keychain that can't be read leaves the user signed out, not stuck on the splash screen.
     await Promise.allSettled([this.preferences.restore(), this.account.restore()]);
+    this.morning?.start(this.connectivity);
+    if (this.services.widget) feedWidget(this.services.widget, this);
     this.catchUp();
     reaction(
       () => this.connectivity.active && (this.account.userId ?? 'signed out'),

@@ -1,1 +1,50 @@
-export const widget = {} as const;
+export const widget = {
+  face: {
+    empty: '눌러서 오늘의 운세를 만나 보세요',
+    dateFormat: 'M월 D일',
+    weekdayFormat: 'dddd',
+    charms: '행운의 색 {{color}} · 방향 {{direction}}',
+  },
+  sizes: { small: '작은 위젯', wide: '넓은 위젯' },
+  guide: {
+    title: '홈 화면 위젯',
+    heading: '오늘의 운세를 한눈에',
+    hint: '앱을 열지 않아도 점수와 한 줄 조언이 보여요.',
+    needsApp: '위젯은 휴대폰에 설치한 달마실 앱에서 쓸 수 있어요.',
+    pinWide: '넓은 위젯 추가',
+    pinSmall: '작은 위젯 추가',
+    cannotPin: '바로 추가할 수 없는 홈 화면이에요. 안내대로 직접 추가해 주세요.',
+    steps: '이렇게 추가해요',
+    phone: '휴대폰 종류',
+    ios: {
+      name: '아이폰',
+      hold: '홈 화면의 빈 곳을 앱이 흔들릴 때까지 길게 눌러요.',
+      find: '위쪽의 ‘편집’에서 ‘위젯 추가’(또는 +)를 누르고 달마실을 찾아요.',
+      place: '옆으로 넘겨 크기를 고른 뒤 ‘위젯 추가’를 눌러요.',
+    },
+    android: {
+      name: '안드로이드',
+      hold: '홈 화면의 빈 곳을 길게 눌러요.',
+      find: '‘위젯’을 누르고 달마실을 찾아요.',
+      place: '원하는 크기를 길게 눌러 홈 화면에 끌어다 놓아요.',
+    },
+    refresh:
+      '한국 시간으로 매일 0시 5분이 지나면 새 운세로 바뀌어요. 절전 중에는 늦어질 수 있고, 인터넷이 끊기면 마지막 운세를 날짜와 함께 보여 줘요.',
+  },
+  morning: {
+    title: '아침 운세 알림',
+    hint: '하루 한 번, 원하는 시간에 알려 드려요',
+    needsApp: '알림은 휴대폰 앱에서 받을 수 있어요',
+    text: '오늘의 운세가 도착했어요. 오늘은 몇 점일까요?',
+    refused: '달마실의 알림이 꺼져 있어요. 휴대폰 설정에서 알림을 허용해 주세요.',
+    openSettings: '휴대폰 설정 열기',
+    failed: '알림을 예약하지 못했어요. 다시 켜 주세요.',
+    time: '알림 시간',
+    half: '오전 또는 오후',
+    hour: '시',
+    minute: '분',
+    hourLabel: '{{value}}시',
+    minuteLabel: '{{value}}분',
+    confirm: '매일 {{time}}에 받기',
+  },
+} as const;

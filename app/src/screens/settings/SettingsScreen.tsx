@@ -10,6 +10,7 @@ import { AboutCard } from './AboutCard';
 import { AccountCard } from './AccountCard';
 import { DisplayCard } from './DisplayCard';
 import { LeavingCard } from './LeavingCard';
+import { MorningNotificationRow } from './MorningNotificationRow';
 
 export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +33,14 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
           title={t('settings.store')}
           subtitle={t('settings.storeHint')}
           onPress={() => navigation.navigate('RightsStore')}
+        />
+      </Card>
+      <Card flush>
+        <MorningNotificationRow />
+        <ListRow
+          icon="grid"
+          title={t('widget.guide.title')}
+          onPress={() => navigation.navigate('WidgetGuide')}
         />
       </Card>
       <DisplayCard />
