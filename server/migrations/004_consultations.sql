@@ -90,6 +90,7 @@ create table allowance_uses (
   constraint one_use_per_slot primary key (subject_id, kind, slot)
 );
 create index on allowance_uses (payer_id);
+create index on allowance_uses (try_id);
 
 -- Model calls that nobody paid for, by day in Korea, for a user, a network address or everyone.
 create table free_calls (

@@ -55,7 +55,7 @@ function createApp({ mailer, commerce, web }: Services, desk: Desk, streams: Str
   serveConsultations(api, desk, streams);
   serveFortune(api, platform);
   serveProfiles(api, platform);
-  serveAccounts(api, platform, mailer);
+  serveAccounts(api, desk, mailer);
   serveRights(api, platform, commerce);
   serveRooms(api, desk);
   serveTarot(api, platform);

@@ -186,3 +186,10 @@ test('the OpenAPI document describes every route', async () => {
   expect(described.sort()).toEqual(Object.keys(routes).sort());
   expect(components.schemas.Message.properties.status.enum).toEqual(['streaming', 'done', 'failed']);
 });
+
+test('a body is read as JSON under any content type, and a null field as a missing one', async () => {
+  const response = await fetch(`${stack.url}/auth/guest`, { method: 'POST', body: '{"locale":"en"}' });
+  expect((await response.json()).user.locale).toBe('en');
+  const body = { ...MOON, birthTime: null, timeMode: null, timeZone: null, longitude: null };
+  expect(await (await stack.guest()).call(routes.computePillars, { body })).toMatchObject({ hour: null });
+});

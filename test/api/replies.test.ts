@@ -232,3 +232,43 @@ test('the prompt keeps the opening and the last 20 messages, and holds no birth 
   expect(Object.keys(body).sort()).toEqual(['messages', 'model', 'stream']);
   expect(stack.logs.join()).not.toMatch(/Question number|1990-05|prompt@example/);
 });
+
+test.each([
+  ['the same instance', () => stack],
+  ['another instance', () => other],
+])(
+  'a client of %s that resumes from the latest revision still gets a reply word by word',
+  async (_, instance) => {
+    const member = await stack.member();
+    const reply = stack.model.hold();
+    const { id, revision } = await member.open();
+    const watching = await member.on(instance()).watch(id, revision);
+    await reply.say('So far');
+    expect((await watching.until('delta')).text).toBe('So far');
+    const polled = await member
+      .on(instance())
+      .call(routes.pollSession, { params: { id }, query: { after: revision } });
+    expect(polled.messages).toMatchObject([{ text: 'So far', status: 'streaming' }]);
+    await reply.finish();
+    await watching.until('done');
+    await watching.close();
+  },
+);
+
+test("a quiet session's stream starts with an id to resume from, and ends when its device signs out", async () => {
+  const { member, id } = await consulting();
+  const watching = await member.watch(id);
+  expect(await watching.next()).toMatchObject({ event: 'session', id: '2' });
+  await member.call(routes.logOut, { body: member.tokens });
+  await stack.platform.jobs.run('keep streams alive');
+  expect(await watching.next()).toBeNull();
+});
+
+test('a transaction that an instance has abandoned holds up free readings only for seconds', async () => {
+  await consulting();
+  const abandoned = await other.platform.db.pool.connect();
+  await abandoned.query(`begin; select from free_calls where key = 'all' for update`);
+  const { member, id } = await consulting();
+  abandoned.release(true);
+  expect(await member.messages(id)).toMatchObject([{ status: 'done' }]);
+});

@@ -9,7 +9,7 @@ import { useCommerce } from '../support/useCommerce';
 const { stack, local, watchAd, redeem, notify } = await useCommerce();
 const second = await stack.addInstance();
 
-const FAIR_REFUSALS = ['insufficient_rights', 'already_checked_in', 'reply_in_progress'];
+const FAIR_REFUSALS = ['insufficient_rights', 'already_checked_in', 'reply_in_progress', 'receipt_used'];
 
 async function newPlayer(rights: number) {
   const person = await stack.member({ rights });

@@ -235,7 +235,6 @@ describe('the end of a room', () => {
     await reply.say('남궁별님은');
 
     await partner.call(routes.deleteMe);
-    await stack.platform.jobs.run('reconcile streams');
     await underWay.until('error');
     const kept = '달님과 ○○님, ○○ 씨가 먼저 말해요.';
     expect((await inviter.messages(id)).map(({ text }) => text)).toEqual([kept, kept, 'And then?', '']);
@@ -246,4 +245,17 @@ describe('the end of a room', () => {
     expect(await everythingStored(stack.db)).not.toMatch(new RegExp(`궁별|secret question|${partner.id}`));
     expect(await inviter.rights()).toBe(2);
   });
+});
+
+test("rooms deleted mid-reading count toward the inviter's daily refunds", async () => {
+  const strict = await stack.addInstance({ RATE_LIMIT_FACTOR: '0.1' });
+  const inviter = (await stack.member({ rights: 2 })).on(strict);
+  for (let round = 0; round < 2; round += 1) {
+    const { id, inviteToken } = await inviter.createRoom();
+    stack.model.hold();
+    await (await stack.guest()).on(strict).join(inviteToken);
+    await inviter.call(routes.deleteSession, { params: { id } });
+  }
+  expect((await refusal(inviter.createRoom())).code).toBe('rate_limited');
+  expect(await inviter.rights()).toBe(2);
 });

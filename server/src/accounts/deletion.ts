@@ -19,17 +19,17 @@ export function findDeparture(platform: Platform, sql: Sql, email: string): Prom
   );
 }
 
-/** Tokens, profiles and the ledger go with the row. Purchases lose their link to it. */
-export function deleteUser(platform: Platform, userId: string): Promise<void> {
+/** Tokens, profiles and the ledger go with the row. Purchases lose their link. Gives the sessions touched. */
+export function deleteUser(platform: Platform, userId: string): Promise<string[]> {
   return platform.db.transaction(async (tx) => {
     const user = await tx.one<Departure & { email: string | null }>(
       'select auth_id as email, last_check_in as "lastCheckIn" from users where id = $1 for update',
       [userId],
     );
-    if (!user) return;
-    await eraseConsultations(tx, userId, platform.now());
+    if (!user) return [];
+    const sessionIds = await eraseConsultations(tx, userId, platform.now());
     await tx.query('delete from users where id = $1', [userId]);
-    if (!user.email) return;
+    if (!user.email) return sessionIds;
     await forgetCode(platform, tx, user.email);
     await tx.query(
       `insert into departures (address_hash, last_check_in, expires_at)
@@ -38,5 +38,6 @@ export function deleteUser(platform: Platform, userId: string): Promise<void> {
          set last_check_in = excluded.last_check_in, expires_at = excluded.expires_at`,
       [departureKey(platform, user.email), user.lastCheckIn, platform.now(), DEPARTURE_LIFE],
     );
+    return sessionIds;
   });
 }

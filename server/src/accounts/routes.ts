@@ -1,7 +1,7 @@
 import { routes } from '@dalmasil/contract';
+import type { Desk } from '../consultations/desk';
 import { type Api, networkAddress } from '../platform/api';
 import type { Mailer } from '../platform/mail';
-import type { Platform } from '../platform/platform';
 import { cleanUpAccounts } from './cleanUp';
 import { mailCode } from './codes';
 import { deleteUser } from './deletion';
@@ -11,7 +11,8 @@ import { createUser, DEFAULT_LOCALE, readUser } from './users';
 
 const HOUR = 3_600;
 
-export function serveAccounts(api: Api, platform: Platform, mailer: Mailer): void {
+export function serveAccounts(api: Api, desk: Desk, mailer: Mailer): void {
+  const { platform } = desk;
   const { db, limits, jobs, now } = platform;
   // A mobile carrier puts hundreds of people behind one network address.
   const guestsByNetwork = limits.shared('guests', { times: 300, seconds: HOUR });
@@ -51,7 +52,7 @@ export function serveAccounts(api: Api, platform: Platform, mailer: Mailer): voi
     return readUser(db, caller.id);
   });
 
-  api.serve(routes.deleteMe, ({ caller }) => deleteUser(platform, caller.id));
+  api.serve(routes.deleteMe, async ({ caller }) => desk.afterErasure(await deleteUser(platform, caller.id)));
 
   jobs.every(HOUR, 'clean up accounts', () => cleanUpAccounts(platform));
 }

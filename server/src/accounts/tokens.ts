@@ -24,7 +24,7 @@ const digest = (token: string): Buffer => createHash('sha256').update(token).dig
 export function authenticator({ db, now }: Platform): Authenticate {
   return batched((accessTokens: readonly string[]) =>
     db.query<Caller & Numbered>(
-      `select n, users.id, auth_id is null as "isGuest", locale
+      `select n, users.id, sign_in_id as "signInId", auth_id is null as "isGuest", locale
        from unnest($1::bytea[]) with ordinality given (hash, n)
        join tokens on access_hash = hash and access_until > $2 join users on users.id = user_id`,
       [accessTokens.map(digest), now()],

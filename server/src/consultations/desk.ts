@@ -7,7 +7,7 @@ import { notFound, Refusal } from '../platform/problem';
 import type { Limit } from '../platform/rateLimits';
 import type { ReplyBrief } from '../tellers';
 import { briefFor } from './brief';
-import { type Asker, type Counters, countersFor, dailyLimitReached } from './freeCalls';
+import { type Asker, countedBy, type Counters, countersFor, dailyLimitReached } from './freeCalls';
 import type { Hub } from './live/hub';
 import { readSituation, type Situation, type Wanted } from './situation';
 import { refuseIfShort, termsFor } from './terms';
@@ -102,7 +102,7 @@ export class Desk {
     const attempt = {
       ...terms,
       messageId: drafts[drafts.length - 1].id,
-      counters,
+      counters: countedBy(counters, terms.cost),
       prepaid: Boolean(prepaid),
     };
     const messages = await appendMessages(sql, situation, drafts, now, attempt).catch((error: unknown) => {
@@ -116,6 +116,12 @@ export class Desk {
         return briefFor(current, request, asker.locale, koreaDay(this.platform.now()));
       }),
     );
+  }
+
+  /** Stops at once the replies and streams of sessions that a user's deletion has removed or changed. */
+  async afterErasure(sessionIds: string[]): Promise<void> {
+    for (const sessionId of sessionIds) this.hub.announce(sessionId);
+    await this.writer.keepLeases();
   }
 
   private stored(messages: Message[], start?: (reply: Message) => void): Stored {
@@ -155,13 +161,14 @@ export class Desk {
   }
 }
 
-export function refuseIfClosed({ status }: Situation): void {
-  if (status !== 'open') throw new Refusal('room_not_open', `The room is ${status}.`);
+export function refuseIfClosed({ status }: Situation, detail?: string | null): void {
+  if (status !== 'open') throw new Refusal('room_not_open', detail ?? `The room is ${status}.`);
 }
 
 function refuseIfNotReady(situation: Situation, { question, photo }: ReplyRequest): void {
-  const { type, openTries, opening } = situation;
+  const { type, openTries, opening, facts } = situation;
   refuseIfClosed(situation);
+  if (!question && !facts) throw new Refusal('room_not_open', "The partner's chart has been deleted.");
   if (openTries.length >= (type === 'compatRoom' ? OPEN_REPLIES_IN_A_ROOM : 1)) {
     throw new Refusal('reply_in_progress', 'The teller is still answering.');
   }

@@ -25,7 +25,10 @@ export interface Counters {
   refunded: Counter;
 }
 
-export function countersFor({ now, hash, limits, settings }: Platform, asker: Asker): Counters {
+export function countersFor(
+  { now, hash, limits, settings }: Platform,
+  asker: Pick<Asker, 'id' | 'address'>,
+): Counters {
   const day = koreaDay(now());
   const counter = (key: string, cap: number): Counter => ({ day, key, cap: limits.scaled(cap) });
   const user = hash(asker.id);
@@ -37,6 +40,10 @@ export function countersFor({ now, hash, limits, settings }: Platform, asker: As
     ],
     refunded: counter(`refunded:${user}`, PER_USER),
   };
+}
+
+export function countedBy({ unpaid, refunded }: Counters, cost: number): Counter[] {
+  return cost > 0 ? [...unpaid, refunded] : unpaid;
 }
 
 export function dailyLimitReached(now: Date): Refusal {

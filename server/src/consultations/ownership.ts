@@ -74,8 +74,11 @@ async function eraseFromRoom(tx: Sql, room: JoinedRoom, userId: string, now: Dat
   );
 }
 
-/** Takes a user out of other people's rooms. What they own goes with their `users` row. */
-export async function eraseConsultations(tx: Sql, userId: string, now: Date): Promise<void> {
+/**
+ * Takes a user out of other people's rooms. The sessions that they own go with their `users` row.
+ * Gives the ids of both.
+ */
+export async function eraseConsultations(tx: Sql, userId: string, now: Date): Promise<string[]> {
   const rooms = await tx.query<JoinedRoom>(
     `select s.id, s.names, s.preview from rooms r join sessions s on s.id = r.session_id
      where r.joiner_id = $1 for no key update of s`,
@@ -83,4 +86,6 @@ export async function eraseConsultations(tx: Sql, userId: string, now: Date): Pr
   );
   for (const room of rooms) await eraseFromRoom(tx, room, userId, now);
   await tx.query('delete from presences where user_id = $1', [userId]);
+  const owned = await tx.query<{ id: string }>('select id from sessions where owner_id = $1', [userId]);
+  return [...rooms, ...owned].map(({ id }) => id);
 }

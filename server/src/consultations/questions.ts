@@ -53,7 +53,7 @@ export async function ask(
   if (unpaid) await desk.limitFreeMessages(asker.id);
   return inSession(desk, sessionId, asker, question, async (visit) => {
     if (visit.situation.found.length > 0) return resume(desk, visit);
-    refuseIfClosed(visit.situation);
+    refuseIfClosed(visit.situation, care);
     const stored = unpaid
       ? await desk.note(db, visit, unpaidExchange(asker, question, care))
       : await desk.charge(db, visit, { question: { ...question, senderId: asker.id } });

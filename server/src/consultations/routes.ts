@@ -5,7 +5,7 @@ import { deleteSession } from './deletion';
 import type { Desk } from './desk';
 import { type Asker, forgetPastFreeCalls } from './freeCalls';
 import { findMissingSessions, listSessions } from './history';
-import type { Seat } from './live/presence';
+import type { Subscription } from './live/feed';
 import type { Streams } from './live/streams';
 import { listMessages } from './messages';
 import { openSession } from './opening';
@@ -18,8 +18,8 @@ export function askerOf({ caller, req }: { caller: Caller; req: Request }): Aske
   return { ...caller, address: networkAddress(req) };
 }
 
-function seatOf({ caller, params }: { caller: Caller; params: { id: string } }): Seat {
-  return { sessionId: params.id, userId: caller.id };
+function seatOf({ caller, params }: { caller: Caller; params: { id: string } }): Subscription {
+  return { sessionId: params.id, userId: caller.id, signInId: caller.signInId };
 }
 
 export function serveConsultations(api: Api, desk: Desk, streams: Streams): void {
@@ -61,6 +61,6 @@ export function serveConsultations(api: Api, desk: Desk, streams: Streams): void
 
   jobs.every(2, 'keep leases', () => writer.keepLeases());
   jobs.every(4, 'reconcile streams', () => streams.reconcile());
-  jobs.every(10, 'send heartbeats', async () => streams.heartbeat());
+  jobs.every(10, 'keep streams alive', () => streams.keepAlive());
   jobs.every(3_600, 'forget past free calls', () => forgetPastFreeCalls(platform));
 }

@@ -57,23 +57,22 @@ export interface Changes {
   revision: number;
 }
 
-/** The session and what changed in it, at one instant. With no `after`, only the replies under way. */
+/** The session, its replies under way, and the messages that changed after a revision, at one instant. */
 export async function readChanges(
   { db, publicUrl }: Reader,
   id: string,
   userId: string,
   after: number | null,
 ): Promise<Changes | null> {
-  const changed =
-    after === null
-      ? 'm.id in (select message_id from open_tries where session_id = s.id)'
-      : `m.revision > $3::integer and m.revision <= $3::bigint + ${LIMITS.maxPageSize}`;
   const row = await db.one<SessionRow & { messages: Message[] | null }>(
     `select ${SESSION},
        (select json_agg(${MESSAGE} order by m.seq) from messages m
-        where m.session_id = s.id and ${changed}) as messages
+        where m.session_id = s.id and m.id = any(array(
+          select message_id from open_tries where session_id = s.id and (revision <= $3::bigint or $3 is null)
+          union all select id from messages
+          where session_id = s.id and revision > $3 and revision <= $3 + ${LIMITS.maxPageSize}))) as messages
      from ${VISIBLE_SESSION}`,
-    after === null ? [id, userId] : [id, userId, after],
+    [id, userId, after],
   );
   if (!row) return null;
   const { messages, ...session } = row;

@@ -1,6 +1,6 @@
 import type { Message, ReplyFailure } from '@dalmasil/contract';
 import type { Sql } from '../platform/database';
-import type { Counters } from './freeCalls';
+import type { Counter } from './freeCalls';
 import { MESSAGE } from './messages';
 import type { Terms } from './terms';
 
@@ -15,7 +15,8 @@ export type NewMessage = Pick<Message, 'id' | 'seq' | 'kind' | 'replyTo' | 'text
 export interface NewTry extends Terms {
   id: string;
   messageId: string;
-  counters: Counters;
+  /** A free try counts toward these as it opens, and a paid one only if it is refunded. */
+  counters: Counter[];
   /** The spend is in the ledger already, under this try's id. */
   prepaid: boolean;
 }
@@ -63,10 +64,6 @@ export async function appendMessages(
   at: Date,
   attempt?: NewTry,
 ): Promise<Message[]> {
-  // A free try is counted as it opens, and a paid one only if it is refunded.
-  const counters = attempt?.cost
-    ? [...attempt.counters.unpaid, attempt.counters.refunded]
-    : attempt?.counters.unpaid;
   const rows = await sql.query<{ message: Message }>(APPEND, [
     session.id,
     session.revision,
@@ -77,7 +74,7 @@ export async function appendMessages(
     attempt?.messageId,
     attempt?.cost,
     attempt?.item,
-    JSON.stringify(counters),
+    JSON.stringify(attempt?.counters),
     attempt?.prepaid,
     JSON.stringify(attempt?.uses),
   ]);
@@ -116,7 +113,7 @@ const END = `
     insert into ledger (user_id, delta, reason, ref_id, item, created_at)
     select payer_id, cost, 'refund', id, item, $7 from lost where cost > 0
   ), given_back as (
-    delete from allowance_uses u using lost where u.payer_id = lost.payer_id and u.try_id = lost.id
+    delete from allowance_uses u using lost where u.try_id = lost.id
   ), counted as (
     insert into free_calls (day, key, calls, cap)
     select c.day, c.key, 1, c.cap

@@ -10,6 +10,8 @@ import { Refusal } from './problem';
 /** Who is calling. */
 export interface Caller {
   id: string;
+  /** One device's sign-in, which outlives its access tokens. */
+  signInId: string;
   isGuest: boolean;
   locale: Locale;
 }
@@ -44,7 +46,14 @@ export function networkAddress(req: Request): string {
 
 type BodyReader = (req: Request, res: Response) => Promise<void>;
 
-const readJson: BodyReader = promisify(express.json({ limit: LIMITS.jsonBytes }));
+/** A body is JSON whatever type it claims, and a null in it means the same as leaving the field out. */
+const readJson: BodyReader = promisify(
+  express.json({
+    limit: LIMITS.jsonBytes,
+    type: () => true,
+    reviver: (_key, value: unknown) => value ?? undefined,
+  }),
+);
 
 function uploadReader(field: string): BodyReader {
   const limits = { fileSize: LIMITS.photoBytes, files: 1, fields: 8, fieldSize: 1024 };

@@ -71,6 +71,9 @@ export function connectDatabase(url: string, connections: number, log: Logger): 
     max: connections,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 10_000,
+    query_timeout: 30_000,
+    // An instance that vanishes mid-transaction must not keep its locks from the others.
+    idle_in_transaction_session_timeout: 8_000,
     keepAlive: true,
     types: rowTypes(),
   });
@@ -96,6 +99,6 @@ export function isOutage(error: unknown): boolean {
   const { code = '', message } = error as NodeJS.ErrnoException;
   return (
     /^E(CONN|PIPE|TIMEDOUT)/.test(code) ||
-    /^Connection terminated|not queryable|trying to connect/.test(message)
+    /^Connection terminated|not queryable|trying to connect|read timeout/.test(message)
   );
 }

@@ -5,7 +5,6 @@ import type { Birth } from '@dalmasil/saju/types';
 import type { Sql } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import { notFound, Refusal } from '../platform/problem';
-import { birthReader } from './births';
 
 type ProfileRow = Omit<Profile, keyof Birth | 'pillars'> & { birth: Birth };
 
@@ -26,6 +25,12 @@ export async function readProfiles({ db, now }: Platform, userId: string, id?: s
   return rows.map(({ birth, ...row }) => ({ ...row, ...birth, pillars: computePillars(birth, today) }));
 }
 
+/** The clean form of a birth. One that gives no chart is refused. */
+function checkedBirth(typed: Birth, today: string): Birth {
+  computePillars(typed, today);
+  return normalizeBirth(typed);
+}
+
 /** Checks the birth, runs `write` with the user's other saves held off, and keeps one profile as their own. */
 async function save(
   platform: Platform,
@@ -37,8 +42,7 @@ async function save(
     values: [id: string, userId: string, name: string, birth: Birth, isSelf: boolean],
   ) => Promise<unknown>,
 ): Promise<Profile> {
-  const birth = normalizeBirth(typed);
-  computePillars(birth, koreaDay(platform.now()));
+  const birth = checkedBirth(typed, koreaDay(platform.now()));
   await platform.db.transaction(async (tx) => {
     await tx.query('select from users where id = $1 for no key update', [userId]);
     if (isSelf)
@@ -47,7 +51,8 @@ async function save(
         userId,
       ]);
     await write(tx, [id, userId, name, birth, isSelf]);
-    await birthReader(tx)(id, userId);
+    if (!(await tx.one('select from profiles where id = $1 and user_id = $2', [id, userId])))
+      notFound('profile');
   });
   return (await readProfiles(platform, userId, id)).at(0) ?? notFound('profile');
 }

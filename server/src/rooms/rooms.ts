@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { COSTS, koreaDay, LIMITS, type RouteRequest, type routes } from '@dalmasil/contract';
 import { type Desk, Stale, type Stored } from '../consultations/desk';
-import type { Asker } from '../consultations/freeCalls';
+import { type Asker, countersFor, dailyLimitReached } from '../consultations/freeCalls';
 import { insertSession } from '../consultations/opening';
 import { VISIBLE_SESSION } from '../consultations/sessions';
 import { coupleSubject, personOf } from '../consultations/subjects';
@@ -15,10 +15,11 @@ import { type Invite, lookUpInvite, newInviteToken } from './invites';
 /** Charges the inviter and makes the invite. The same id again changes nothing. */
 export function createRoom(
   desk: Desk,
-  userId: string,
+  asker: Asker,
   { id, tellerId, profileId }: RouteRequest<typeof routes.createRoom>['body'],
 ): Promise<void> {
   const { db, now } = desk.platform;
+  const userId = asker.id;
   return desk.settle(() =>
     db.transaction(async (tx) => {
       if (await tx.one(`select from ${VISIBLE_SESSION}`, [id, userId])) return;
@@ -27,6 +28,8 @@ export function createRoom(
       const inviter = personOf(await birthReader(tx)(profileId, userId), koreaDay(at));
       const subject = { profileIds: [profileId], names: [inviter.name], facts: null };
       await insertSession(tx, userId, { id, tellerId, type: 'compatRoom' }, subject, at);
+      if ((await desk.visit(tx, id, asker, 'opening'))?.situation.refundLimitReached)
+        throw dailyLimitReached(at);
       await tx.query(
         `insert into rooms (session_id, invite_token, expires_at, inviter, charge_id, charge, partner_question_limit)
          values ($1, $2, $3::timestamptz + make_interval(hours => $4), $5, $6, $7, $8)`,
@@ -64,7 +67,9 @@ async function beginReading(
     [invite.id, partner.id, profileIds, names, facts],
   );
   const visit = (await desk.visit(tx, invite.id, partner, 'opening')) ?? notFound('room');
-  return desk.charge(tx, visit, { prepaid: { id: invite.chargeId, cost: invite.charge } });
+  // The inviter gets any refund, so it counts against the inviter.
+  const counters = countersFor(desk.platform, { ...partner, id: invite.ownerId });
+  return desk.charge(tx, { ...visit, counters }, { prepaid: { id: invite.chargeId, cost: invite.charge } });
 }
 
 /** Seats the partner, and gives the session's id. Someone who is in the room already just goes back in. */

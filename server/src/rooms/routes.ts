@@ -20,8 +20,8 @@ export function serveRooms(api: Api, desk: Desk): void {
     return readSession(platform, id, userId);
   }
 
-  api.serve(routes.createRoom, async ({ caller, body }) => {
-    await createRoom(desk, caller.id, body);
+  api.serve(routes.createRoom, async ({ caller, req, body }) => {
+    await createRoom(desk, askerOf({ caller, req }), body);
     const { id, room } = await readSession(platform, body.id, caller.id);
     const { inviteToken, inviteUrl, expiresAt } = room ?? notFound('room');
     return { id, inviteToken, inviteUrl, expiresAt };

@@ -64,7 +64,7 @@ export function consultationHandlers(state: State) {
     return conversation.session;
   }
 
-  function layDeck({ id, question }: { id: string; question: string }) {
+  function layDeck({ id, question = '' }: { id: string; question?: string }) {
     const deck = state.decks.get(id) ?? {
       question,
       spreadId: spreadFor(question).id,

@@ -30,7 +30,9 @@ const sessionRequestSchema = z.discriminatedUnion('type', [
   }),
   opening.extend({
     type: z.literal('tarot'),
-    question: questionSchema.describe('The cards are those picked from the deck with the same `id`.'),
+    question: questionSchema
+      .optional()
+      .describe('The cards are those picked from the deck with the same `id`.'),
   }),
 ]);
 export type SessionRequest = z.output<typeof sessionRequestSchema>;

@@ -1,4 +1,4 @@
-import type { Message, Session, SessionEvent } from '@dalmasil/contract';
+import type { Message, Room, Session, SessionEvent } from '@dalmasil/contract';
 import type { Platform } from '../../platform/platform';
 import { type Changes, readChanges } from '../sessions';
 import type { EventStream } from './eventStream';
@@ -7,6 +7,7 @@ import type { Hub, Listener } from './hub';
 export interface Subscription {
   sessionId: string;
   userId: string;
+  signInId: string;
   /** Tell only of these messages, and end when the last has ended. */
   only?: string[];
 }
@@ -15,8 +16,8 @@ export interface Subscription {
 export class Feed implements Listener {
   /** The session's revision that the client has been brought up to. */
   revision = 0;
-  /** What the client last heard of the inviter's balance. Null outside a room. */
-  inviterCanPay: boolean | null = null;
+  /** The room as the client last heard of it, if it watches one. */
+  room: Room | null = null;
   private sessionState = '';
   /** Replies under way, as the client holds them. */
   private readonly open = new Map<string, Message>();
@@ -33,13 +34,17 @@ export class Feed implements Listener {
     const isNext = messages?.[0].revision === this.revision + 1 && this.reading === 'no';
     if (isNext) this.tell(messages, messages[0].revision);
     // A message in a room also moves the inviter's balance and the partner's count.
-    if (!isNext || this.inviterCanPay !== null) void this.catchUp();
+    if (!isNext || this.room) void this.catchUp();
   }
 
   text(revision: number, text: string): void {
     for (const held of this.open.values()) {
       if (held.revision === revision) this.stream.send(this.advance(held, text));
     }
+  }
+
+  isBehind({ revision, inviterCanPay }: { revision: number; inviterCanPay: boolean }): boolean {
+    return revision > this.revision || (this.room !== null && this.room.inviterCanPay !== inviterCanPay);
   }
 
   /** Asks again for the words of replies that another instance writes. */
@@ -58,12 +63,13 @@ export class Feed implements Listener {
     if (only && this.open.size === 0) this.stream.end();
   }
 
-  tellSession(session: Session): void {
+  /** `id` is for a client that has no event id to resume from yet. */
+  tellSession(session: Session, id?: number): void {
     if (this.subscription.only) return;
     const state = JSON.stringify([session.status, session.names, session.room, session.erasedRevision]);
-    if (state !== this.sessionState) this.stream.send([{ event: 'session', data: session }]);
+    if (state !== this.sessionState) this.stream.send([{ event: 'session', data: session }], id);
     this.sessionState = state;
-    this.inviterCanPay = session.room?.inviterCanPay ?? null;
+    this.room = session.room;
   }
 
   private eventsFor(stored: Message): SessionEvent[] {
@@ -71,6 +77,7 @@ export class Feed implements Listener {
     const whole: SessionEvent = { event: 'message', data: message };
     if (message.role === 'user') return [whole];
     const held = this.open.get(message.id);
+    if (held?.revision === message.revision) return [];
     if (held) this.hub.forget(held.sessionId, held.revision);
     if (message.status === 'streaming') {
       this.open.set(message.id, { ...message });
@@ -111,29 +118,30 @@ export class Feed implements Listener {
   }
 
   private apply({ session, messages, revision }: Changes): void {
-    const erased = session.erasedRevision > this.revision;
+    const isWhole = revision === session.revision;
+    // A reply that is neither under way nor ended was erased with the partner whom it answered.
+    for (const id of this.open.keys()) {
+      if (isWhole && !messages.some((message) => message.id === id)) this.open.delete(id);
+    }
     this.tellSession(session);
     this.tell(messages, revision);
-    if (revision < session.revision) this.reading = 'again';
-    // Erasing a partner ends every reply under way, and deletes those that answered them.
-    else if (erased && !session.facts) this.abandonOpenReplies();
-  }
-
-  private abandonOpenReplies(): void {
-    this.open.clear();
-    if (this.subscription.only) this.stream.end();
+    if (!isWhole) this.reading = 'again';
   }
 
   private async sayGone(): Promise<void> {
-    const { sessionId, userId } = this.subscription;
+    const { sessionId, userId, only } = this.subscription;
+    const exists = await this.platform.db.one<{ user: boolean; session: boolean }>(
+      `select exists (select from users where id = $1) as user, exists (select from sessions where id = $2) as session`,
+      [userId, sessionId],
+    );
+    // Deleting a session refunds its replies. Leaving a room lets them finish.
+    const refunded = only && !exists?.session ? [...this.open.keys()] : [];
+    const errors = refunded.map((messageId): SessionEvent => ({
+      event: 'error',
+      data: { messageId, code: 'interrupted' },
+    }));
     // A guest who has merged into an account still has the session, under new tokens.
-    if (await this.platform.db.one('select from users where id = $1', [userId])) {
-      const lost = Array.from(this.open.keys(), (messageId): SessionEvent => ({
-        event: 'error',
-        data: { messageId, code: 'interrupted' },
-      }));
-      this.stream.send([...(this.subscription.only ? lost : []), { event: 'gone', data: { sessionId } }]);
-    }
+    if (exists?.user) this.stream.send([...errors, { event: 'gone', data: { sessionId } }]);
     this.stream.end();
   }
 }

@@ -9,6 +9,7 @@ import type { Hub } from './hub';
 import { Presence, type Seat } from './presence';
 
 const WATCHES_PER_USER = 20;
+const STREAMS_PER_USER = 200;
 
 /** This instance's open event streams. */
 export class Streams {
@@ -23,24 +24,23 @@ export class Streams {
   }
 
   /** Streams a session for as long as the client stays. */
-  async watch(res: Response, seat: Seat, after: number | null): Promise<void> {
+  async watch(res: Response, seat: Subscription, after: number | null): Promise<void> {
     await this.missingNothing(seat, async () => {
       const { session, messages, revision } = await this.poll(seat, after);
-      if (this.watchesOf(seat.userId).length >= this.platform.limits.scaled(WATCHES_PER_USER)) {
-        throw new Refusal('rate_limited', 'Too many streams are open.', { retryAfter: 5 });
-      }
+      this.refusePast(WATCHES_PER_USER, this.watchesOf(seat.userId).length);
       const feed = this.open(res, seat);
       // A client that resumes must first hear whether what it holds was erased.
       if (after !== null) feed?.tellSession(session);
       feed?.tell(messages, revision);
-      feed?.tellSession(session);
+      feed?.tellSession(session, revision);
       if (revision < session.revision) feed?.changed();
       return feed;
     });
   }
 
   /** Streams the messages that `store` gives, until the reply among them has ended. */
-  async answer(res: Response, seat: Seat, store: () => Promise<Message[]>): Promise<void> {
+  async answer(res: Response, seat: Subscription, store: () => Promise<Message[]>): Promise<void> {
+    this.refusePast(STREAMS_PER_USER, this.byUser.get(seat.userId)?.size ?? 0);
     await this.missingNothing(seat, async () => {
       const messages = await store();
       const feed = this.open(res, { ...seat, only: messages.map(({ id }) => id) });
@@ -56,25 +56,33 @@ export class Streams {
     return { ...changes, messages: changes.messages.map((message) => this.hub.freshen(message)) };
   }
 
-  heartbeat(): void {
-    for (const feed of this.feeds()) feed.stream.heartbeat();
+  /** Sends each stream a heartbeat, or ends it if its device has signed out. */
+  async keepAlive(): Promise<void> {
+    const feeds = this.feeds();
+    for (const feed of feeds) feed.stream.heartbeat();
+    const rows = await this.platform.db.query<{ id: string }>(
+      'select sign_in_id as id from tokens where user_id = any($1)',
+      [[...this.byUser.keys()]],
+    );
+    const signIns = new Set(rows.map(({ id }) => id));
+    for (const feed of feeds) if (!signIns.has(feed.subscription.signInId)) feed.stream.end();
   }
 
   /** Notes can be lost, and the tables are the truth: brings any feed that is behind them up to date. */
   async reconcile(): Promise<void> {
     const feeds = this.feeds();
-    const rows = await this.platform.db.query<{ id: string; revision: number; canPay: boolean }>(
-      `select s.id, s.revision, s.type = 'compatRoom' and ${INVITER_CAN_PAY} as "canPay"
+    const rows = await this.platform.db.query<{ id: string; revision: number; inviterCanPay: boolean }>(
+      `select s.id, s.revision, s.type = 'compatRoom' and ${INVITER_CAN_PAY} as "inviterCanPay"
        from sessions s where s.id = any($1)`,
       [feeds.map((feed) => feed.subscription.sessionId)],
     );
     const stored = new Map(rows.map((row) => [row.id, row]));
     for (const feed of feeds) {
       const row = stored.get(feed.subscription.sessionId);
-      if (!row || row.revision > feed.revision || feed.inviterCanPay === !row.canPay) feed.changed();
+      if (!row || feed.isBehind(row)) feed.changed();
       feed.follow();
     }
-    const inRooms = this.feeds().filter((feed) => feed.inviterCanPay !== null);
+    const inRooms = this.feeds().filter((feed) => feed.room);
     await this.presence.mark(inRooms.map((feed) => feed.subscription));
     await this.presence.clearLapsed();
   }
@@ -91,6 +99,11 @@ export class Streams {
     });
     const feed = await start().finally(stop);
     if (feed && latest > feed.revision) feed.changed();
+  }
+
+  private refusePast(limit: number, open: number): void {
+    if (open < this.platform.limits.scaled(limit)) return;
+    throw new Refusal('rate_limited', 'Too many streams are open.', { retryAfter: 5 });
   }
 
   private feeds(): Feed[] {
@@ -117,7 +130,7 @@ export class Streams {
       feeds.delete(feed);
       if (feeds.size === 0) this.byUser.delete(userId);
       const stays = this.watchesOf(userId).some((other) => other.subscription.sessionId === sessionId);
-      if (feed.inviterCanPay === null || stays) return;
+      if (!feed.room || stays) return;
       this.presence.clear(subscription).catch((err: unknown) => log.debug({ err }, 'a presence will lapse'));
     });
     return feed;
