@@ -7,10 +7,12 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
+import { useNotificationTap } from './useNotificationTap';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabsNavigator(): ReactElement {
+  useNotificationTap();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -9,6 +9,8 @@ import { Conversation, type ConversationContext } from './conversation/Conversat
 import type { ProfilesStore } from './ProfilesStore';
 import { RequestIds } from './RequestIds';
 
+const IDS_PER_CHECK = 1_000;
+
 type WithOptionalId<Body> = Body extends unknown ? Omit<Body, 'id'> & { id?: string } : never;
 export type ReadingRequest = WithOptionalId<RouteInput<typeof routes.createSession>['body']>;
 
@@ -30,6 +32,7 @@ export class ConversationsStore {
       account,
       connectivity,
       snapshots: cache.shelf('conversations'),
+      roomRevisions: cache.shelf('roomRevisions'),
       unsent: cache.shelf('unsent'),
     };
     reaction(
@@ -94,12 +97,29 @@ export class ConversationsStore {
     this.refreshOwner();
   }
 
-  /** Drops the cached conversations that were deleted elsewhere. Never rejects. */
+  /** Drops from the cache what was deleted elsewhere. Never rejects: the next catch-up tries again. */
   async prune(): Promise<void> {
-    const ids = (await this.context.snapshots.ids()).slice(0, 1_000);
-    if (ids.length === 0) return;
-    const missing = await this.api.call(routes.findMissingSessions, { body: { ids } }).catch(() => null);
-    for (const id of missing?.ids ?? []) this.get(id).discard();
+    await Promise.allSettled([this.dropDeleted(), this.dropErasedRooms()]);
+  }
+
+  private async dropDeleted(): Promise<void> {
+    const unchecked = await this.context.snapshots.ids();
+    while (unchecked.length > 0) {
+      const body = { ids: unchecked.splice(0, IDS_PER_CHECK) };
+      for (const id of (await this.api.call(routes.findMissingSessions, { body })).ids)
+        this.get(id).discard();
+    }
+  }
+
+  /** A partner who has deleted their data must not stay readable in a room that is never reopened. */
+  private async dropErasedRooms(): Promise<void> {
+    const { snapshots, roomRevisions } = this.context;
+    for (const id of await roomRevisions.ids()) {
+      const session = await this.api.call(routes.getSession, { params: { id } }).catch(() => null);
+      if (!session || session.erasedRevision <= ((await roomRevisions.get(id)) ?? 0)) continue;
+      this.live.get(id)?.setSession(session);
+      await Promise.all([snapshots.remove(id), roomRevisions.remove(id)]);
+    }
   }
 
   /** A session's coming or going moves the balance, and a profile's list of readings. */

@@ -10,6 +10,7 @@ export const errors: Translation<typeof ko> = {
     invalid_invite_code: 'We don’t know that invite code. Please check it.',
     own_invite_code: 'You can’t use your own invite code.',
     invalid_receipt: 'We couldn’t verify that purchase.',
+    receipt_used: 'That purchase has already been added.',
     unauthorized: 'Please sign in again.',
     insufficient_rights: 'You don’t have enough rights.',
     signup_required: 'Sign up to keep going.',

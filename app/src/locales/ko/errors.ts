@@ -7,6 +7,7 @@ export const errors = {
     invalid_invite_code: '없는 초대 코드예요. 다시 확인해 주세요.',
     own_invite_code: '내 초대 코드는 쓸 수 없어요.',
     invalid_receipt: '결제 내역을 확인하지 못했어요.',
+    receipt_used: '이미 지급된 결제예요.',
     unauthorized: '다시 로그인해 주세요.',
     insufficient_rights: '이용권이 부족해요.',
     signup_required: '가입하면 이어서 이용할 수 있어요.',

@@ -39,12 +39,21 @@ export function ResultCard({ session, facts }: { session: Session; facts: Facts 
   }
 
   function open(): void {
+    if (facts.kind === 'fortune') {
+      const { scope, date } = facts.fortune;
+      const params = {
+        profileId: session.profileIds[0],
+        view: scope === 'month' ? 'month' : 'date',
+        month: date,
+        date,
+      } as const;
+      return navigation.popTo('Tabs', { screen: 'Fortune', params });
+    }
     const screen = RESULT_SCREENS[session.type];
     const below = navigation.getState().routes.at(-2);
     const belowId = below?.params && 'sessionId' in below.params && below.params.sessionId;
-    if (!screen) navigation.popTo('Tabs', { screen: 'Fortune' });
-    else if (below?.name === screen && belowId === session.id) navigation.goBack();
-    else navigation.navigate(screen, { sessionId: session.id });
+    if (below?.name === screen && belowId === session.id) navigation.goBack();
+    else if (screen) navigation.navigate(screen, { sessionId: session.id });
   }
 
   return (

@@ -22,6 +22,8 @@ export interface ConversationContext {
   account: AccountStore;
   connectivity: ConnectivityStore;
   snapshots: Shelf<Snapshot>;
+  /** Which snapshots are of rooms, and how new, without reading them all. */
+  roomRevisions: Shelf<number>;
   unsent: Shelf<Unsent>;
 }
 
@@ -152,6 +154,7 @@ export class Conversation {
     this.session = null;
     this.transcript.replace([]);
     void this.context.snapshots.remove(this.id);
+    void this.context.roomRevisions.remove(this.id);
     void this.context.unsent.remove(this.id);
   }
 
@@ -263,6 +266,7 @@ export class Conversation {
   private save(): void {
     const { id, session, revision } = this;
     if (!session || revision === null) return;
+    if (session.room) void this.context.roomRevisions.set(id, revision);
     void this.context.snapshots.set(id, {
       session,
       revision,
