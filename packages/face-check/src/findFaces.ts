@@ -5,9 +5,9 @@ import type { Picture, View } from './view';
 /** The longer side of the whole picture as the network sees it, which is the size that it was trained at. */
 export const VIEW_PIXELS = 192;
 
-/** The threshold that MediaPipe gives this model. We apply it to the mean of two looks. */
+/** What a face must score, as the mean of the looks at it. */
 const FACE_SCORE = 0.6;
-/** Above this a second look isn't needed, and below `HINT_SCORE` it couldn't lift the mean far enough. */
+/** Above this a second look isn't needed, and below `HINT_SCORE` it would hardly ever lift the mean enough. */
 const SURE_SCORE = 0.8;
 const HINT_SCORE = 0.25;
 /** Bounds the time that a busy picture takes. Each costs a quarter of a square first look. */
@@ -34,13 +34,17 @@ function* holdsUp(picture: Picture, sighting: Sighting): Steps<boolean> {
 export function* findFaces(picture: Picture): Steps<Sighting[]> {
   const sightings = yield* between(0, FIRST_LOOK_SHARE, look(picture, wholeView(picture), HINT_SCORE));
   const faces = sightings.filter(({ score }) => score >= SURE_SCORE);
-  const unsure = sightings.slice(faces.length, faces.length + MAX_CLOSE_LOOKS);
+  const unsure = sightings.slice(faces.length);
+  const closeLooks = Math.min(unsure.length, MAX_CLOSE_LOOKS);
   const shareAfter = (looks: number): number =>
-    FIRST_LOOK_SHARE + ((1 - FIRST_LOOK_SHARE) * looks) / unsure.length;
+    FIRST_LOOK_SHARE + ((1 - FIRST_LOOK_SHARE) * looks) / closeLooks;
   for (const [index, sighting] of unsure.entries()) {
     if (faces.some((face) => covers(sighting, face))) continue;
-    if (yield* between(shareAfter(index), shareAfter(index + 1), holdsUp(picture, sighting)))
-      faces.push(sighting);
+    const isFace =
+      index < closeLooks
+        ? yield* between(shareAfter(index), shareAfter(index + 1), holdsUp(picture, sighting))
+        : sighting.score >= FACE_SCORE;
+    if (isFace) faces.push(sighting);
   }
   return faces;
 }
