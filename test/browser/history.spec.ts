@@ -50,6 +50,7 @@ test('shows new and changed conversations on coming back', async ({ stack, phone
   await field(page, '질문').fill('언제가 좋아요?');
   await button(page, '보내기').click();
   await reply.say('봄이 좋아요. ');
+  await expect(page.getByRole('log')).toContainText('봄이 좋아요.');
   await button(page, '뒤로').click();
   await expect(rows(page)).toHaveText([/달님의 사주/, /달님의 운세/]);
   await reply.finish();

@@ -1,5 +1,5 @@
 import type { Message, Session, SessionSummary } from '@dalmasil/contract';
-import { makeAutoObservable, observableRef, reaction, runInAction, when } from 'mobx';
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { ApiClient } from '../services/api/ApiClient';
 import type { Cache } from '../services/cache/Cache';
 import type { AccountStore } from './AccountStore';
@@ -47,6 +47,11 @@ export class HistoryStore {
     reaction(() => account.userId, this.reset);
     reaction(() => !connectivity.online && account.userId, this.readSaved);
     reaction(() => JSON.stringify(queryOf(this.filter)), this.search);
+    // Someone who leaves a reply half written sees its first line in the list once it ends.
+    reaction(
+      () => this.latest && conversations.get(this.latest.id).replying,
+      (replying, wasReplying) => wasReplying && !replying && this.refresh(),
+    );
   }
 
   /** The list that `rows` come from, or will once it has loaded. */
@@ -88,15 +93,8 @@ export class HistoryStore {
     if (!this.account.user) return;
     const before = this.held;
     await Promise.all([this.deletions.resume(), this.all.sessions.load(), this.found?.sessions.load()]);
-    this.awaitReply();
     const kept = new Set(this.held.map(({ id }) => id));
     if (before.some(({ id }) => !kept.has(id))) await this.conversations.prune();
-  }
-
-  /** Someone who leaves a reply half written sees its first line in the list once it ends. */
-  private awaitReply(): void {
-    const conversation = this.latest && this.conversations.get(this.latest.id);
-    if (conversation?.replying) when(() => !conversation.replying, this.refresh);
   }
 
   private search(): void {

@@ -22,7 +22,7 @@ function NightMessage(props: { title: string; message: string; action?: ButtonPr
           </Text>
           <Text color="quiet">{props.message}</Text>
         </View>
-        <Moon size={64} />
+        <Moon size={84} />
       </View>
       {props.action && <Button compact {...props.action} />}
     </NightCard>

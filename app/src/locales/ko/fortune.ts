@@ -48,7 +48,7 @@ export const fortune = {
   disclaimer: '사주로 계산한 오락용 운세예요. 중요한 결정은 실제 정보와 전문가의 조언을 따르세요.',
   noProfile: {
     title: '오늘은 어떤 날일까요?',
-    message: '생년월일을 알려 주시면 날마다 운세를 봐 드려요.',
+    message: '생년월일을 알려 주시면 날마다 나만의 운세를 봐 드려요.',
     action: '생년월일 입력하기',
   },
   notSaved: { title: '아직 받아 두지 못한 운세예요', message: '다시 연결되면 바로 보여 드릴게요.' },

@@ -46,7 +46,7 @@ export const history = {
   },
   empty: {
     title: '아직 나눈 이야기가 없어요',
-    message: '상담을 받으면 여기에 모아 둘게요. 언제든 이어서 물어보세요.',
+    message: '상담을 받으면 여기에 모아 둘게요.\n언제든 이어서 물어보세요.',
     action: '상담하러 가기',
   },
   noMatch: {

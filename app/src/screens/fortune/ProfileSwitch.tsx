@@ -50,4 +50,4 @@ export function ProfileSwitch({ profile: { name }, onChange }: ProfileSwitchProp
   );
 }
 
-const styles = StyleSheet.create({ chip: { maxWidth: '45%' } });
+const styles = StyleSheet.create({ chip: { maxWidth: '52%' } });

@@ -1,10 +1,13 @@
 import type { SessionSummary } from '@dalmasil/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TellerAvatar, Text, Touchable } from '../../components/ui';
 import type { TouchableProps } from '../../components/ui/buttons/Touchable';
 import { spacing } from '../../constants/theme';
 import { lastLineOf } from './sessionWords';
+
+/** From this text size up, the time goes under the title, which needs the whole line. */
+const STACKED_FROM = 1.4;
 
 interface SessionRowProps extends Omit<TouchableProps, 'children'> {
   session: SessionSummary;
@@ -13,12 +16,13 @@ interface SessionRowProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function SessionRow({ session, title, time, style, ...props }: SessionRowProps): ReactElement {
+  const inline = useWindowDimensions().fontScale < STACKED_FROM;
   return (
     <Touchable style={[styles.row, style]} {...props}>
       <TellerAvatar tellerId={session.tellerId} size={48} />
       <View style={styles.words}>
-        <View style={styles.head}>
-          <Text variant="strong" numberOfLines={2} style={styles.title}>
+        <View style={inline && styles.head}>
+          <Text variant="strong" numberOfLines={2} style={inline && styles.title}>
             {title}
           </Text>
           <Text variant="caption" color="quiet">

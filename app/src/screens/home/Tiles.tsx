@@ -19,8 +19,8 @@ const LOOKS = {
   history: { name: 'clock', accent: 'slate' },
 } satisfies Record<string, { name: IconName; accent: Accent }>;
 
-/** The narrowest screen on which a language's longest title fits a third of the row. */
-const THREE_COLUMNS_FROM = { ko: 300, en: 380 };
+/** What each language's longest line needs. A narrow screen or large text then leaves fewer columns. */
+const TEXT_WIDTHS = { ko: 72, en: 96 };
 
 interface TileProps {
   feature: keyof typeof LOOKS;
@@ -30,11 +30,11 @@ interface TileProps {
 
 function Tile({ feature, ...props }: TileProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= THREE_COLUMNS_FROM[useLocale()];
+  const { fontScale } = useWindowDimensions();
+  const minWidth = TEXT_WIDTHS[useLocale()] * Math.min(fontScale, 2) + spacing.gap + spacing.xs;
 
   return (
-    <Card style={[styles.tile, { flexBasis: roomy ? '30%' : '45%' }]} {...props}>
+    <Card style={[styles.tile, { minWidth }]} {...props}>
       <IconTile {...LOOKS[feature]} />
       <View>
         <Text variant="strong">{t(`home.tiles.${feature}.title`)}</Text>
@@ -81,6 +81,6 @@ export const Tiles = observer(function Tiles(): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  tile: { flexGrow: 1, padding: spacing.gap, paddingRight: spacing.xs },
+  tile: { flexGrow: 1, flexBasis: '30%', padding: spacing.gap, paddingRight: spacing.xs },
   hint: { fontSize: 12 },
 });
