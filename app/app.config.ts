@@ -105,13 +105,13 @@ const IOS_WIDGETS = {
 };
 
 const ANDROID_WIDGETS = [
-  { name: 'FortuneSmall', targetCellWidth: 2, minWidth: '140dp' },
+  { name: 'FortuneSmall', targetCellWidth: 2, minWidth: '148dp' },
   { name: 'FortuneWide', targetCellWidth: 4, minWidth: '250dp' },
 ].map((size) => ({
   ...size,
   targetCellHeight: 2,
   minHeight: '110dp',
-  resizeMode: 'horizontal|vertical',
+  resizeMode: 'horizontal',
   label: '@string/widget_name',
   description: '@string/widget_summary',
   updatePeriodMillis: 30 * 60_000,

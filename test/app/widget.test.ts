@@ -29,7 +29,12 @@ async function newPhone() {
       newClient(stack.url).call(routes.getFortune, { query: { profileId: profile.id, date } }),
     /** Each background run is a new process, with only the vault to go on. */
     newWidget: () =>
-      new FortuneWidget((face) => void drawn.push(face), newClient(), vault, stack.platform.now),
+      new FortuneWidget(
+        (face) => void drawn.push({ ...face, line: face.line.normalize('NFKC') }),
+        newClient(),
+        vault,
+        stack.platform.now,
+      ),
   };
 }
 

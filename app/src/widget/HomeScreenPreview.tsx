@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { makeStyles, useTheme } from '../constants/theme';
 import type { WidgetFace } from './face';
 import { LOOK } from './look';
-import { WidgetPreview } from './WidgetPreview';
+import { PREVIEW, WidgetPreview } from './WidgetPreview';
+
+const ICON = 56;
 
 /** Both widgets on a wallpaper, beside blank app icons that give their scale. */
 export function HomeScreenPreview({ face }: { face: WidgetFace }): ReactElement {
@@ -13,12 +15,6 @@ export function HomeScreenPreview({ face }: { face: WidgetFace }): ReactElement 
   const { scheme, colors, accents } = useTheme();
   const styles = useStyles();
   const ink = scheme === 'light' ? LOOK.light : LOOK.dark;
-  const twoIcons = (
-    <View style={styles.iconRow}>
-      <View style={styles.icon} />
-      <View style={styles.icon} />
-    </View>
-  );
 
   return (
     <LinearGradient colors={[colors.strongTint, accents.blue.tile]} style={styles.wallpaper}>
@@ -27,8 +23,9 @@ export function HomeScreenPreview({ face }: { face: WidgetFace }): ReactElement 
         <View style={styles.row}>
           <WidgetPreview face={face} ink={ink} size="small" label={t('widget.sizes.small')} />
           <View style={styles.icons}>
-            {twoIcons}
-            {twoIcons}
+            {[0, 1, 2, 3].map((place) => (
+              <View key={place} style={styles.icon} />
+            ))}
           </View>
         </View>
       </View>
@@ -38,13 +35,21 @@ export function HomeScreenPreview({ face }: { face: WidgetFace }): ReactElement 
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   wallpaper: { alignItems: 'center', padding: spacing.page, borderRadius: radius.sheet },
-  grid: { width: '100%', maxWidth: 338, gap: spacing.page },
+  grid: { width: '100%', maxWidth: PREVIEW.width, gap: spacing.page },
   row: { flexDirection: 'row', gap: spacing.page },
-  icons: { flex: 1, justifyContent: 'space-around' },
-  iconRow: { flexDirection: 'row', justifyContent: 'space-around' },
+  icons: {
+    flex: 1,
+    height: PREVIEW.height,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    overflow: 'hidden',
+  },
   icon: {
-    width: '38%',
-    aspectRatio: 1,
+    width: ICON,
+    height: ICON,
+    marginHorizontal: spacing.xs,
+    marginVertical: (PREVIEW.height / 2 - ICON) / 2,
     borderRadius: radius.field,
     backgroundColor: colors.primary,
     opacity: 0.16,

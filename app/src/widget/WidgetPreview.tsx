@@ -7,6 +7,9 @@ import type { WidgetSize } from '../services/WidgetService';
 import type { WidgetFace } from './face';
 import { type Ink, LOOK, ringSvg } from './look';
 
+/** WidgetKit's wide size on a 393-point phone. The small one is a square of the same height. */
+export const PREVIEW = { width: 338, height: 158 };
+
 interface WidgetPreviewProps {
   face: WidgetFace;
   size: WidgetSize;
@@ -73,11 +76,10 @@ export function WidgetPreview({ face, size, ink, label }: WidgetPreviewProps): R
   );
 }
 
-// The sizes are WidgetKit's on a 393-point phone.
 const styles = StyleSheet.create({
-  widget: { height: 158, padding: LOOK.padding, borderRadius: LOOK.radius },
-  small: { width: 158, justifyContent: 'space-between' },
-  wide: { maxWidth: 338, flexDirection: 'row', alignItems: 'center', gap: LOOK.padding },
+  widget: { height: PREVIEW.height, padding: LOOK.padding, borderRadius: LOOK.radius },
+  small: { width: PREVIEW.height, justifyContent: 'space-between' },
+  wide: { maxWidth: PREVIEW.width, flexDirection: 'row', alignItems: 'center', gap: LOOK.padding },
   top: { flexDirection: 'row', alignItems: 'center' },
   date: { flex: 1, alignItems: 'flex-end' },
   column: { flex: 1, gap: LOOK.gap },

@@ -34,7 +34,8 @@ export function faceOf({ entry, locale }: WidgetContent): WidgetFace {
     date: day.format(t('widget.face.dateFormat')),
     weekday: day.format(t('widget.face.weekdayFormat')),
     dateLine,
-    line,
+    // Most Korean headlines end in one syllable, which must not wrap alone.
+    line: line.replace(/ (?=.$)/, '\u00a0'),
     charms: t('widget.face.charms', {
       color: LUCKY_COLOR_NAMES[entry.luckyColor][locale],
       direction: DIRECTION_NAMES[entry.luckyDirection][locale],

@@ -12,8 +12,8 @@ export const widget: Translation<typeof ko> = {
   guide: {
     title: 'Home-screen widget',
     heading: 'Your day at a glance',
-    hint: 'Your score and a line of advice, without opening the app.',
-    needsApp: 'The widget needs the Dalmasil app installed on your phone.',
+    hint: 'Your score and advice, without opening the app.',
+    needsApp: 'The widget needs the installed phone app.',
     pinWide: 'Add the wide widget',
     pinSmall: 'Add the small widget',
     cannotPin: 'Your home screen can’t add it from here. Follow the steps instead.',
