@@ -132,6 +132,7 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     justifyContent: 'center',
     borderRadius: radius.field,
     borderWidth: 1,
+    paddingHorizontal: 4,
     borderStyle: 'dashed',
     borderColor: colors.quiet,
   },

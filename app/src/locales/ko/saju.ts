@@ -15,6 +15,7 @@ export const saju = {
     otherReading: '기준에 따라 달라지는 글자가 있어요',
     hiddenStems: '지장간',
     hiddenStem: '{{reading}}',
+    betweenHiddenStems: ' ',
     lifeStages: '십이운성',
     stars: '신살 · 공망',
     void: '공망',
@@ -69,7 +70,7 @@ export const saju = {
     corrected: '풀이에 쓴 시각',
     clocks: { korea: '한국 표준시', standard: '{{zone}} 표준시', solar: '지역 평균시' },
     dayBoundary: '날이 바뀌는 때',
-    boundaries: { zi: '밤 11시', midnight: '자정 (야자시)' },
+    boundaries: { zi: '밤 11시', midnight: '자정(야자시)' },
     why: '만세력마다 왜 다를까요?',
     other: '다르게 읽으면',
     causes: {

@@ -61,7 +61,6 @@ export function BalanceCard({ chart, onTerms }: BalanceCardProps): ReactElement 
         </View>
         <View style={styles.track}>
           <View style={[styles.fill, { width: `${strength.score}%` }]} />
-          <View style={styles.middle} />
         </View>
         <View aria-hidden style={styles.verdict}>
           {(['weak', 'balanced', 'strong'] as const).map((level) => (
@@ -98,7 +97,6 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   },
   track: { height: 10, borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.border },
   fill: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.primary },
-  middle: { position: 'absolute', left: '50%', width: 2, height: '100%', backgroundColor: colors.card },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: { flexGrow: 1, minWidth: '28%', maxWidth: '100%', padding: spacing.sm, borderRadius: radius.field },
 }));

@@ -19,11 +19,11 @@ interface PillarDetailsProps {
 
 interface DetailRowProps extends PillarDetailsProps {
   row: 'hiddenStems' | 'lifeStages' | 'stars';
-  separator: string;
+  separator?: string;
   itemsAt: (position: Position) => { term: TermId; name: string }[];
 }
 
-function DetailRow({ chart, onTerms, row, separator, itemsAt }: DetailRowProps): ReactElement {
+function DetailRow({ chart, onTerms, row, separator = '\n', itemsAt }: DetailRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const title = t(`saju.chart.${row}`);
@@ -76,7 +76,7 @@ export function PillarDetails(props: PillarDetailsProps): ReactElement {
       <DetailRow
         {...props}
         row="hiddenStems"
-        separator=" "
+        separator={t('saju.chart.betweenHiddenStems')}
         itemsAt={(position) =>
           (chart.hiddenStems[position] ?? []).map((stem) => ({
             term: stem,
@@ -87,7 +87,6 @@ export function PillarDetails(props: PillarDetailsProps): ReactElement {
       <DetailRow
         {...props}
         row="lifeStages"
-        separator=""
         itemsAt={(position) => {
           const stage = chart.lifeStages[position];
           return stage ? [{ term: stage, name: LIFE_STAGE_NAMES[stage][locale] }] : [];
@@ -96,7 +95,6 @@ export function PillarDetails(props: PillarDetailsProps): ReactElement {
       <DetailRow
         {...props}
         row="stars"
-        separator={'\n'}
         itemsAt={(position) => [
           ...chart.stars
             .filter((each) => each.position === position)

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConversationFallback } from '../../components/chat';
 import { Button, Screen } from '../../components/ui';
@@ -15,6 +15,12 @@ export const SajuResultScreen = observer(function SajuResultScreen({
   const conversation = useConversation(route.params.sessionId);
   const { session } = conversation;
   const facts = session?.facts;
+  const isOfAnotherKind = Boolean(session) && facts?.kind !== 'saju';
+
+  // An edited link can name any session, and Chat shows them all.
+  useEffect(() => {
+    if (isOfAnotherKind) navigation.replace('Chat', route.params);
+  }, [isOfAnotherKind, navigation, route.params]);
 
   if (!session || facts?.kind !== 'saju') {
     return (

@@ -1,4 +1,5 @@
 import { COSTS, type Session } from '@dalmasil/contract';
+import { TOPIC_NAMES } from '@dalmasil/saju/terms';
 import { type Chart, POSITIONS, TOPICS, type Topic } from '@dalmasil/saju/types';
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card, CostTag, IconTile, Notice, SectionHeading, Text, Touchable } from '../../components/ui';
 import { sizes, spacing, useTheme } from '../../constants/theme';
+import { useLocalized } from '../../locales';
 import { useOpenSession } from '../../navigation/useOpenSession';
 import { usePaidAction } from '../../navigation/usePaidAction';
 import { useStores } from '../../store/StoreProvider';
@@ -28,6 +30,7 @@ export const Topics = observer(function Topics({
   chart: Chart;
 }): ReactElement {
   const { t } = useTranslation();
+  const localized = useLocalized();
   const { colors } = useTheme();
   const { profiles, conversations, connectivity } = useStores();
   const navigation = useNavigation();
@@ -70,7 +73,7 @@ export const Topics = observer(function Topics({
           const boughtId = profile?.readings.find((reading) => reading.topic === topic)?.sessionId;
           const offer = boughtId ? 'reopen' : 'buy';
           const state = topic === session.topic && !isEdited ? 'showing' : offer;
-          const name = t(`common.topics.${topic}`);
+          const name = localized(TOPIC_NAMES[topic]);
           const isBuying = busy && topic === wanted;
           return (
             <Touchable

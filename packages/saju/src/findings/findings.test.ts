@@ -5,7 +5,6 @@ import {
   type Birth,
   type Chart,
   type Finding,
-  GENDERS,
   LOCALES,
   STARS,
   RELATION_KINDS,
@@ -17,27 +16,20 @@ import {
   monthPillar,
   yearPillar,
 } from '..';
-import { dateOfDay, dayOfDate, formatTime } from '../calendar/civil';
+import { SEED, TODAY, born, charts } from '../../test/births';
 import * as terms from '../terms';
 import { findingsFor, headlineFor, periodFindings } from '.';
+import { SPANS, timelineOf } from './periods';
 
-const TODAY = '2027-01-07';
 const READINGS = ['basic', ...TOPICS] as const;
 
-const births = fc.record({
-  birthDate: fc.integer({ min: dayOfDate('1900-01-01'), max: dayOfDate(TODAY) }).map(dateOfDay),
-  birthTime: fc.option(fc.nat(1439).map((minute) => formatTime(Math.floor(minute / 60), minute % 60))),
-  calendar: fc.constant('solar' as const),
-  gender: fc.constantFrom(...GENDERS),
-});
-const people = fc.sample(fc.noBias(births), { seed: 4, numRuns: 1000 }).map((birth) => {
-  const chart = computeChart(birth, TODAY);
+const people = fc.sample(fc.noBias(charts), { seed: SEED, numRuns: 1000 }).map((chart) => {
   const readings = READINGS.map((topic) => findingsFor(chart, topic, TODAY));
   return { chart, readings, all: [...readings.flat(), ...periodFindings(chart, TODAY)] };
 });
 
-function chartOf(birthDate: string, more: Partial<Birth> = {}) {
-  return computeChart({ birthDate, birthTime: '14:30', calendar: 'solar', gender: 'female', ...more }, TODAY);
+function chartOf(birthDate: string, more?: Partial<Birth>) {
+  return computeChart(born(birthDate, '14:30', more), TODAY);
 }
 
 /** The ids of the findings, in all 1,000 charts, that break a rule. */
@@ -89,6 +81,13 @@ describe('庚午 辛巳 庚辰 癸未, a woman', () => {
     ['2027-02-05', ['luckCycle-2023', 'yearLuck-2027', 'yearLuck-2028', 'monthLuck-2027-02']],
   ])('on %s the year and month follow the solar terms', (today, ids) => {
     expect(periodFindings(chart, today).map(({ id }) => id)).toEqual(ids);
+  });
+
+  test('the timeline starts from the periods in force and reaches as far as any timing', () => {
+    const timelines = SPANS.map((span) => timelineOf(chart, span, '2027-01-03'));
+    const [cycle, year, , month] = periodFindings(chart, '2027-01-03');
+    expect(timelines.map(({ periods, now }) => periods[now].finding)).toEqual([cycle, year, month]);
+    expect(timelines.map(({ periods }) => periods.at(-1)!.start)).toEqual(['2083', '2036', '2027-12']);
   });
 
   test('timing moves on with the day, for the same chart object', () => {

@@ -37,7 +37,7 @@ function periodOf(
     ...word(luck, tone),
     tone,
     evidence: [DAY_STEM, ...Array.from(met, (position) => ({ position, part: 'branch' as const }))],
-    terms: [span, luck.tenGods.stem, 'helpfulElement'],
+    terms: [span, ...new Set([luck.tenGods.stem, luck.tenGods.branch])],
     timing: null,
   };
   return { start, luck, finding };

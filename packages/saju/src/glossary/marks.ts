@@ -39,12 +39,12 @@ export const RELATIONS: Record<RelationKind, Definition> = {
   },
   punishment: {
     hanja: '刑',
-    ko: '지지끼리 서로 깎고 다듬는 관계예요. 맞춰 가는 수고와 바로잡는 재주를 함께 뜻해요.',
+    ko: '지지끼리 서로 깎고 다듬는 관계로, 같은 글자끼리면 자형이라고 해요. 맞춰 가는 수고와 바로잡는 재주를 함께 뜻해요.',
     en: 'Branches that grind against each other, also called a punishment. It means both the effort of adjusting and a talent for putting things right.',
   },
   harm: {
     hanja: '害',
-    ko: '육합을 사이에서 방해하는 지지끼리의 관계예요. 작은 엇갈림을 뜻하며, 가볍게 읽어요.',
+    ko: '육합을 사이에서 방해하는 지지끼리의 관계로, 육해라고도 해요. 작은 엇갈림을 뜻하며, 가볍게 읽어요.',
     en: 'One branch gets in the way of another’s bond. It means small crossed wires, and counts for little.',
   },
   break: {

@@ -51,7 +51,7 @@ export function stars(
   return [...drafts.values()];
 }
 
-/** The year pillar stands next to the month alone, and a relation weakens across a gap. */
+/** A relation weakens across a gap. */
 function bonusOf({ kind, positions }: Chart['relations'][number]): number {
   const isApart =
     positions.length === 2 && !['year,month', 'month,day', 'day,hour'].includes(positions.join());
@@ -78,6 +78,6 @@ export function relation(
     evidence: positions.map((position) => ({ position, part: partOf(kind) })),
     terms: [kind, ...positions],
     stirredBy: element ?? undefined,
-    word: () => explained(relationFact(found), meaning),
+    word: () => explained(relationFact(chart, found), meaning),
   };
 }

@@ -1,12 +1,14 @@
 /** A finding's label and first sentence: what stands in the chart. Its second sentence says what that means. */
 import { elementOf } from '../../rules/characters';
 import { partOf } from '../../rules/relations';
+import { RELATIONS } from '../../rules/tables';
 import {
   ELEMENT_NAMES,
   GOD_GROUP_NAMES,
   type GodGroup,
   LIFE_STAGE_NAMES,
   POSITION_NAMES,
+  READINGS,
   RELATION_NAMES,
   STAR_NAMES,
   STRENGTH_NAMES,
@@ -17,7 +19,17 @@ import {
   structureName,
   withParticle,
 } from '../../terms';
-import type { Chart, Element, Localized, LuckCycle, Position, Star, Stem } from '../../types';
+import type {
+  Branch,
+  Chart,
+  Element,
+  Localized,
+  LuckCycle,
+  Position,
+  RelationKind,
+  Star,
+  Stem,
+} from '../../types';
 import type { Wording } from '../draft';
 import type { Seat } from '../survey';
 import { GOD_GLOSSES, GROUP_GLOSSES, PLACE_GLOSSES, RELATION_GLOSSES, STEM_GLOSSES } from './glosses';
@@ -185,16 +197,32 @@ export function voidFact(seat: Seat): Wording {
   };
 }
 
-export function relationFact({ kind, positions }: Chart['relations'][number]): Wording {
+/** Korean names a relation by its characters in their customary order: 자오충, 사오미 방합. */
+function koreanRelationName(kind: RelationKind, characters: (Stem | Branch)[]): string {
+  const customary = Object.keys(RELATIONS[kind]).find((set) =>
+    characters.every((each) => set.includes(each)),
+  );
+  const reading = Array.from(customary ?? '', (each) => READINGS[each as Stem | Branch].ko).join('');
+  const { ko } = RELATION_NAMES[kind];
+  if (kind === 'punishment' && characters[0] === characters[1]) return `${reading} 자형`;
+  if (kind === 'harm') return `${reading} 육해`;
+  return ko.length === 1 ? reading + ko : `${reading} ${ko}`;
+}
+
+export function relationFact(chart: Chart, { kind, positions }: Chart['relations'][number]): Wording {
   const part = partOf(kind);
+  const characters = positions.flatMap((position) => chart[position]?.[part] ?? []);
+  const ko = koreanRelationName(kind, characters);
+  const names = characters.map((each) => characterName(each).en);
   const places = positions.map((position) => placeName({ position, part }).ko).join('·');
   const listed = `${positions.slice(0, -1).join(', ')} and ${positions[positions.length - 1]}`;
-  const [{ ko, en }, gloss] = [RELATION_NAMES[kind], RELATION_GLOSSES[kind]];
+  const [{ en }, gloss] = [RELATION_NAMES[kind], RELATION_GLOSSES[kind]];
+  const isAnimalPair = part === 'branch' && names.length === 2;
   return {
-    label: { ko: `${places} ${ko}`, en: `${en}: ${positions.join(', ')}` },
+    label: { ko, en: isAnimalPair ? `${names.join('–')} ${en.toLowerCase()}` : en },
     text: {
       ko: `${withParticle(places, '이/가')} ${gloss.ko} ${withParticle(ko, '을/를')} 이뤄요.`,
-      en: `Your ${listed} ${part === 'stem' ? 'stems' : 'branches'} ${gloss.en}.`,
+      en: `Your ${listed} ${part === 'stem' ? 'stems' : 'branches'} (${names.join(', ')}) ${gloss.en}.`,
     },
   };
 }

@@ -2,13 +2,13 @@ import type { Branch, Element, Localized, Stem } from '../../types';
 
 export const SEASONS: Record<Branch, Localized> = {
   寅: { ko: '초봄', en: 'early spring' },
-  卯: { ko: '봄날', en: 'mid-spring' },
+  卯: { ko: '봄날', en: 'spring' },
   辰: { ko: '늦봄', en: 'late spring' },
   巳: { ko: '초여름', en: 'early summer' },
   午: { ko: '한여름', en: 'midsummer' },
   未: { ko: '늦여름', en: 'late summer' },
   申: { ko: '초가을', en: 'early autumn' },
-  酉: { ko: '한가을', en: 'mid-autumn' },
+  酉: { ko: '한가을', en: 'autumn' },
   戌: { ko: '늦가을', en: 'late autumn' },
   亥: { ko: '초겨울', en: 'early winter' },
   子: { ko: '한겨울', en: 'midwinter' },

@@ -19,27 +19,62 @@ const THEMES: Record<TenGod, Localized> = {
   directResource: { ko: '배우고 도움을 받는', en: 'learning and accepting help' },
 };
 
-const VERDICTS: Record<Tone, Localized> = {
+const CYCLE_VERDICTS: Record<Tone, Localized> = {
   good: {
-    ko: '사주와 잘 맞는 흐름이라 한 걸음 더 내디뎌 볼 만해요.',
-    en: 'and it suits your chart, so a bolder step is well placed.',
+    ko: '사주와 잘 맞는 흐름이라 긴 계획을 펼쳐 볼 만해요.',
+    en: 'and it suits your chart well enough for long plans.',
   },
   mixed: {
-    ko: '순풍도 맞바람도 세지 않아 내 속도대로 가면 돼요.',
-    en: 'and it neither pushes nor holds you back, so set your own pace.',
+    ko: '순풍도 맞바람도 세지 않아 내가 하기 나름이에요.',
+    en: 'and with little wind either way it is what you make of it.',
   },
   hard: {
-    ko: '평소보다 힘이 더 드는 흐름이라 여유를 두면 좋아요.',
-    en: 'and it asks more effort than usual, so leave yourself some room.',
+    ko: '오르막처럼 더디어도 그만큼 실력이 남는 흐름이에요.',
+    en: 'and like any climb it is slower going but leaves you stronger.',
   },
 };
 
-function periodText(subject: Localized, { tenGods }: Luck, tone: Tone): Localized {
-  const god = TEN_GOD_NAMES[tenGods.stem];
+const YEAR_VERDICTS: Record<Tone, Localized> = {
+  good: {
+    ko: '사주와 잘 맞는 해라 한 걸음 더 내디뎌 볼 만해요.',
+    en: 'and it suits your chart, so a bolder step is well placed.',
+  },
+  mixed: {
+    ko: '크게 치우치지 않는 해라 내 속도대로 가면 돼요.',
+    en: 'and it neither pushes nor holds you back, so set your own pace.',
+  },
+  hard: {
+    ko: '평소보다 힘이 더 드는 해라 넓히기보다 다지기에 어울려요.',
+    en: 'and it asks more effort than usual, so it favours depth over breadth.',
+  },
+};
+
+const MONTH_VERDICTS: Record<Tone, Localized> = {
+  good: {
+    ko: '흐름이 순해서 미뤄 둔 일을 꺼내기 좋아요.',
+    en: 'and an easy one in which to pick up what you have put off.',
+  },
+  mixed: {
+    ko: '무난한 달이라 하던 일을 이어 가기 좋아요.',
+    en: 'and an even one in which to carry on as you are.',
+  },
+  hard: {
+    ko: '조금 빡빡한 달이라 일정에 여유를 두면 좋아요.',
+    en: 'and a rather tight one, so leave some room in your plans.',
+  },
+};
+
+/** The stem's god sets the theme, and the branch's is named beside it. */
+function periodText(subject: Localized, { tenGods }: Luck, verdict: Localized): Localized {
+  const [stem, branch] = [TEN_GOD_NAMES[tenGods.stem], TEN_GOD_NAMES[tenGods.branch]];
+  const gods =
+    stem === branch
+      ? { ko: stem.ko, en: `${stem.en} sign` }
+      : { ko: `${withParticle(stem.ko, '와/과')} ${branch.ko}`, en: `${stem.en} and ${branch.en} signs` };
   const theme = THEMES[tenGods.stem];
   return {
-    ko: `${subject.ko}에는 ${withParticle(god.ko, '이/가')} 들어와요. ${theme.ko} 때인데, ${VERDICTS[tone].ko}`,
-    en: `${subject.en} brings your ${god.en} sign. It is a time for ${theme.en}, ${VERDICTS[tone].en}`,
+    ko: `${subject.ko}에는 ${withParticle(gods.ko, '이/가')} 들어와요. ${theme.ko} 때인데, ${verdict.ko}`,
+    en: `${subject.en} brings your ${gods.en}. It is a time for ${theme.en}, ${verdict.en}`,
   };
 }
 
@@ -56,7 +91,7 @@ export function wordCycle(cycle: LuckCycle, luck: Luck, tone: Tone): Wording {
   const { ko, en } = pillarName(cycle);
   return {
     label: { ko: `${ko} 대운`, en: `${en} decade` },
-    text: periodText(cycleSubject(cycle), luck, tone),
+    text: periodText(cycleSubject(cycle), luck, CYCLE_VERDICTS[tone]),
   };
 }
 
@@ -66,7 +101,10 @@ export function wordFirstCycle(cycle: LuckCycle, luck: Luck, tone: Tone): Wordin
     ko: `앞으로 ${cycle.startYear}년에 시작될 첫 대운인 ${ko} 대운`,
     en: `Your first luck cycle, the ${en}, will begin in ${cycle.startYear} and`,
   };
-  return { label: { ko: '첫 대운', en: 'First luck cycle' }, text: periodText(subject, luck, tone) };
+  return {
+    label: { ko: '첫 대운', en: 'First luck cycle' },
+    text: periodText(subject, luck, CYCLE_VERDICTS[tone]),
+  };
 }
 
 export function wordYear(year: number, luck: Luck, tone: Tone): Wording {
@@ -77,7 +115,7 @@ export function wordYear(year: number, luck: Luck, tone: Tone): Wording {
   };
   return {
     label: { ko: `${year} ${ko}년`, en: `${year}, ${en} year` },
-    text: periodText(subject, luck, tone),
+    text: periodText(subject, luck, YEAR_VERDICTS[tone]),
   };
 }
 
@@ -90,6 +128,6 @@ export function wordMonth(month: number, luck: Luck, tone: Tone): Wording {
   };
   return {
     label: { ko: `${month}월 ${ko}월`, en: `${name}, ${en} month` },
-    text: periodText(subject, luck, tone),
+    text: periodText(subject, luck, MONTH_VERDICTS[tone]),
   };
 }
