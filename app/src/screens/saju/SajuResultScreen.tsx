@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConversationFallback } from '../../components/chat';
+import { ShareButton } from '../../components/share/ShareButton';
 import { Button, Screen } from '../../components/ui';
 import { useConversation } from '../../helpers/hooks/useConversation';
 import type { ScreenProps } from '../../navigation/types';
@@ -39,6 +40,7 @@ export const SajuResultScreen = observer(function SajuResultScreen({
   return (
     <Screen
       title={title}
+      right={<ShareButton facts={facts} />}
       footer={<Button label={ask} onPress={() => navigation.navigate('Chat', route.params)} />}
     >
       <SajuResultView key={session.id} conversation={conversation} session={session} facts={facts} />
