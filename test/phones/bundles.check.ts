@@ -8,11 +8,10 @@ import { ANDROID_WIDGETS, FORTUNE_LINK } from '../../app/src/widget/names';
 import { APP, HOST, runExpo, scratchFolder } from './expo';
 import { androidWidgetHost, iosWidgetRenderer } from './widgetRuntimes';
 
-const scratch = scratchFolder();
-const output = path.join(scratch, 'export');
+const output = scratchFolder();
 // Hermes's compiler has no build for Linux on Arm.
 const flags = '--platform all --source-maps --no-bytecode --max-workers 2'.split(' ');
-await runExpo('cli', ['export', ...flags, '--output-dir', output], APP, scratch);
+await runExpo('cli', ['export', ...flags, '--output-dir', output], APP);
 
 const read = (file: string) => readFileSync(path.join(output, file), 'utf8');
 
@@ -54,6 +53,7 @@ it.each(['android', 'ios', 'web'] as const)(
   },
 );
 
+// Metro loads at start-up whatever two lazy chunks share, so each of these must be reached from only one.
 it.each([
   ['face detector', /^\/packages\/face-check\//],
   ['tarot deck', /^\/packages\/tarot\/|^\/app\/assets\/tarot\//],

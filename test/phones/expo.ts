@@ -18,13 +18,12 @@ export function scratchFolder() {
   return folder;
 }
 
-/** Runs one of Expo's commands offline. Metro keeps its cache in `scratch`, away from every other build's. */
-export async function runExpo(bin: 'cli' | 'autolinking', args: string[], cwd: string, scratch: string) {
+/** Runs one of Expo's commands offline. */
+export async function runExpo(bin: 'cli' | 'autolinking', args: string[], cwd: string) {
   const { NODE_ENV, ...inherited } = process.env;
   const env = {
     ...inherited,
     CI: '1',
-    TMPDIR: scratch,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_PUBLIC_API_URL: `https://${HOST}`,

@@ -19,7 +19,7 @@ for (const modules of ['node_modules', 'app/node_modules'].filter((name) =>
 )) {
   symlinkSync(path.join(ROOT, modules), path.join(scratch, modules), 'junction');
 }
-await runExpo('cli', ['prebuild', '--no-install'], project, scratch);
+await runExpo('cli', ['prebuild', '--no-install'], project);
 
 const read = (file: string) => readFileSync(path.resolve(project, file), 'utf8');
 
@@ -95,7 +95,7 @@ describe('Android', () => {
 
   async function librariesManifests() {
     const linked = async (command: string) =>
-      JSON.parse(await runExpo('autolinking', [command, '--platform', 'android', '--json'], APP, scratch));
+      JSON.parse(await runExpo('autolinking', [command, '--platform', 'android', '--json'], APP));
     const [expo, reactNative] = await Promise.all([linked('resolve'), linked('react-native-config')]);
     const libraries: { sourceDir: string }[] = [
       ...expo.modules.flatMap((module: { projects?: object[] }) => module.projects ?? []),
