@@ -80,6 +80,7 @@ describe.each([
       query: { cursor: newest.next! },
     });
     expect([...newest.items, ...oldest.items].map(({ seq }) => seq)).toEqual([7, 6, 5, 4, 3, 2, 1]);
+    expect([newest.opening, oldest.opening]).toEqual([oldest.items.at(-1), undefined]);
     expect(await refusal(account.ask(id, 'Four'))).toMatchObject({ status: 402, cost: 1 });
   });
 

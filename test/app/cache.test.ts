@@ -34,11 +34,21 @@ it('stores nothing that arrives after sign-out', async () => {
   expect(readFileSync(file.path).includes('a late answer')).toBe(false);
 });
 
+it('erases a draft that another account left under another version', async () => {
+  const file = sqliteFile();
+  const cache = new Cache(file);
+  await cache.assignTo('moon');
+  await cache.shelf('unsent').set('a', 'a draft');
+  await (await file.open()).runAsync(`UPDATE entries SET json = '[0,"moon"]' WHERE id = 'stamp'`, []);
+  await cache.assignTo('star');
+  expect(readFileSync(file.path).includes('a draft')).toBe(false);
+});
+
 it.each([
   ['of another version', `UPDATE entries SET json = '[0,"moon"]' WHERE id = 'stamp'`],
   ['with a broken value', `UPDATE entries SET json = '{"cut' WHERE id = 'a'`],
   ['that is no database', null],
-])('rebuilds a file %s', async (_, sql) => {
+])('recovers from a file %s', async (_, sql) => {
   const file = await filledFile();
   if (sql) await (await file.open()).runAsync(sql, []);
   else writeFileSync(file.path, 'rubbish'.repeat(1_000));

@@ -3,6 +3,7 @@ import { autorun } from 'mobx';
 import { afterEach, expect, it } from 'vitest';
 import type { Conversation } from '../../app/src/store/conversation/Conversation';
 import type { Person } from '../support/client';
+import { lengthenChat } from '../support/longChat';
 import { DEFAULT_REPLY, fails } from '../support/modelServer';
 import { useStack } from '../support/useStack';
 import { eventually, newDevice } from './device';
@@ -123,6 +124,44 @@ it('starts with no network from the cache, with the draft and what was never sen
   const again = await (await device.launch()).open(id);
   expect([again.state, texts(again), again.outbox.draft]).toEqual(['ready', [DEFAULT_REPLY], '쓰던 말']);
   expect(again.outbox.pending).toMatchObject([{ text: '못 보낸 말', unanswered: true }]);
+});
+
+it.each([
+  [
+    'a new version of the cache',
+    `UPDATE entries SET json = json_replace(json, '$[0]', 0) WHERE id = 'stamp'`,
+  ],
+  ['an unreadable value beside them', `UPDATE entries SET json = '{"cut' WHERE shelf = 'conversations'`],
+])("opens the first release's drafts after %s", async (_, sql) => {
+  const { id, app, device } = await opened(await stack.member());
+  await app.services.cache.shelf('unsent').ids();
+  app.quit();
+  const database = await device.file.open();
+  const stored =
+    '{"draft":"쓰던 말","pending":[{"id":"a","text":"못 보낸 말","aside":false,"unanswered":true}]}';
+  await database.runAsync(`INSERT INTO entries VALUES ('unsent', ?, ?)`, [id, stored]);
+  await database.runAsync(sql, []);
+
+  await (await device.launch()).open(id);
+  const { outbox } = await (await device.launch()).open(id);
+  expect(outbox).toMatchObject({ draft: '쓰던 말', pending: [{ text: '못 보낸 말' }] });
+});
+
+it('has the opening reading of 2,000 messages after one request, keeps it live, and shows it offline', async () => {
+  const person = await stack.member();
+  stack.model.next(fails(400));
+  const { id } = await person.consult();
+  await lengthenChat(stack, id, 2_000);
+  const { app, chat, proxy, device } = await opened(person, id);
+  expect(chat.opening?.info.status).toBe('failed');
+  await chat.retry(chat.opening!.id);
+  await eventually(() => [chat.opening?.text, chat.replying]).toEqual([DEFAULT_REPLY, false]);
+  expect([chat.messages.length, proxy.count(/GET .*messages/)]).toEqual([30, 1]);
+  await app.services.cache.shelf('conversations').ids();
+  app.quit();
+
+  proxy.faults.set(/./, 'drop');
+  expect((await (await device.launch()).open(id)).opening?.text).toBe(DEFAULT_REPLY);
 });
 
 it("carries a guest's conversation and draft into an existing account", async () => {

@@ -14,6 +14,14 @@ export const MESSAGE = `json_build_object(
 
 const BEYOND_ANY_SEQ = 2 ** 31 - 1;
 
+export async function readOpening(sql: Sql, sessionId: string): Promise<Message | undefined> {
+  const rows = await sql.query<{ message: Message }>(
+    `select ${MESSAGE} as message from messages m where m.session_id = $1 and m.seq = 1 and m.kind = 'opening'`,
+    [sessionId],
+  );
+  return rows.at(0)?.message;
+}
+
 export async function listMessages(sql: Sql, sessionId: string, page: PageQuery): Promise<Page<Message>> {
   const rows = await sql.query<{ message: Message }>(
     `select ${MESSAGE} as message from messages m

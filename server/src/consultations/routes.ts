@@ -7,7 +7,7 @@ import { type Asker, forgetPastFreeCalls } from './freeCalls';
 import { findMissingSessions, listSessions } from './history';
 import type { Subscription } from './live/feed';
 import type { Streams } from './live/streams';
-import { listMessages } from './messages';
+import { listMessages, readOpening } from './messages';
 import { openSession } from './opening';
 import { ask, retry } from './questions';
 import { reportMessage } from './reports';
@@ -40,7 +40,12 @@ export function serveConsultations(api: Api, desk: Desk, streams: Streams): void
   api.serve(routes.listMessages, async ({ caller, params, query }) => {
     await requireSession(db, params.id, caller.id);
     const { items, next } = await listMessages(db, params.id, query);
-    return { items: items.map((message) => hub.freshen(message)), next };
+    const opening = next && !query.cursor ? await readOpening(db, params.id) : undefined;
+    return {
+      items: items.map((message) => hub.freshen(message)),
+      next,
+      opening: opening && hub.freshen(opening),
+    };
   });
 
   api.serve(routes.ask, (call) =>

@@ -138,8 +138,11 @@ export function consultationHandlers(state: State) {
         watcher.end();
       }
     },
-    listMessages: ({ user, params, query }) =>
-      pageOfNewest(state.conversation(user, params.id).messages, query),
+    listMessages({ user, params, query }) {
+      const { messages } = state.conversation(user, params.id);
+      const page = pageOfNewest(messages, query);
+      return page.next && !query.cursor ? { ...page, opening: messages[0] } : page;
+    },
     reportMessage: ({ user, params }) => state.conversation(user, params.id),
     ask({ user, params, body: { id, text, aside }, res }) {
       const conversation = state.conversation(user, params.id);

@@ -1,6 +1,6 @@
 import type { Finding } from '@dalmasil/saju/types';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
@@ -28,12 +28,7 @@ export const ReadingCard = observer(function ReadingCard({
 }: ReadingCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { online } = useStores().connectivity;
-  const { session, opening, hasOlder, messages } = conversation;
-
-  // In a long conversation the reading lies pages back. A failed page is asked for again once online.
-  useEffect(() => {
-    if (!opening && hasOlder && online) conversation.loadOlder().catch(() => null);
-  }, [conversation, opening, hasOlder, online, messages]);
+  const { session, opening } = conversation;
 
   if (!session) return null;
   const teller = t(`tellers.${session.tellerId}.name`);

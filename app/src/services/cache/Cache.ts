@@ -1,5 +1,11 @@
 /** Raise this when the shape of anything cached changes: older caches are then emptied. */
-const VERSION = 1;
+const VERSION = 2;
+
+/**
+ * These hold what the user did and the server doesn't know yet, so they outlive a change of version.
+ * Every later release must go on reading the shapes that they have now.
+ */
+const LASTING_SHELVES = ['unsent', 'deletions'];
 
 const SCHEMA = `CREATE TABLE IF NOT EXISTS entries (
   shelf TEXT NOT NULL, id TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (shelf, id)
@@ -24,6 +30,11 @@ export interface Shelf<Value> {
   set(id: string, value: Value): Promise<void>;
   remove(id: string): Promise<void>;
   ids(): Promise<string[]>;
+}
+
+async function isSound(database: Database): Promise<boolean> {
+  const rows = await database.getAllAsync<{ quick_check: string }>('PRAGMA quick_check', []).catch(() => []);
+  return rows.at(0)?.quick_check === 'ok';
 }
 
 /** One account's copy of what the server holds, for a quick start and for reading offline. */
@@ -70,7 +81,8 @@ export class Cache {
       try {
         return await work(this.database);
       } catch {
-        await this.rebuild();
+        // A full disk or one unreadable value is no reason to lose the lasting shelves.
+        if (!(await isSound(this.database))) await this.rebuild();
         return undefined;
       }
     });
@@ -89,7 +101,9 @@ export class Cache {
     const stamp = JSON.stringify([VERSION, this.ownerId]);
     const [found] = await database.getAllAsync<{ json: string }>(SELECT, ['cache', 'stamp']);
     if (found?.json === stamp) return;
-    await database.runAsync('DELETE FROM entries', []);
+    const [, formerOwnerId] = JSON.parse(found?.json ?? '[]') as unknown[];
+    const kept = formerOwnerId === this.ownerId ? LASTING_SHELVES : [];
+    await database.runAsync(`DELETE FROM entries WHERE shelf NOT IN (${kept.map(() => '?').join()})`, kept);
     await database.runAsync(UPSERT, ['cache', 'stamp', stamp]);
   }
 

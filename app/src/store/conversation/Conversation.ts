@@ -14,6 +14,7 @@ const CACHED_MESSAGES = 200;
 interface Snapshot {
   session: Session;
   messages: Message[];
+  opening?: Message;
   revision: number;
 }
 
@@ -82,11 +83,11 @@ export class Conversation {
   }
 
   get opening(): LiveMessage | undefined {
-    return this.messages.find(({ info }) => info.kind === 'opening');
+    return this.transcript.opening;
   }
 
   get replying(): boolean {
-    return this.messages.some(({ info }) => info.status === 'streaming');
+    return this.transcript.underWay.length > 0 || this.opening?.info.status === 'streaming';
   }
 
   get state(): 'loading' | 'ready' | 'offline' | 'failed' | 'gone' {
@@ -165,7 +166,7 @@ export class Conversation {
       if (!snapshot || this.gone) return;
       this.session ??= snapshot.session;
       this.revision = snapshot.revision;
-      this.transcript.replace(snapshot.messages);
+      this.transcript.replace(snapshot.messages, snapshot.opening);
     });
   }
 
@@ -214,17 +215,23 @@ export class Conversation {
     if (revision !== null) return api.call(routes.pollSession, { params, query: { after: revision } });
     // The session is read first, so that the messages are at least as new as its revision.
     const session = await api.call(routes.getSession, { params });
-    const page = await api.call(routes.listMessages, { params, query: {} });
-    return { session, messages: page.items, revision: session.revision, cursor: page.next };
+    const { items, opening, next } = await api.call(routes.listMessages, { params, query: {} });
+    return { session, messages: items, opening, revision: session.revision, cursor: next };
   }
 
-  private absorb({ session, messages, revision, cursor }: Snapshot & { cursor?: string | null }): void {
+  private absorb({
+    session,
+    messages,
+    opening,
+    revision,
+    cursor,
+  }: Snapshot & { cursor?: string | null }): void {
     const changed = revision !== this.revision || session.status !== this.session?.status;
     this.error = null;
     if (cursor !== undefined) {
       this.cursor = cursor;
       this.revision = revision;
-      this.transcript.replace(messages);
+      this.transcript.replace(messages, opening);
     }
     this.setSession(session);
     if (this.revision === null) return;
@@ -259,7 +266,7 @@ export class Conversation {
     if (refunded) void this.context.account.refresh();
     // A change to a message on a page that isn't held would leave a gap above the held ones.
     const oldest = this.hasOlder ? this.messages[0].info.seq : 0;
-    transcript.put(messages.filter(({ seq }) => seq >= oldest));
+    transcript.put(messages, oldest);
     this.outbox.dropDelivered((id) => transcript.find(id) !== undefined);
   }
 
@@ -271,6 +278,7 @@ export class Conversation {
       session,
       revision,
       messages: this.transcript.latest(CACHED_MESSAGES),
+      opening: this.opening?.toMessage(),
     });
   }
 }

@@ -58,7 +58,7 @@ export class SessionFeed {
     let watchdog = setTimeout(hangUp, LIMITS.pollMs);
     let heard = false;
     try {
-      await readEvents(await this.source.openStream(stream.signal), {
+      await readEvents(await this.source.openStream(stream.signal), stream.signal, {
         onEvent: (event, revision) => {
           if (!signal.aborted) this.source.onEvent(event, revision);
         },

@@ -132,7 +132,11 @@ export const consultationRoutes = {
     access: 'user',
     params,
     query: pageQuerySchema,
-    answer: pageOf(messageSchema),
+    answer: pageOf(messageSchema).extend({
+      opening: messageSchema
+        .optional()
+        .describe('The opening reading, on a first page that does not reach it.'),
+    }),
   },
   ask: {
     method: 'post',
