@@ -1,5 +1,6 @@
+import type { Locale } from '@dalmasil/saju/types';
 import { useFonts } from 'expo-font';
-import { getLocales } from 'expo-localization';
+import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { autorun } from 'mobx';
 import { observer } from 'mobx-react-lite';
@@ -19,6 +20,23 @@ import { StoreProvider } from './src/store/StoreProvider';
 
 void SplashScreen.preventAutoHideAsync();
 
+interface Run {
+  stores: RootStore;
+  starting: Promise<void>;
+}
+
+const runs = new WeakMap<AppServices, Run>();
+
+/** Android mounts the app again when it recreates the activity, and the first stores are still listening then. */
+function runOn(services: AppServices, deviceLocale: Locale): Run {
+  const earlier = runs.get(services);
+  if (earlier) return earlier;
+  const stores = new RootStore(services, deviceLocale);
+  const run = { stores, starting: stores.start() };
+  runs.set(services, run);
+  return run;
+}
+
 interface AppProps {
   services: AppServices;
   /** A strip to show above every screen. */
@@ -28,18 +46,19 @@ interface AppProps {
 }
 
 export const App = observer(function App({ services, notice, children }: AppProps): ReactElement | null {
-  const [stores] = useState(
-    () => new RootStore(services, getLocales()[0].languageCode === 'ko' ? 'ko' : 'en'),
-  );
+  const deviceLocale = useLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
+  const [{ stores, starting }] = useState(() => runOn(services, deviceLocale));
   const [started, setStarted] = useState(false);
   const [fontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { theme } = stores.preferences;
 
   useEffect(() => {
-    void stores.start().then(() => setStarted(true));
+    void starting.then(() => setStarted(true));
     return autorun(() => applyPreferences(stores.preferences));
-  }, [stores]);
+  }, [stores, starting]);
+
+  useEffect(() => stores.preferences.setDeviceLocale(deviceLocale), [stores, deviceLocale]);
 
   if (!started || !(fontsLoaded || fontError)) return null;
   return (

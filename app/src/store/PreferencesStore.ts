@@ -13,7 +13,7 @@ export class PreferencesStore {
 
   constructor(
     private readonly vault: Vault,
-    private readonly deviceLocale: Locale,
+    private deviceLocale: Locale,
   ) {
     makeAutoObservable(this, {}, { autoBind: true });
   }
@@ -41,6 +41,10 @@ export class PreferencesStore {
   async restore(): Promise<void> {
     const stored = await this.vault.read('preferences');
     runInAction(() => Object.assign(this.chosen, stored));
+  }
+
+  setDeviceLocale(locale: Locale): void {
+    this.deviceLocale = locale;
   }
 
   update(change: Partial<Preferences>): void {
