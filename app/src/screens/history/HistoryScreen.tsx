@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton, Screen } from '../../components/ui';
 import { spacing } from '../../constants/theme';
+import { useBackButton } from '../../helpers/hooks/useBackButton';
 import { useStores } from '../../store/StoreProvider';
 import { Filters } from './Filters';
 import { HistoryList } from './HistoryList';
@@ -15,6 +16,10 @@ export const HistoryScreen = observer(function HistoryScreen(): ReactElement {
   const [editing, setEditing] = useState(false);
   const { filter } = history;
   const searching = filter.text !== undefined;
+  const toggleSearch = (): void => history.setFilter({ ...filter, text: searching ? undefined : '' });
+
+  useBackButton(searching ? toggleSearch : undefined);
+  useBackButton(editing ? () => setEditing(false) : undefined);
 
   useFocusEffect(
     useCallback(() => {
@@ -42,7 +47,7 @@ export const HistoryScreen = observer(function HistoryScreen(): ReactElement {
           <IconButton
             icon={searching ? 'x' : 'search'}
             label={t(searching ? 'history.search.close' : 'history.search.open')}
-            onPress={() => history.setFilter({ ...filter, text: searching ? undefined : '' })}
+            onPress={toggleSearch}
             style={styles.search}
           />
         </>

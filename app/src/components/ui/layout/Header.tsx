@@ -3,6 +3,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useBackButton } from '../../../helpers/hooks/useBackButton';
 import { Text } from '../basics/Text';
 import { IconButton } from '../buttons/IconButton';
 
@@ -12,7 +13,7 @@ export interface HeaderProps {
   /** The root of a tab: a large title, and no way back. */
   tab?: boolean;
   right?: ReactNode;
-  /** In place of going back one screen. */
+  /** In place of going back one screen, for the arrow and Android's back button. */
   onBack?: () => void;
 }
 
@@ -20,6 +21,7 @@ export function Header({ title, tab, right, onBack }: HeaderProps): ReactElement
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   const goBack = onBack ?? (!tab && navigation?.canGoBack() ? () => navigation.goBack() : undefined);
+  useBackButton(onBack);
 
   return (
     <View style={styles.header}>
