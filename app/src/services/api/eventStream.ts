@@ -14,8 +14,12 @@ interface StreamListener {
   onActivity(): void;
 }
 
-/** Reads server-sent events until the stream ends. Rejects if it is cut or aborted. */
-export async function readEvents(body: EventBody, listener: StreamListener): Promise<void> {
+/** Reads server-sent events until the stream ends or `signal` aborts. Rejects if it is cut. */
+export async function readEvents(
+  body: EventBody,
+  signal: AbortSignal,
+  listener: StreamListener,
+): Promise<void> {
   const parser = createParser({
     onEvent: ({ event, data, id }) => {
       if (!event || !(event in eventSchemas)) return;
@@ -24,6 +28,8 @@ export async function readEvents(body: EventBody, listener: StreamListener): Pro
   });
   const decoder = new TextDecoder();
   const reader = body.getReader();
+  // On iOS, expo/fetch never ends a stream that was cut before its first read, and ignores the signal.
+  signal.addEventListener('abort', () => void reader.cancel().catch(() => null));
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     listener.onActivity();
     parser.feed(decoder.decode(chunk.value, { stream: true }));
