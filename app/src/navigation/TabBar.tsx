@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
 import { makeStyles } from '../constants/theme';
 import type { TabParams } from './types';
@@ -12,6 +12,9 @@ const TABS = {
   History: { icon: 'message-circle', label: 'common.tabs.history' },
   Settings: { icon: 'settings', label: 'common.tabs.settings' },
 } as const;
+
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(label)}
             aria-selected={selected}
             onPress={() => select(route)}

@@ -51,6 +51,7 @@ export function DateField({ form, values }: BirthFieldProps): ReactElement {
         label={t('profile.birthDate')}
         placeholder={t('profile.datePlaceholder')}
         inputMode="numeric"
+        enterKeyHint="next"
         autoComplete="off"
         value={value}
         invalid={invalid}

@@ -35,6 +35,7 @@ export function TimeField({ form, values }: BirthFieldProps): ReactElement {
           label={t('profile.birthTime')}
           placeholder={t(unknown.value ? 'profile.noTime' : 'profile.timePlaceholder')}
           inputMode="numeric"
+          enterKeyHint="done"
           autoComplete="off"
           value={unknown.value ? '' : value}
           invalid={invalid}

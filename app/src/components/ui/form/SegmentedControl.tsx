@@ -35,7 +35,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, chosen && styles.chosen]}>
+            {/* Android loses the corners of a view that it first left out for having nothing to draw. */}
+            <View collapsable={false} style={[styles.segment, chosen && styles.chosen]}>
               <Text
                 variant={chosen ? 'strong' : 'body'}
                 color={chosen ? 'primary' : 'quiet'}

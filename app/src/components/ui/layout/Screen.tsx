@@ -54,7 +54,8 @@ export function Screen({
   if (ground !== 'night') return <View style={[frame, styles[ground]]}>{content}</View>;
   return (
     <NightSky style={frame}>
-      <NightStatusBar />
+      {/* With no top inset, it is a banner that lies under the status bar. */}
+      {top > 0 && <NightStatusBar />}
       {content}
     </NightSky>
   );
