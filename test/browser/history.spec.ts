@@ -63,13 +63,13 @@ test('a swipe deletes, and undo brings the row back', async ({ stack, phone }) =
   const page = await phone({ as: person, path: '/history' });
   const swipeActions = page.getByText('삭제', { exact: true });
 
-  await swipeLeft(page, row(page, '손님 1의 사주'));
+  await swipeLeft(page, row(page, '손님 1님의 사주'));
   await swipeActions.first().click();
   await expect(rows(page)).toHaveText([/손님 2/]);
   await button(page, '되돌리기').click();
   await expect(rows(page)).toHaveCount(2);
 
-  await swipeLeft(page, row(page, '손님 2의 사주'));
+  await swipeLeft(page, row(page, '손님 2님의 사주'));
   await swipeActions.last().click();
   await expect.poll(() => idsOf(person)).toEqual([first]);
   await expect(rows(page)).toHaveText([/손님 1/]);
@@ -137,6 +137,6 @@ test('pages as it scrolls, also after a failure, and draws only the rows nearby'
   await rows(page).first().hover();
   await scrollTo('이전 기록을 불러오지 못했어요');
   await button(page, '다시 시도').click();
-  await scrollTo('손님 250의 사주');
+  await scrollTo('손님 250님의 사주');
   await expect.poll(() => page.getByText(/^손님/).count()).toBeLessThan(100);
 });

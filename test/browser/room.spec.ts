@@ -41,7 +41,7 @@ for (const blocked of [false, true]) {
 
       const a = await open(phone, { as: inviter, path: '/compatibility' });
       await choice(a, '함께 보기').click();
-      await expect(a.getByText('이용권은 초대한 내가 내요')).toBeVisible();
+      await expect(a.getByText('이용권은 초대한 사람이 내요')).toBeVisible();
       await expect(a.getByText('이름과 사주 글자가 서로에게 보여요')).toBeVisible();
       await button(a, '초대 링크 만들기').click();
       await choice(a, /^연우/).click();

@@ -113,7 +113,7 @@ test('a summer-time birth shows the other reading', async ({ stack, phone }) => 
   await expect(button(page, /^hour branch: Horse/)).toBeVisible();
   await button(page, 'See the other reading').click();
   await expect(page.getByText('12:50 · Korea Standard Time')).toBeInViewport();
-  await expect(page.getByText('You were born during summer time')).toBeVisible();
+  await expect(page.getByText('You were born during daylight saving time')).toBeVisible();
   await expect(page.getByRole('img', { name: 'hour branch: Sheep, Earth, highlighted' })).toBeVisible();
 });
 

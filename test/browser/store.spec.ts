@@ -12,7 +12,7 @@ const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readTe
 async function askWithNoRights(page: Page) {
   await field(page, 'Your question').fill('When should I move?');
   await button(page, 'Send').click();
-  await expect(text(page, 'One more opens your next question')).toBeVisible();
+  await expect(text(page, 'Get one more for your next question')).toBeVisible();
 }
 
 async function buyTen(page: Page) {
@@ -27,7 +27,7 @@ test('check 4: two taps on check-in add exactly 1, and the second says "already 
   stack.clock.set('2027-03-10T12:00:00+09:00');
   const member = await stack.member({ locale: 'en', rights: 2 });
   const page = await phone({ as: member, path: '/store', timeZone: 'America/Los_Angeles' });
-  await expect(text(page, 'One more opens an in-depth reading')).toBeVisible();
+  await expect(text(page, 'Get one more for an in-depth reading')).toBeVisible();
 
   await button(page, 'Check in for +1').click();
   await expect(text(page, '3 rights')).toBeVisible();
@@ -69,7 +69,7 @@ test('someone who came short of a right earns it and goes back to their question
 test('with no ad network or store, neither is offered', async ({ stack, phone }) => {
   const page = await phone({ as: await stack.member({ locale: 'en' }), path: '/store?item=nonsense&cost=x' });
   await expect(text(page, 'Invite a friend')).toBeVisible();
-  await expect(text(page, 'One more opens your next question')).toBeVisible();
+  await expect(text(page, 'Get one more for your next question')).toBeVisible();
   await expect(button(page, /Watch an ad|^Buy |Restore purchases/)).toHaveCount(0);
   await expect(page.getByRole('group', { name: 'Advertisement' })).toHaveCount(0);
 });

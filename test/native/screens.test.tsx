@@ -160,10 +160,10 @@ test('a failed answer gives the right back and can be tried again', async () => 
   outside.failNextReply();
   await fill('Your question', '올해 운은 어때요?');
   await tap('Send');
-  await see('Your right has come back.');
+  await see('Your right was refunded.');
   expect(await person.rights()).toBe(5);
   await tap('Try again');
-  await gone('Your right has come back.');
+  await gone('Your right was refunded.');
   await find('4 rights');
   await see('올해 운은 어때요?');
 });
@@ -174,7 +174,7 @@ test('a question with no rights opens the store', async () => {
   await launch(person);
   await fill('Your question', 'How is my year?');
   await tap('Send');
-  await see('One more opens your next question');
+  await see('Get one more for your next question');
 });
 
 test('the chart, its share card and the remaining screens draw in Korean', async () => {

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import 'dayjs/locale/ko';
-import { withParticle } from '@dalmasil/saju/terms';
+import { withHonorific, withParticle } from '@dalmasil/saju/terms';
 import type { Locale } from '@dalmasil/saju/types';
 import dayjs from 'dayjs';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
@@ -36,6 +36,8 @@ void i18n.use(initReactI18next).init({
 for (const particle of PARTICLES) {
   i18n.services.formatter?.add(particle, (word: string) => withParticle(word, particle));
 }
+// `{{name, 님}}` always ends in 님, so the particle after it is written out.
+i18n.services.formatter?.add('님', withHonorific);
 
 export function currentLocale(): Locale {
   return i18n.language === 'en' ? 'en' : 'ko';

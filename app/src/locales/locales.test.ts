@@ -52,8 +52,16 @@ it.each([
   expect(i18n.t('none', { lng: 'ko', defaultValue: '{{name, 이/가}} {{name, 와/과}}', name })).toBe(expected);
 });
 
+it.each([
+  ['민지', '민지님'],
+  ['달님', '달님'],
+  ['Mia', 'Mia님'],
+])('speaks of %s with one 님', (name, addressed) => {
+  expect(i18n.t('chat.room.away', { lng: 'ko', name })).toBe(`${addressed}은 자리를 비웠어요`);
+});
+
 it.each(['$& $1', '{{teller}}', '$t(common.free)', '<b>&'])('leaves the name %s as it was typed', (name) => {
-  expect(i18n.t('tellers.picker.sajuOf', { lng: 'ko', name })).toBe(`${name}의 사주`);
+  expect(i18n.t('tellers.picker.sajuOf', { lng: 'ko', name })).toBe(`${name}님의 사주`);
 });
 
 it('counts and writes dates in the chosen language', async () => {

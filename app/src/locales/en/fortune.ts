@@ -16,7 +16,7 @@ export const fortune: Translation<typeof ko> = {
   views: { today: 'Today', month: 'This month', otherMonth: 'By month', date: 'Pick a date' },
   whose: 'Whose fortune?',
   changeProfile: 'See someone else’s fortune, now {{name}}',
-  somebodyNew: 'Somebody new',
+  somebodyNew: 'Someone new',
   advice: { day: 'Advice for the day', month: 'Advice for the month', today: 'Today’s advice' },
   reasons: 'Why this score',
   calendar: {
@@ -37,7 +37,7 @@ export const fortune: Translation<typeof ko> = {
     errors: {
       outOfRange: 'Choose a date from {{first}} to {{last}}.',
       noSuchDate: 'That date isn’t in the calendar. Check the month and day.',
-      ambiguous: 'That could be more than one day. Write a solar date as a four-digit year, month, day.',
+      ambiguous: 'That could be more than one day. Use the everyday calendar: four-digit year, month, day.',
       unreadable: 'A date needs a year, a month and a day, like {{example}}.',
     },
   },

@@ -50,7 +50,7 @@ export const history: Translation<typeof ko> = {
     partner: {
       title: 'Leave this room?',
       message:
-        'It goes from your history only. Whoever invited you keeps the conversation, with your messages.',
+        'It’s removed from your history only. Whoever invited you keeps the conversation, with your messages.',
     },
   },
   empty: {

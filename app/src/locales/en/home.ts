@@ -14,6 +14,6 @@ export const home: Translation<typeof ko> = {
   resume: 'Pick up where you left off',
   guest: {
     title: 'Sign up to keep your readings',
-    message: 'For now they open only on this device. An email address is all it takes.',
+    message: 'For now they open only on this device. An e-mail address is all it takes.',
   },
 };

@@ -28,7 +28,7 @@ export const legal: Translation<typeof ko> = {
     },
     reports: {
       title: 'If an answer goes wrong',
-      body: 'When an answer fails to arrive in full, its rights come back by themselves. To report an offensive or harmful answer, tap the flag under it.',
+      body: 'When an answer fails to arrive in full, the rights you spent are refunded automatically. To report an offensive or harmful answer, tap the flag under it.',
     },
     help: {
       title: 'If you are struggling',
@@ -38,7 +38,7 @@ export const legal: Translation<typeof ko> = {
   privacy: {
     collected: {
       title: 'What we hold, and why',
-      body: 'We use profiles (name, gender, and date, time and place of birth) to calculate charts, and questions and answers to carry on your conversations. A member’s e-mail address is for signing in. Records of rights and purchases keep your balance right. To limit abuse, we briefly keep your network address in a form that can’t be read back.',
+      body: 'We use profiles (name, gender, and date, time and place of birth) to calculate charts, and questions and answers to carry on your conversations. A member’s e-mail address is for signing in. Records of rights and purchases keep your balance correct. To limit abuse, we briefly keep your network address in a form that can’t be read back.',
     },
     provider: {
       title: 'What goes to the AI provider',

@@ -73,17 +73,17 @@ export const saju: Translation<typeof ko> = {
     corrected: 'Read as',
     clocks: { korea: 'Korea Standard Time', standard: '{{zone}} standard time', solar: 'local mean time' },
     dayBoundary: 'The day turns at',
-    boundaries: { zi: '11 pm', midnight: 'midnight' },
+    boundaries: { zi: '11 PM', midnight: 'midnight' },
     why: 'Why do calculators disagree?',
     other: 'The other reading',
     causes: {
       summerTime:
-        'You were born during summer time, so we turned the clock back. A calculator that ignores summer time gives this.',
+        'You were born during daylight saving time, so we turned the clock back. A calculator that ignores it gives this.',
       historicOffset:
         'Standard time was different then, so we converted it to today’s. The standard time of that era gives this.',
       timeMode: 'You were born near the edge of a two-hour period. Reading it by {{clock}} gives this.',
       dayBoundary:
-        'Schools differ on which day the hour after 11 pm belongs to. Turning the day at {{boundary}} gives this.',
+        'Schools differ on which day the hour after 11 PM belongs to. Turning the day at {{boundary}} gives this.',
       nearTerm:
         'You were born within two minutes of the turn of a Saju month. A slightly different recorded time gives this.',
       termDay:

@@ -12,7 +12,7 @@ export const compatibility = {
     title: '둘이 나란히 앉아 듣는 궁합',
     link: { title: '링크 하나면 돼요', detail: '상대는 앱도 가입도 없이 {{hours}}시간 안에 들어오면 돼요.' },
     payer: {
-      title: '이용권은 초대한 내가 내요',
+      title: '이용권은 초대한 사람이 내요',
       detail: '방을 열 때 {{room}}개, 누가 묻든 질문마다 {{question}}개예요. 아무도 오지 않으면 돌려드려요.',
     },
     create: '초대 링크 만들기',
@@ -21,7 +21,7 @@ export const compatibility = {
   parts: { attraction: '끌림', home: '함께하는 생활', balance: '기운의 균형', conversation: '대화' },
   links: {
     title: '두 사주가 만나는 곳',
-    end: '{{name}}의 {{place}}',
+    end: '{{name, 님}}의 {{place}}',
     hint: '누르면 글자를 짚어 드려요',
     none: '서로 묶이거나 부딪치는 글자가 없어요. 각자의 속도를 지키기 좋은 사이예요.',
   },

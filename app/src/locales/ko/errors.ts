@@ -7,7 +7,7 @@ export const errors = {
     invalid_invite_code: '없는 초대 코드예요. 다시 확인해 주세요.',
     own_invite_code: '내 초대 코드는 쓸 수 없어요.',
     invalid_receipt: '결제 내역을 확인하지 못했어요.',
-    receipt_used: '이미 지급된 결제예요.',
+    receipt_used: '이미 이용권을 받은 결제예요.',
     unauthorized: '다시 로그인해 주세요.',
     insufficient_rights: '이용권이 부족해요.',
     signup_required: '가입하면 이어서 이용할 수 있어요.',
@@ -25,7 +25,7 @@ export const errors = {
     internal: '문제가 생겼어요. 다시 시도해 주세요.',
     unavailable: '지금은 이용할 수 없어요. 잠시 뒤에 다시 시도해 주세요.',
   },
-  payerIsOut: '{{name}}의 이용권이 채워지면 물어볼 수 있어요.',
+  payerIsOut: '{{name, 님}}의 이용권이 채워지면 물어볼 수 있어요.',
   waitMinutes: '요청이 너무 많아요. {{count}}분 뒤에 다시 시도해 주세요.',
   waitHours: '요청이 너무 많아요. {{count}}시간 뒤에 다시 시도해 주세요.',
   prompts: {
@@ -36,14 +36,14 @@ export const errors = {
     },
     expired: {
       title: '다시 로그인해 주세요',
-      message: '이 기기의 로그인이 끝났어요. 가입한 이메일로 로그인하면 이어서 볼 수 있어요.',
+      message: '이 기기의 로그인이 만료되었어요. 가입한 이메일로 로그인하면 이어서 볼 수 있어요.',
       confirm: '로그인',
     },
     later: '나중에',
   },
   crash: {
     title: '달이 잠깐 구름에 가렸어요',
-    message: '화면을 그리다 문제가 생겼어요. 풀이와 이용권은 그대로 있어요.',
+    message: '화면에 문제가 생겼어요. 풀이와 이용권은 그대로 있어요.',
     action: '다시 열기',
   },
   update: {

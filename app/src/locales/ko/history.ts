@@ -1,10 +1,10 @@
 export const history = {
   titles: {
-    saju: '{{name}}의 사주',
-    sajuDeep: '{{name}}의 {{topic}}운',
-    compatSolo: '{{name, 와/과}} {{other}}의 궁합',
-    compatRoom: '{{name, 와/과}} 함께 보는 궁합',
-    fortune: '{{name}}의 운세',
+    saju: '{{name, 님}}의 사주',
+    sajuDeep: '{{name, 님}}의 {{topic}}운',
+    compatSolo: '{{name, 님}}과 {{other, 님}}의 궁합',
+    compatRoom: '{{name, 님}}과 함께 보는 궁합',
+    fortune: '{{name, 님}}의 운세',
   },
   line: '{{teller}}: {{preview}}',
   states: {

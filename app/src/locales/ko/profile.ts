@@ -47,7 +47,7 @@ export const profile = {
     timeModes: { standard: '표준시', solar: '지역 시각' },
     timeModeHints: {
       standard: '표준시 그대로 읽어요.',
-      solar: '태어난 곳의 경도에 맞춘 평균태양시로 읽어요. 서울은 32분쯤 늦어요.',
+      solar: '태어난 곳의 경도에 맞춘 시각(평균태양시)으로 읽어요. 서울은 32분쯤 늦어요.',
     },
     longitude: '경도',
     longitudePlaceholder: '예: 126.98',
@@ -89,7 +89,7 @@ export const profile = {
   },
   remove: {
     action: '프로필 삭제',
-    title: '{{name}} 프로필을 지울까요?',
+    title: '{{name, 님}}의 프로필을 지울까요?',
     message: '이 프로필로 본 상담은 기록에 남아요.',
     done: '프로필을 지웠어요',
   },

@@ -1,5 +1,5 @@
 export const room = {
-  invitation: '{{name, 이/가}} 달마실에서 같이 궁합을 보자고 해요. 가입 없이 바로 들어올 수 있어요.\n{{url}}',
+  invitation: '{{name, 님}}이 달마실에서 같이 궁합을 보자고 해요. 가입 없이 바로 들어올 수 있어요.\n{{url}}',
   emptySeat: '빈자리',
   yourSeat: '내 자리',
   chartShared: {
@@ -28,7 +28,7 @@ export const room = {
     again: '새로 초대하기',
   },
   join: {
-    title: '{{name, 이/가}} 같이 궁합을 보자고 해요',
+    title: '{{name, 님}}이 같이 궁합을 보자고 해요',
     hint: '{{teller, 이/가}} 두 사람의 사주를 한자리에서 풀어 드려요.\n초대받은 사람은 무료예요.',
     profile: '누구의 사주로 들어갈까요?',
     asGuest: '가입 없이 계속하기',

@@ -1,6 +1,6 @@
 export const saju = {
-  title: '{{name}}의 사주',
-  topicTitle: '{{name}}의 {{topic}}운',
+  title: '{{name, 님}}의 사주',
+  topicTitle: '{{name, 님}}의 {{topic}}운',
   identity: '{{pillar}}일주 · {{animal}}띠',
   ask: '{{teller}}에게 더 물어보기',
   chart: {
@@ -68,7 +68,7 @@ export const saju = {
     leapDate: '{{year}}년 윤{{month}}월 {{day}}일',
     entered: '태어난 시각',
     corrected: '풀이에 쓴 시각',
-    clocks: { korea: '한국 표준시', standard: '{{zone}} 표준시', solar: '지역 평균시' },
+    clocks: { korea: '한국 표준시', standard: '{{zone}} 표준시', solar: '지역 시각' },
     dayBoundary: '날이 바뀌는 때',
     boundaries: { zi: '밤 11시', midnight: '자정(야자시)' },
     why: '만세력마다 왜 다를까요?',
@@ -80,9 +80,9 @@ export const saju = {
         '그때는 표준시가 지금과 달라서, 지금의 표준시로 바꿔 읽었어요. 당시의 표준시 그대로 읽으면 이렇게 나와요.',
       timeMode: '시가 바뀌는 경계 무렵에 태어났어요. {{clock, 으로/로}} 읽으면 이렇게 나와요.',
       dayBoundary: '밤 11시대는 학파마다 날을 다르게 봐요. {{boundary}}에 날이 바뀐다고 보면 이렇게 나와요.',
-      nearTerm: '절기가 드는 순간과 2분 안쪽으로 가까워요. 기록된 시각이 조금만 달랐다면 이렇게 나와요.',
+      nearTerm: '절기가 드는 순간의 앞뒤 2분 안에 태어났어요. 기록된 시각이 조금만 달랐다면 이렇게 나와요.',
       termDay:
-        '절기가 바뀌는 날인데 시각을 몰라 정오로 읽었어요. 절기가 드는 시각의 반대편에 태어났다면 이렇게 나와요.',
+        '절기가 바뀌는 날인데 시각을 몰라 정오로 읽었어요. 절기가 드는 시각을 기준으로 정오와 반대쪽에 태어났다면 이렇게 나와요.',
     },
   },
   topics: {

@@ -7,7 +7,7 @@ export const settings = {
   },
   profiles: '{{count}}명 저장됨',
   store: '이용권 상점',
-  storeHint: '이용권 모으기와 사용 내역',
+  storeHint: '이용권 모으기와 이용 내역',
   language: '언어',
   languages: { ko: '한국어', en: 'English' },
   theme: '테마',

@@ -26,7 +26,7 @@ export const tellers = {
   picker: {
     title: '누구와 이야기할까요?',
     hint: '같은 고민도 보는 눈과 말투가 달라요.',
-    sajuOf: '{{name}}의 사주',
+    sajuOf: '{{name, 님}}의 사주',
     read: '지난 풀이',
     button: '{{action}} · {{price}}',
     signUp: '가입 필요',

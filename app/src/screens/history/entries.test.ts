@@ -43,7 +43,7 @@ it('puts every session under its own heading, and names no group twice', () => {
 
 it('names a room after the other person, while there is one', () => {
   const room = { type: 'compatRoom', ownerId: 'moon', names: ['달님', '연수'] } as SessionSummary;
-  expect(titleOf(room, 'moon')).toBe('연수와 함께 보는 궁합');
+  expect(titleOf(room, 'moon')).toBe('연수님과 함께 보는 궁합');
   expect(titleOf(room, 'star')).toBe('달님과 함께 보는 궁합');
   expect(titleOf({ ...room, names: ['달님'] }, 'moon')).toBe('함께 보는 궁합');
 });

@@ -1,3 +1,4 @@
+export { withHonorific } from '../honorific';
 export { elementOf, isYang } from '../rules/characters';
 export * from './characters';
 export * from './names';
