@@ -1,5 +1,6 @@
 export * from './types';
 export { BirthError } from './birthError';
+export { FIRST_YEAR, LAST_YEAR } from './calendar/civil';
 
 export { normalizeBirth } from './input/normalizeBirth';
 export { parseDate, parseSolarDate } from './input/parseDate';

@@ -1,5 +1,5 @@
 import { koreaDay } from '@dalmasil/contract';
-import { toLunar, type Calendar } from '@dalmasil/saju';
+import { FIRST_YEAR, toLunar, type Calendar } from '@dalmasil/saju';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { dateHint } from './birthWords';
 import { ChoiceField } from './ChoiceField';
 import type { BirthFieldProps } from './useBirthForm';
 
-const EARLIEST = '1900-01-01';
+const EARLIEST = `${FIRST_YEAR}-01-01`;
 const TYPICAL = '1995-01-01';
 
 function todayIn(calendar: Calendar): string {

@@ -1,6 +1,6 @@
-import { BirthError, parseSolarDate } from '@dalmasil/saju';
+import { BirthError, FIRST_YEAR, LAST_YEAR, parseSolarDate } from '@dalmasil/saju';
 
-export const YEARS = { first: 1900, last: 2100 };
+export const YEARS = { first: FIRST_YEAR, last: LAST_YEAR };
 export const DATE_RANGE = { min: `${YEARS.first}-01-01`, max: `${YEARS.last}-12-31` };
 
 /** A four-digit year, a month and a day. */
