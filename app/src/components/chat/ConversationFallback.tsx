@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { errorText } from '../../helpers/errorText';
 import type { AppNavigation } from '../../navigation/types';
 import type { Conversation } from '../../store/conversation/Conversation';
-import { EmptyState, ErrorState, SkeletonCard } from '../ui';
+import { Deferred, EmptyState, ErrorState, SkeletonCard } from '../ui';
 
 /** A screen's body for as long as its conversation has no session to show. */
 export const ConversationFallback = observer(function ConversationFallback({
@@ -17,7 +17,13 @@ export const ConversationFallback = observer(function ConversationFallback({
   const navigation = useNavigation<AppNavigation>();
 
   if (state === 'ready') return null;
-  if (state === 'loading') return <SkeletonCard lines={6} />;
+  if (state === 'loading') {
+    return (
+      <Deferred>
+        <SkeletonCard lines={6} />
+      </Deferred>
+    );
+  }
   if (state === 'failed') return <ErrorState message={errorText(error)} onRetry={refresh} />;
   return (
     <EmptyState

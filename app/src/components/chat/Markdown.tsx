@@ -1,8 +1,8 @@
 import cjkFriendly from 'markdown-it-cjk-friendly';
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import MarkdownDisplay, { type ASTNode, MarkdownIt, type RenderRules } from 'react-native-markdown-display';
-import { makeStyles } from '../../constants/theme';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MarkdownDisplay, { type ASTNode, AstRenderer, MarkdownIt } from 'react-native-markdown-display';
+import { makeStyles, spacing } from '../../constants/theme';
 import { Text } from '../ui';
 import { markdownBlocks } from './markdownBlocks';
 
@@ -11,66 +11,105 @@ const parser = MarkdownIt('zero')
   .enable(['heading', 'list', 'blockquote', 'table', 'hr', 'emphasis', 'backticks', 'newline', 'escape'])
   .use(cjkFriendly);
 
-function words(node: ASTNode, children: ReactNode[], parents: ASTNode[]): ReactElement {
-  const bold = [node, ...parents].some(({ type }) => /^(strong|heading\d|th)$/.test(type));
+const HEADINGS = ['heading1', 'heading2', 'heading3', 'heading4', 'heading5', 'heading6'];
+const BOLD = ['strong', 'th', ...HEADINGS];
+const STACKS = ['body', 'paragraph', 'bullet_list', 'ordered_list', 'thead', 'tbody', ...HEADINGS];
+const BOXES = ['blockquote', 'hr', 'table', 'tr', 'th', 'td'] as const;
+type BoxType = (typeof BOXES)[number];
+
+function Box({ type, children }: { type: BoxType; children: ReactNode }): ReactElement {
+  return <View style={useBoxStyles()[type]}>{children}</View>;
+}
+
+// Elements are keyed by their place. The library's keys change with every word, which would mount them anew.
+
+function stack({ index }: ASTNode, children: ReactNode[]): ReactElement {
+  if (children.length === 1) return <Fragment key={index}>{children}</Fragment>;
   return (
-    <Text key={node.key} variant={bold ? 'strong' : 'body'} style={LINE}>
+    <View key={index} style={styles.stack}>
+      {children}
+    </View>
+  );
+}
+
+function box({ index, type }: ASTNode, children: ReactNode[]): ReactElement {
+  return (
+    <Box key={index} type={type as BoxType}>
+      {children}
+    </Box>
+  );
+}
+
+function words(node: ASTNode, children: ReactNode[], parents: ASTNode[]): ReactElement {
+  const bold = [node, ...parents].some(({ type }) => BOLD.includes(type));
+  return (
+    <Text key={node.index} variant={bold ? 'strong' : 'body'} style={styles.line}>
       {children}
     </Text>
   );
 }
 
-const LINE = { lineHeight: 24 };
-
-const rules: RenderRules = {
-  textgroup: words,
-  strong: words,
-  em: words,
-  text: (node) => node.content,
-  code_inline: (node) => node.content,
-  softbreak: () => '\n',
-  hardbreak: () => '\n',
-};
-
-const Block = memo(function Block({ source }: { source: string }): ReactElement {
+function listItem({ index, markup }: ASTNode, children: ReactNode[], [list]: ASTNode[]): ReactElement {
   return (
-    <MarkdownDisplay markdownit={parser} rules={rules} style={useStyles()} mergeStyle={false}>
-      {source}
-    </MarkdownDisplay>
+    <View key={index} style={styles.item}>
+      <Text color="primary" style={[styles.line, styles.marker]}>
+        {list.type === 'ordered_list' ? `${Number(list.attributes.start ?? 1) + index}${markup}` : '•'}
+      </Text>
+      <View style={styles.itemBody}>{children}</View>
+    </View>
   );
-});
+}
+
+/** Without one of our own, the library would make a renderer and a style sheet for every block. */
+const renderer = new AstRenderer(
+  {
+    ...Object.fromEntries(STACKS.map((type) => [type, stack])),
+    ...Object.fromEntries(BOXES.map((type) => [type, box])),
+    list_item: listItem,
+    textgroup: words,
+    strong: words,
+    em: words,
+    text: (node) => node.content,
+    code_inline: (node) => node.content,
+    softbreak: () => '\n',
+    // The library mostly puts this between two runs of text, where a bare string would crash a phone.
+    hardbreak: (_node, _children, parents) => parents.some(({ type }) => type === 'textgroup') && '\n',
+    // An empty heading or cell.
+    inline: () => null,
+  },
+  {},
+);
 
 interface MarkdownProps {
   text: string;
   streaming?: boolean;
 }
 
-/** The library rebuilds all that it is given on every change, so it is given one block at a time. */
+/** The library parses all that it is given on every change, so it is given one block at a time. */
 export function Markdown({ text, streaming = false }: MarkdownProps): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.blocks}>
       {markdownBlocks(text, streaming).map((source, index) => (
-        <Block key={index} source={source} />
+        <MarkdownDisplay key={index} markdownit={parser} renderer={renderer}>
+          {source}
+        </MarkdownDisplay>
       ))}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing, type }) => {
-  const marker = { ...type.body, ...LINE, minWidth: 16, flexShrink: 0, color: colors.primary };
+const styles = StyleSheet.create({
+  blocks: { gap: spacing.gap },
+  stack: { gap: spacing.xs },
+  line: { lineHeight: 24 },
+  item: { flexDirection: 'row', gap: spacing.xs },
+  marker: { minWidth: 16, flexShrink: 0 },
+  itemBody: { flexShrink: 1 },
+});
+
+const useBoxStyles = makeStyles(({ colors }) => {
   const cell = { flex: 1, padding: spacing.xs };
   return {
-    blocks: { gap: spacing.gap },
-    body: { gap: spacing.xs },
-    paragraph: {},
-    bullet_list: { gap: spacing.xs },
-    ordered_list: { gap: spacing.xs },
-    list_item: { flexDirection: 'row', gap: spacing.xs },
-    bullet_list_icon: marker,
-    ordered_list_icon: marker,
-    bullet_list_content: { flexShrink: 1 },
-    ordered_list_content: { flexShrink: 1 },
     blockquote: { borderLeftWidth: 3, borderColor: colors.strongTint, paddingLeft: spacing.gap },
     hr: { height: 1, backgroundColor: colors.border },
     table: { minWidth: 200 },

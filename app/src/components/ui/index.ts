@@ -21,6 +21,8 @@ export { SegmentedControl } from './form/SegmentedControl';
 export { SwitchRow } from './form/SwitchRow';
 export { TextField } from './form/TextField';
 export { Card } from './layout/Card';
+export { Deferred } from './layout/Deferred';
+export { Staged } from './layout/Staged';
 export { FoldAway } from './layout/FoldAway';
 export { PageHeading, SectionHeading } from './layout/Headings';
 export { ListRow } from './layout/ListRow';

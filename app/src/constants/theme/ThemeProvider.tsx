@@ -4,7 +4,7 @@ import { radius, sizes, spacing } from './metrics';
 import { PALETTES, type Palette, type Scheme } from './palette';
 import { fonts, typeScale } from './typography';
 
-const shared = { spacing, radius, sizes, fonts, type: typeScale };
+const shared = { spacing, radius, sizes, fonts, type: StyleSheet.create(typeScale) };
 
 export type Theme = Palette & typeof shared & { scheme: Scheme };
 

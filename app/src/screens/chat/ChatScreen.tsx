@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EvidenceSheet } from '../../components/chart/EvidenceSheet';
 import { ConversationFallback } from '../../components/chat';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
-import { IconButton, Screen } from '../../components/ui';
+import { Deferred, IconButton, Screen } from '../../components/ui';
 import { useConversation } from '../../helpers/hooks/useConversation';
 import type { ScreenProps } from '../../navigation/types';
 import { useStores } from '../../store/StoreProvider';
@@ -69,14 +69,19 @@ export const ChatScreen = observer(function ChatScreen({
 
   return (
     <Screen ground="card" scroll={false} title={<ChatTitle session={session} room={room} />} right={controls}>
-      <View style={styles.wall} onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.height >= ROOMY)}>
-        <Wallpaper />
-        {roomy && session.facts && <ResultCard session={session} facts={session.facts} />}
-        <MessageList conversation={conversation} session={session} onCitation={setCited} />
-      </View>
-      {room && <RoomNotice room={room} onMenu={openMenu} />}
-      <Composer session={session} room={room} outbox={conversation.outbox} />
-      <EvidenceSheet finding={cited} facts={session.facts} onClose={() => setCited(null)} />
+      <Deferred>
+        <View
+          style={styles.wall}
+          onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.height >= ROOMY)}
+        >
+          <Wallpaper />
+          {roomy && session.facts && <ResultCard session={session} facts={session.facts} />}
+          <MessageList conversation={conversation} session={session} onCitation={setCited} />
+        </View>
+        {room && <RoomNotice room={room} onMenu={openMenu} />}
+        <Composer session={session} room={room} outbox={conversation.outbox} />
+        <EvidenceSheet finding={cited} facts={session.facts} onClose={() => setCited(null)} />
+      </Deferred>
       {room && menuOpen && <RoomMenu sessionId={sessionId} room={room} onClose={() => setMenuOpen(false)} />}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Setback } from '../../components/chat/Setback';
 import { Typing } from '../../components/chat/Typing';
-import { Button, Chip, TellerAvatar } from '../../components/ui';
+import { Button, Chip, Deferred, TellerAvatar } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import type { Conversation } from '../../store/conversation/Conversation';
 import { useStores } from '../../store/StoreProvider';
@@ -73,9 +73,11 @@ export const ListEnd = observer(function ListEnd({
             </Bubble>
           )}
           {!message.unanswered && !message.aside && (
-            <Bubble from="teller" avatar={avatar}>
-              <Typing label={t('chat.typing', { teller: t(`tellers.${session.tellerId}.name`) })} />
-            </Bubble>
+            <Deferred>
+              <Bubble from="teller" avatar={avatar}>
+                <Typing label={t('chat.typing', { teller: t(`tellers.${session.tellerId}.name`) })} />
+              </Bubble>
+            </Deferred>
           )}
         </Fragment>
       ))}

@@ -1,7 +1,8 @@
 import type { Session } from '@dalmasil/contract';
 import type { Finding } from '@dalmasil/saju/types';
+import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, View, type ViewStyle } from 'react-native';
 import { Button, IconButton } from '../../components/ui';
@@ -32,16 +33,21 @@ export const MessageList = observer(function MessageList({
   const { connectivity, snackbar } = useStores();
   const { messages, hasOlder, outbox } = conversation;
   const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
-  const underWay = messages.filter(({ info }) => info.status === 'streaming');
+  const { underWay } = conversation.transcript;
   const lastSettledSeq = underWay.length > 0 ? underWay[0].info.seq - 1 : (newestFirst.at(0)?.info.seq ?? 0);
   const list = useRef<FlatList>(null);
   const { farFromEnd, onScroll, onHeight } = useReadingPlace(list, lastSettledSeq);
   const [paging, setPaging] = useState(false);
 
-  const justSentId = outbox.pending.at(-1)?.id;
-  useEffect(() => {
-    if (justSentId) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [justSentId]);
+  const showLatest = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
+  useEffect(
+    () =>
+      reaction(
+        () => outbox.pending.at(-1)?.id,
+        (justSent) => justSent && showLatest(),
+      ),
+    [outbox, showLatest],
+  );
 
   async function loadOlder(): Promise<void> {
     if (paging || !hasOlder || !connectivity.online) return;
@@ -81,9 +87,11 @@ export const MessageList = observer(function MessageList({
         onEndReached={loadOlder}
         onScroll={onScroll}
         scrollEventThrottle={16}
-        initialNumToRender={6}
+        initialNumToRender={4}
         maxToRenderPerBatch={2}
         windowSize={7}
+        // Android's clipping loses rows of a list that is turned over by a transform.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         // A browser takes any scroll for a drag, also the one that follows a new message.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
@@ -94,7 +102,7 @@ export const MessageList = observer(function MessageList({
         <IconButton
           icon="chevron-down"
           label={t('chat.toLatest')}
-          onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+          onPress={showLatest}
           style={styles.toLatest}
         />
       )}

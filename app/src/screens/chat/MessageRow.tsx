@@ -83,7 +83,11 @@ export const MessageRow = observer(function MessageRow({
   }
 
   return (
-    <View style={styles.row} onLayout={({ nativeEvent }) => onHeight(seq, nativeEvent.layout.height)}>
+    <View
+      testID="message"
+      style={styles.row}
+      onLayout={({ nativeEvent }) => onHeight(seq, nativeEvent.layout.height)}
+    >
       {startsDay && <DaySeparator instant={createdAt} />}
       {bubble()}
     </View>

@@ -10,7 +10,7 @@ export function useReplyAnnouncement(conversation: Conversation): void {
   useEffect(
     () =>
       reaction(
-        () => conversation.messages.find(({ info }) => info.status === 'streaming'),
+        () => conversation.transcript.underWay.at(0),
         (_, ended) => {
           const failure = ended?.info.failure;
           if (failure) AccessibilityInfo.announceForAccessibility(i18n.t(`chat.failure.${failure}`));

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { CharmLine, CharmsCard } from '../../components/fortune/Charms';
 import { FortuneCard } from '../../components/fortune/FortuneCard';
 import { EarlierDayNotice, FortuneFallback } from '../../components/fortune/FortuneStates';
-import { Button, Card, SectionHeading, Text } from '../../components/ui';
+import { Button, Card, SectionHeading, Staged, Text } from '../../components/ui';
 import { useLocalized } from '../../locales';
 import { useFlow } from '../../navigation/useFlow';
 import type { Period } from '../../store/FortuneStore';
@@ -41,16 +41,14 @@ export const FortuneDetails = observer(function FortuneDetails({
   if (!fortune) return <FortuneFallback of={entry} />;
   const { scope, date } = fortune;
   return (
-    <>
+    <Staged key={scope}>
       <FortuneCard fortune={fortune} today={today}>
         {scope === 'month' && <CharmLine fortune={fortune} />}
       </FortuneCard>
       {!period && <EarlierDayNotice of={entry} />}
+      {scope === 'month' && <MonthCalendar fortune={fortune} today={today} onPick={onPickDay} />}
       {scope === 'month' ? (
-        <>
-          <MonthCalendar fortune={fortune} today={today} onPick={onPickDay} />
-          <BestDays fortune={fortune} onPick={onPickDay} />
-        </>
+        <BestDays fortune={fortune} onPick={onPickDay} />
       ) : (
         <CharmsCard fortune={fortune} />
       )}
@@ -75,6 +73,6 @@ export const FortuneDetails = observer(function FortuneDetails({
       <Text variant="small" color="quiet" align="center">
         {t('fortune.disclaimer')}
       </Text>
-    </>
+    </Staged>
   );
 });

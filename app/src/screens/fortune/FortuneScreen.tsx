@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 import { NoProfile } from '../../components/fortune/FortuneStates';
 import { ShareButton } from '../../components/share/ShareButton';
-import { EmptyState, Screen, SegmentedControl } from '../../components/ui';
+import { Deferred, EmptyState, Screen, SegmentedControl } from '../../components/ui';
 import type { ScreenProps, TabParams } from '../../navigation/types';
 import type { Period } from '../../store/FortuneStore';
 import { useStores } from '../../store/StoreProvider';
@@ -101,11 +101,13 @@ export const FortuneScreen = observer(function FortuneScreen({
           }}
         />
       ) : (
-        <FortuneDetails
-          profile={profile}
-          period={periods[view]}
-          onPickDay={(day) => navigation.setParams({ view: 'date', date: day })}
-        />
+        <Deferred>
+          <FortuneDetails
+            profile={profile}
+            period={periods[view]}
+            onPickDay={(day) => navigation.setParams({ view: 'date', date: day })}
+          />
+        </Deferred>
       )}
     </Screen>
   );

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { periodName } from '../../components/fortune/fortuneWords';
-import { Card, Icon, SectionHeading, Text, Touchable } from '../../components/ui';
+import { Card, Icon, SectionHeading, Staged, Text, Touchable } from '../../components/ui';
 import { countFrom } from '../../components/ui/datePicker/calendarGrid';
 import { makeStyles } from '../../constants/theme';
 
@@ -76,9 +76,11 @@ export function MonthCalendar(props: MonthProps): ReactElement {
         {countFrom(1, dayjs(date).day()).map((blank) => (
           <View key={blank} style={styles.column} />
         ))}
-        {days.map((day) => (
-          <Day key={day.date} {...day} {...props} />
-        ))}
+        <Staged perFrame={14}>
+          {days.map((day) => (
+            <Day key={day.date} {...day} {...props} />
+          ))}
+        </Staged>
       </View>
       <Text variant="caption" color="quiet" align="center">
         {t('fortune.calendar.hint')}

@@ -4,7 +4,7 @@ import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
 import { AdSlot, CheckInCard } from '../../components/rights';
-import { Card, ListRow, Screen, SectionHeading } from '../../components/ui';
+import { Card, ListRow, Screen, SectionHeading, Staged } from '../../components/ui';
 import { useOpenSession } from '../../navigation/useOpenSession';
 import { useStores } from '../../store/StoreProvider';
 import { SessionRow } from '../history/SessionRow';
@@ -23,34 +23,36 @@ export const HomeScreen = observer(function HomeScreen(): ReactElement {
 
   return (
     <Screen tab title={t('common.appName')} right={<BalanceButton />}>
-      <TodayCard />
-      {!account.isMember && (
-        <Card flush>
-          <ListRow
-            icon="bookmark"
-            title={t('home.guest.title')}
-            subtitle={t('home.guest.message')}
-            disabled={!connectivity.online}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </Card>
-      )}
-      <CheckInCard />
-      <Tiles />
-      {latest && (
-        <>
-          <SectionHeading title={t('home.resume')} />
+      <Staged>
+        <TodayCard />
+        {!account.isMember && (
           <Card flush>
-            <SessionRow
-              session={latest}
-              title={titleOf(latest, account.userId)}
-              time={whenOf(latest.updatedAt, new Date())}
-              onPress={() => openSession(latest, 'chat')}
+            <ListRow
+              icon="bookmark"
+              title={t('home.guest.title')}
+              subtitle={t('home.guest.message')}
+              disabled={!connectivity.online}
+              onPress={() => navigation.navigate('SignIn')}
             />
           </Card>
-        </>
-      )}
-      <AdSlot />
+        )}
+        <CheckInCard />
+        <Tiles />
+        {latest && (
+          <>
+            <SectionHeading title={t('home.resume')} />
+            <Card flush>
+              <SessionRow
+                session={latest}
+                title={titleOf(latest, account.userId)}
+                time={whenOf(latest.updatedAt, new Date())}
+                onPress={() => openSession(latest, 'chat')}
+              />
+            </Card>
+          </>
+        )}
+        <AdSlot />
+      </Staged>
     </Screen>
   );
 });

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConversationFallback } from '../../components/chat';
 import { ShareButton } from '../../components/share/ShareButton';
-import { Button, Screen } from '../../components/ui';
+import { Button, Deferred, Screen } from '../../components/ui';
 import { useConversation } from '../../helpers/hooks/useConversation';
 import type { ScreenProps } from '../../navigation/types';
 import { SajuResultView } from './SajuResultView';
@@ -43,7 +43,9 @@ export const SajuResultScreen = observer(function SajuResultScreen({
       right={<ShareButton facts={facts} />}
       footer={<Button label={ask} onPress={() => navigation.navigate('Chat', route.params)} />}
     >
-      <SajuResultView key={session.id} conversation={conversation} session={session} facts={facts} />
+      <Deferred>
+        <SajuResultView key={session.id} conversation={conversation} session={session} facts={facts} />
+      </Deferred>
     </Screen>
   );
 });

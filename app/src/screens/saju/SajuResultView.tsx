@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EvidenceSheet } from '../../components/chart/EvidenceSheet';
 import { GlossarySheet } from '../../components/chart/GlossarySheet';
 import { ReadingCard } from '../../components/chat';
-import { type Focusable, ScrollTarget, Text } from '../../components/ui';
+import { type Focusable, ScrollTarget, Staged, Text } from '../../components/ui';
 import type { Conversation } from '../../store/conversation/Conversation';
 import { BalanceCard } from './BalanceCard';
 import { ChartCard } from './ChartCard';
@@ -29,23 +29,25 @@ export function SajuResultView({ conversation, session, facts }: SajuResultViewP
 
   return (
     <>
-      <ChartCard
-        facts={facts}
-        brief={session.topic !== null}
-        onTerms={setTerms}
-        onOtherReading={() => timeCard.current?.focus()}
-      />
-      <ReadingCard conversation={conversation} onCitation={setCited} />
-      <Topics session={session} chart={facts.chart} />
-      <Findings facts={facts} />
-      <LuckTimeline chart={facts.chart} />
-      <BalanceCard chart={facts.chart} onTerms={setTerms} />
-      <ScrollTarget ref={timeCard}>
-        <TimeCard facts={facts} onTerms={setTerms} />
-      </ScrollTarget>
-      <Text variant="caption" color="quiet" align="center">
-        {t('common.disclaimer')}
-      </Text>
+      <Staged>
+        <ChartCard
+          facts={facts}
+          brief={session.topic !== null}
+          onTerms={setTerms}
+          onOtherReading={() => timeCard.current?.focus()}
+        />
+        <ReadingCard conversation={conversation} onCitation={setCited} />
+        <Topics session={session} chart={facts.chart} />
+        <Findings facts={facts} />
+        <LuckTimeline chart={facts.chart} />
+        <BalanceCard chart={facts.chart} onTerms={setTerms} />
+        <ScrollTarget ref={timeCard}>
+          <TimeCard facts={facts} onTerms={setTerms} />
+        </ScrollTarget>
+        <Text variant="caption" color="quiet" align="center">
+          {t('common.disclaimer')}
+        </Text>
+      </Staged>
       <GlossarySheet term={terms} onClose={() => setTerms(null)} />
       <EvidenceSheet finding={cited} facts={facts} onClose={() => setCited(null)} />
     </>
