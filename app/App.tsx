@@ -6,7 +6,6 @@ import { autorun } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from './src/components/layouts/AppFrame';
 import { ScreenBoundary } from './src/components/layouts/ScreenBoundary';
@@ -62,21 +61,19 @@ export const App = observer(function App({ services, notice, children }: AppProp
 
   if (!started || !(fontsLoaded || fontError)) return null;
   return (
-    <GestureHandlerRootView onLayout={SplashScreen.hide}>
-      <SafeAreaProvider>
-        <StoreProvider value={stores}>
-          <ThemeProvider scheme={theme === 'system' ? systemScheme : theme}>
-            <AppFrame notice={notice}>
-              <ScreenBoundary>
-                <UpdateGate>
-                  <AppNavigator />
-                </UpdateGate>
-              </ScreenBoundary>
-              {children}
-            </AppFrame>
-          </ThemeProvider>
-        </StoreProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider onLayout={SplashScreen.hide}>
+      <StoreProvider value={stores}>
+        <ThemeProvider scheme={theme === 'system' ? systemScheme : theme}>
+          <AppFrame notice={notice}>
+            <ScreenBoundary>
+              <UpdateGate>
+                <AppNavigator />
+              </UpdateGate>
+            </ScreenBoundary>
+            {children}
+          </AppFrame>
+        </ThemeProvider>
+      </StoreProvider>
+    </SafeAreaProvider>
   );
 });

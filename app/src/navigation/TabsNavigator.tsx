@@ -1,18 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ComponentType, lazy, type ReactElement, useEffect } from 'react';
 import { ScreenBoundary } from '../components/layouts/ScreenBoundary';
 import { FortuneScreen } from '../screens/fortune/FortuneScreen';
-import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
 import { useNotificationTap } from './useNotificationTap';
 
+/** Only History needs the gesture library, which start-up must not wait for. */
+async function loadHistory(): Promise<{ default: ComponentType }> {
+  return { default: (await import('../screens/history/HistoryScreen')).HistoryScreen };
+}
+
+const HistoryScreen = lazy(loadHistory);
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabsNavigator(): ReactElement {
   useNotificationTap();
+  // A browser fetches it now, so that it opens offline.
+  useEffect(() => void loadHistory().catch(() => null), []);
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

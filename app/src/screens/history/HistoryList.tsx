@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Button, Text } from '../../components/ui';
 import { spacing, useTheme } from '../../constants/theme';
@@ -57,7 +58,7 @@ export const HistoryList = observer(function HistoryList({ editing }: { editing:
   }
 
   return (
-    <>
+    <GestureHandlerRootView>
       <FlatList
         ref={listRef}
         data={entriesOf(rows, new Date())}
@@ -89,7 +90,7 @@ export const HistoryList = observer(function HistoryList({ editing }: { editing:
         ListFooterComponent={footer()}
       />
       {dialog}
-    </>
+    </GestureHandlerRootView>
   );
 });
 
