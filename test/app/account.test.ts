@@ -96,3 +96,13 @@ it('keeps the chosen language, and has the tellers follow it', async () => {
   await eventually(() => person.call(routes.getMe)).toMatchObject({ locale: 'en' });
   expect((await device.launch()).preferences.locale).toBe('en');
 });
+
+it('lets the next account save a profile whose answer the last one lost', async () => {
+  const { app, proxy } = await signedIn();
+  const input = { ...MOON, name: '별님', isSelf: false };
+  proxy.faults.set(/POST .*profiles/, 'lose');
+  await expect(app.profiles.create(input)).rejects.toMatchObject({ code: 'unreachable' });
+  proxy.faults.clear();
+  await app.account.signOut();
+  expect((await app.profiles.create(input)).userId).toBe(app.account.userId);
+});

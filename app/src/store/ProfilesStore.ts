@@ -21,6 +21,11 @@ export class ProfilesStore {
       async () => (await api.call(routes.listProfiles)).items,
     );
     reaction(() => account.userId, this.list.reset);
+    // An id that one account may have used is refused to the next.
+    reaction(
+      () => account.userId === null,
+      () => this.requestIds.forget(),
+    );
   }
 
   get all(): Profile[] {

@@ -2,10 +2,10 @@ import { LIMITS, type Page, type RouteInput, routes, type SessionSummary } from 
 import { when } from 'mobx';
 import type { ApiClient } from '../../services/api/ApiClient';
 import type { Shelf } from '../../services/cache/Cache';
+import { missingSessions } from '../missingSessions';
 import { Resource } from '../Resource';
 
 const CACHED_ROWS = 500;
-const IDS_PER_CHECK = 1_000;
 
 type Sessions = Page<SessionSummary> & { fromCache?: true };
 export type ListQuery = Omit<RouteInput<typeof routes.listSessions>['query'], 'cursor' | 'limit'>;
@@ -88,11 +88,6 @@ export class SessionList {
     const last = fresh.items[fresh.items.length - 1];
     const seam = held.items.findIndex(({ id, updatedAt }) => id === last.id && updatedAt === last.updatedAt);
     const below = seam < 0 ? [] : held.items.slice(seam + 1);
-    const missing: string[] = [];
-    for (let from = 0; from < below.length; from += IDS_PER_CHECK) {
-      const ids = idsOf(below.slice(from, from + IDS_PER_CHECK));
-      missing.push(...(await this.api.call(routes.findMissingSessions, { body: { ids } })).ids);
-    }
-    return without(below, missing);
+    return without(below, await missingSessions(this.api, idsOf(below)));
   }
 }
