@@ -97,7 +97,7 @@ export const MANNERS: Record<TellerId, Record<Locale, Manner>> = {
         mixed: 'Verdict: it works if you prepare.',
         hard: 'Verdict: secure your position first.',
       },
-      bridges: ['The main ground.', 'The next factor.', 'One more variable.'],
+      bridges: ['The main reason.', 'The next factor.', 'One more variable.'],
       beforeHardNews: 'Now the risk to manage.',
       beforeTask: 'Here is the plan.',
     },

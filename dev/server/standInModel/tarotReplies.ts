@@ -15,7 +15,7 @@ function cardsOf({ facts, locale }: Reading): ToldCard[] {
   return facts('Card').map((line) => {
     const [place, , name, way, keywords, meaning] = line.split(' | ');
     const told = {
-      ko: `**${place}** 자리에는 **${name}** 카드가 ${way}으로 나왔어요. 열쇳말은 ${is(keywords)}. ${meaning}`,
+      ko: `**${place}** 자리에는 **${name}** 카드가 ${way}으로 나왔어요. 키워드는 ${is(keywords)}. ${meaning}`,
       en: `**${place}: ${name}**, ${way}. It speaks of ${keywords.toLowerCase()}. ${meaning}`,
     };
     return { name, isReversed: /역|reversed/.test(way), told: told[locale] };

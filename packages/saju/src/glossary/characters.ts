@@ -54,43 +54,43 @@ export const ELEMENTS: Record<Element, Definition> = {
 
 export const CHARACTERS: Record<Stem | Branch, Localized> = {
   甲: {
-    ko: '양의 목으로, 곧게 자라는 큰 나무예요. 앞장서 시작하는 힘을 뜻해요.',
+    ko: '양의 목 기운으로, 곧게 자라는 큰 나무예요. 앞장서 시작하는 힘을 뜻해요.',
     en: 'Gap, pictured as a tall, straight tree. It is the drive to go first and begin.',
   },
   乙: {
-    ko: '음의 목으로, 풀꽃과 덩굴이에요. 부드럽게 적응하는 끈기를 뜻해요.',
+    ko: '음의 목 기운으로, 풀꽃과 덩굴이에요. 부드럽게 적응하는 끈기를 뜻해요.',
     en: 'Eul, pictured as flowers and vines. It is the persistence that bends and adapts.',
   },
   丙: {
-    ko: '양의 화로, 온 세상을 비추는 태양이에요. 밝고 숨김없는 열정을 뜻해요.',
+    ko: '양의 화 기운으로, 온 세상을 비추는 태양이에요. 밝고 숨김없는 열정을 뜻해요.',
     en: 'Byeong, pictured as the sun. It is bright, open-hearted passion.',
   },
   丁: {
-    ko: '음의 화로, 어둠을 밝히는 등불이에요. 섬세하고 오래가는 온기를 뜻해요.',
+    ko: '음의 화 기운으로, 어둠을 밝히는 등불이에요. 섬세하고 오래가는 온기를 뜻해요.',
     en: 'Jeong, pictured as a lantern. It is attentive, lasting warmth.',
   },
   戊: {
-    ko: '양의 토로, 큰 산이에요. 흔들리지 않는 믿음직함을 뜻해요.',
+    ko: '양의 토 기운으로, 큰 산이에요. 흔들리지 않는 믿음직함을 뜻해요.',
     en: 'Mu, pictured as a mountain. It is steadiness that others can rely on.',
   },
   己: {
-    ko: '음의 토로, 곡식을 기르는 밭이에요. 살뜰히 돌보는 힘을 뜻해요.',
+    ko: '음의 토 기운으로, 곡식을 기르는 밭이에요. 살뜰히 돌보는 힘을 뜻해요.',
     en: 'Gi, pictured as a fertile field. It is the gift of patient care.',
   },
   庚: {
-    ko: '양의 금으로, 무쇠와 바위예요. 결단력과 의리를 뜻해요.',
+    ko: '양의 금 기운으로, 무쇠와 바위예요. 결단력과 의리를 뜻해요.',
     en: 'Gyeong, pictured as iron and rock. It is resolve and loyalty.',
   },
   辛: {
-    ko: '음의 금으로, 잘 다듬은 보석이에요. 예리한 안목과 섬세함을 뜻해요.',
+    ko: '음의 금 기운으로, 잘 다듬은 보석이에요. 예리한 안목과 섬세함을 뜻해요.',
     en: 'Sin, pictured as a cut jewel. It is refinement and a sharp eye.',
   },
   壬: {
-    ko: '양의 수로, 큰 강과 바다예요. 넓은 생각과 포용력을 뜻해요.',
+    ko: '양의 수 기운으로, 큰 강과 바다예요. 넓은 생각과 포용력을 뜻해요.',
     en: 'Im, pictured as a great river or the sea. It is breadth of mind and acceptance.',
   },
   癸: {
-    ko: '음의 수로, 비와 이슬이에요. 스며드는 감수성과 지혜를 뜻해요.',
+    ko: '음의 수 기운으로, 비와 이슬이에요. 스며드는 감수성과 지혜를 뜻해요.',
     en: 'Gye, pictured as rain and dew. It is sensitivity and quiet wisdom.',
   },
   子: {

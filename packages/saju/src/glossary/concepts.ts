@@ -31,7 +31,7 @@ export const CONCEPTS: Record<Concept, Definition & { name: Localized }> = {
     name: { ko: '오행', en: 'The five elements' },
     hanja: '五行',
     ko: '세상의 기운을 목, 화, 토, 금, 수 다섯으로 나눈 것이에요. 차례로 다음 기운을 낳고, 하나 건너의 기운을 다스려요. 많고 적음은 좋고 나쁨이 아니라 그 사람의 색깔이에요.',
-    en: 'Wood, Fire, Earth, Metal and Water. Each feeds the next and restrains the one after that. Having much or little of one is your colouring, not a good or bad mark.',
+    en: 'Wood, Fire, Earth, Metal and Water. Each feeds the next and restrains the one after that. Having much or little of one is part of your nature, not a good or bad mark.',
   },
   yinYang: {
     name: { ko: '음양', en: 'Yin and yang' },
@@ -133,7 +133,7 @@ export const CONCEPTS: Record<Concept, Definition & { name: Localized }> = {
     name: { ko: '세운', en: 'Year luck' },
     hanja: '歲運',
     ko: '그해의 간지가 내 사주와 만나 만드는 한 해의 흐름이에요. 1월 1일이 아니라 2월 4일 무렵의 입춘에 바뀌어요.',
-    en: 'How a year’s own pillar meets your chart. The Saju year turns at the start of spring, around 4 February, and not on 1 January.',
+    en: 'How a year’s own pillar meets your chart. The Saju year turns at the start of spring, around February 4, and not on January 1.',
   },
   monthLuck: {
     name: { ko: '월운', en: 'Month luck' },
@@ -151,7 +151,7 @@ export const CONCEPTS: Record<Concept, Definition & { name: Localized }> = {
     name: { ko: '띠', en: 'Zodiac animal' },
     hanja: '生肖',
     ko: '태어난 해의 지지를 동물로 나타낸 것이에요. 사주에서는 설날이 아니라 입춘에 띠가 바뀌어요.',
-    en: 'The branch of your birth year, pictured as an animal. In Saju it changes around 4 February, not at the lunar New Year.',
+    en: 'The branch of your birth year, pictured as an animal. In Saju it changes around February 4, not at the lunar New Year.',
   },
   solarTerm: {
     name: { ko: '절기', en: 'Solar terms' },
@@ -174,7 +174,7 @@ export const CONCEPTS: Record<Concept, Definition & { name: Localized }> = {
   dayBoundary: {
     name: { ko: '야자시', en: 'When the day turns' },
     hanja: '夜子時',
-    ko: '자시는 밤 11시에 시작해서, 하루가 그때 바뀐다고 보는 쪽과 자정에 바뀐다고 보는 쪽이 있어요. 뒤쪽이 야자시 방식이고, 밤 11시대에 태어난 사람의 일주가 달라져요.',
-    en: 'The first two-hour period of a Saju day starts at 11 pm. One school turns the day then, and another at midnight, so a birth in that hour gets a different day pillar from each.',
+    ko: '자시는 밤 11시에 시작해서, 하루가 그때 바뀐다고 보는 쪽과 자정에 바뀐다고 보는 쪽이 있어요. 자정으로 보는 쪽이 야자시 방식이고, 어느 쪽을 따르느냐에 따라 밤 11시대에 태어난 사람의 일주가 달라져요.',
+    en: 'The first two-hour period of a Saju day starts at 11 PM. One school turns the day then, and another at midnight, so a birth in that hour gets a different day pillar from each.',
   },
 };

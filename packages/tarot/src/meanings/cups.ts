@@ -18,7 +18,7 @@ export const CUPS: CardText[] = [
       en: ['Connection, attraction, partnership', 'What you offer is met in equal measure.'],
     },
     reversed: {
-      ko: ['오해, 기운 관계, 거리감', '어긋난 데를 짚어 보면 다시 맞출 수 있어요.'],
+      ko: ['오해, 일방적 관계, 거리감', '어긋난 데를 짚어 보면 다시 맞출 수 있어요.'],
       en: ['Misreading, distance, one-sidedness', 'Find where you fell out of step, and say so.'],
     },
   },
@@ -75,7 +75,7 @@ export const CUPS: CardText[] = [
   {
     upright: {
       ko: ['떠남, 의미 찾기, 결별', '더는 채워 주지 않는 곳을 떠나도 괜찮아요.'],
-      en: ['Leaving, searching, outgrowing', 'You may leave what no longer fills you.'],
+      en: ['Leaving, searching, outgrowing', 'You are free to leave what no longer fills you.'],
     },
     reversed: {
       ko: ['미련, 맴돌기, 두려움', '좋아서 남는지 두려워서 남는지 물어보세요.'],

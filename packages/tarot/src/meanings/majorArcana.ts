@@ -120,7 +120,7 @@ export const MAJOR_ARCANA: (CardText & { name: Localized })[] = [
       en: ['Turning point, luck, cycles', 'Things are turning. Be ready to move with them.'],
     },
     reversed: {
-      ko: ['지연, 반복, 엇박자', '같은 일이 되풀이된다면 내 몫의 습관 하나를 바꿔요.'],
+      ko: ['지연, 반복, 엇박자', '같은 일이 되풀이된다면 내 습관부터 바꿔 보세요.'],
       en: ['Delay, repeats, bad timing', 'If it keeps happening, change your part in it.'],
     },
   },
@@ -149,7 +149,7 @@ export const MAJOR_ARCANA: (CardText & { name: Localized })[] = [
   {
     name: { ko: '죽음', en: 'Death' },
     upright: {
-      ko: ['마무리, 변화, 새 출발', '한 장이 끝나야 다음 장이 열려요.'],
+      ko: ['마무리, 변화, 새 출발', '한 막이 끝나야 다음 막이 열려요.'],
       en: ['Endings, change, renewal', 'One chapter closes so that the next can open.'],
     },
     reversed: {

@@ -9,7 +9,7 @@ export const PENTACLES: CardText[] = [
     },
     reversed: {
       ko: ['놓친 기회, 허술한 계획, 누수', '좋아 보이는 조건일수록 꼼꼼히 따져 보세요.'],
-      en: ['Missed chance, thin plans, leaks', 'The better the offer looks, the closer you read.'],
+      en: ['Missed chance, thin plans, leaks', 'Read most closely when the offer looks best.'],
     },
   },
   {
@@ -75,7 +75,7 @@ export const PENTACLES: CardText[] = [
   {
     upright: {
       ko: ['숙련, 성실, 몰입', '매일의 반복이 실력으로 쌓이고 있어요.'],
-      en: ['Practice, diligence, focus', "Each day's repetition is turning into skill."],
+      en: ['Practice, diligence, focus', 'Each day’s repetition is turning into skill.'],
     },
     reversed: {
       ko: ['완벽주의, 타성, 지루함', '왜 시작했는지 떠올리면 손이 다시 가벼워져요.'],
@@ -109,7 +109,7 @@ export const PENTACLES: CardText[] = [
     },
     reversed: {
       ko: ['미루기, 딴생각, 더딘 진도', '거창한 목표를 오늘 할 분량으로 줄여 보세요.'],
-      en: ['Putting off, drifting, slow going', "Cut the big goal down to today's share."],
+      en: ['Putting off, drifting, slow going', 'Cut the big goal down to today’s share.'],
     },
   },
   {
@@ -128,7 +128,7 @@ export const PENTACLES: CardText[] = [
       en: ['Nurture, good sense, comfort', 'Look after body and home, and the mind follows.'],
     },
     reversed: {
-      ko: ['자기 소홀, 잔걱정, 일과 삶', '돌볼 목록에 내 이름도 올려 두세요.'],
+      ko: ['자기 소홀, 잔걱정, 일과 삶', '남을 챙기는 만큼 나도 챙겨 주세요.'],
       en: ['Self-neglect, fretting, imbalance', 'Put your own name on the list of things to tend.'],
     },
   },

@@ -45,7 +45,7 @@ export const WANDS: CardText[] = [
   {
     upright: {
       ko: ['경쟁, 의견 충돌, 자극', '부딪치는 과정에서 더 나은 답이 나와요.'],
-      en: ['Rivalry, debate, friction', 'A fair scrap can knock out a better answer.'],
+      en: ['Rivalry, debate, friction', 'A fair scrap can produce a better answer.'],
     },
     reversed: {
       ko: ['갈등 회피, 타협, 소모전', '이겨도 남는 게 없는 다툼은 내려놓으세요.'],
@@ -138,7 +138,7 @@ export const WANDS: CardText[] = [
       en: ['Vision, leadership, enterprise', 'Say where you are going and others will come.'],
     },
     reversed: {
-      ko: ['독단, 무리한 기대, 성화', '앞서가기 전에 뒤따르는 사람의 속도도 보세요.'],
+      ko: ['독단, 무리한 기대, 재촉', '앞서가기 전에 뒤따르는 사람의 속도도 보세요.'],
       en: ['Bossiness, demands, impatience', 'Look back and see whether others can keep up.'],
     },
   },

@@ -57,7 +57,7 @@ export const HOME_FLOWS: Record<Flow, { label: Localized; text: Localized }> = {
   feeds: {
     label: { ko: '배우자궁 상생', en: 'Easy at home' },
     text: {
-      ko: '서로 살려 주는 오행이에요. 일상에서 자연스럽게 챙기고 챙김을 받아요.',
+      ko: '서로 살려 주는 오행이에요. 일상에서 자연스럽게 서로를 챙겨요.',
       en: 'have home habits that feed each other, so everyday care comes naturally.',
     },
   },

@@ -18,7 +18,7 @@ export const TEMPERAMENTS: Record<Stem, Localized> = {
     en: 'You warm the people nearest you, and a passion once lit burns quietly for years.',
   },
   戊: {
-    ko: '쉽게 들뜨지 않고 품이 넓어서, 사람들이 믿고 기대 와요.',
+    ko: '쉽게 들뜨지 않고 품이 넓어서, 사람들이 믿고 의지해요.',
     en: 'You are slow to be rattled and have room for everyone, so people lean on you.',
   },
   己: {
@@ -30,7 +30,7 @@ export const TEMPERAMENTS: Record<Stem, Localized> = {
     en: 'You are loyal and clear about right and wrong, and you see a decision through.',
   },
   辛: {
-    ko: '작은 차이를 알아보는 눈이 있고, 스스로에게 거는 기준이 높아요.',
+    ko: '작은 차이를 알아보는 눈이 있고, 스스로 세운 기준이 높아요.',
     en: 'You notice fine differences and hold yourself to a high standard.',
   },
   壬: {

@@ -105,7 +105,7 @@ export const SIGNALS: Record<Stem, Localized> = {
     en: 'You look after others first, so a crop of small worries is your cue for a break.',
   },
   庚: {
-    ko: '끝을 볼 때까지 밀어붙이는 편이라, 말이 짧아지는 때가 쉬어 갈 신호예요.',
+    ko: '끝을 볼 때까지 밀어붙이는 편이라, 말투가 퉁명스러워지는 때가 쉬어 갈 신호예요.',
     en: 'You push on to the end, so turning curt is your cue for a break.',
   },
   辛: {

@@ -119,7 +119,7 @@ export const AFFECTION: Record<Stem, Localized> = {
   },
   辛: {
     ko: '마음을 여는 데는 신중하지만, 연 뒤에는 누구보다 섬세하게 아껴요.',
-    en: 'You open up with care, and then cherish more finely than anyone.',
+    en: 'You open up with care, and then love more attentively than anyone.',
   },
   壬: {
     ko: '상대를 바꾸려 하지 않고 넉넉히 받아 주는 것으로 마음을 보여요.',
@@ -200,7 +200,7 @@ export const DECADES: Record<GodGroup, Localized> = {
   },
   officers: {
     ko: '관계에 이름을 붙이고 책임지는 일을 생각하게 되는 10년이에요.',
-    en: 'In these ten years, your thoughts turn to naming a relationship and answering for it.',
+    en: 'In these ten years, your thoughts turn to making a relationship official and committing to it.',
   },
   resources: {
     ko: '설렘보다 이해받는 느낌이 소중해지는 10년이에요.',
@@ -210,23 +210,23 @@ export const DECADES: Record<GodGroup, Localized> = {
 
 export const MATCHES: Record<Element, Localized> = {
   wood: {
-    ko: '함께 자라자고 북돋아 주는 사람 곁에서 내가 편안해져요.',
+    ko: '함께 자라자고 북돋아 주는 사람 곁에서 마음이 편안해져요.',
     en: 'You are at your best beside someone who encourages you to grow.',
   },
   fire: {
-    ko: '잘 웃고 따뜻하게 표현하는 사람 곁에서 내가 편안해져요.',
+    ko: '잘 웃고 따뜻하게 표현하는 사람 곁에서 마음이 편안해져요.',
     en: 'You are at your best beside someone who laughs easily and shows warmth.',
   },
   earth: {
-    ko: '기복 없이 한결같은 사람 곁에서 내가 편안해져요.',
+    ko: '기복 없이 한결같은 사람 곁에서 마음이 편안해져요.',
     en: 'You are at your best beside someone steady and unchanging.',
   },
   metal: {
-    ko: '맺고 끊음이 분명한 사람 곁에서 내가 편안해져요.',
+    ko: '맺고 끊음이 분명한 사람 곁에서 마음이 편안해져요.',
     en: 'You are at your best beside someone whose yes and no are clear.',
   },
   water: {
-    ko: '재촉하지 않고 들어 주는 사람 곁에서 내가 편안해져요.',
+    ko: '재촉하지 않고 들어 주는 사람 곁에서 마음이 편안해져요.',
     en: 'You are at your best beside someone who listens without hurrying you.',
   },
 };

@@ -37,7 +37,7 @@ const CYCLE_VERDICTS: Record<Tone, Localized> = {
 const YEAR_VERDICTS: Record<Tone, Localized> = {
   good: {
     ko: '사주와 잘 맞는 해라 한 걸음 더 내디뎌 볼 만해요.',
-    en: 'and it suits your chart, so a bolder step is well placed.',
+    en: 'and it suits your chart, so you can afford a bolder step.',
   },
   mixed: {
     ko: '크게 치우치지 않는 해라 내 속도대로 가면 돼요.',
@@ -98,7 +98,7 @@ export function wordCycle(cycle: LuckCycle, luck: Luck, tone: Tone): Wording {
 export function wordFirstCycle(cycle: LuckCycle, luck: Luck, tone: Tone): Wording {
   const { ko, en } = pillarName(cycle);
   const subject = {
-    ko: `앞으로 ${cycle.startYear}년에 시작될 첫 대운인 ${ko} 대운`,
+    ko: `${cycle.startYear}년에 시작될 첫 대운인 ${ko} 대운`,
     en: `Your first luck cycle, the ${en}, will begin in ${cycle.startYear} and`,
   };
   return {

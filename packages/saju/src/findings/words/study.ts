@@ -9,7 +9,7 @@ export const HEADLINES: Record<TenGod, Localized> = {
   indirectWealth: { ko: '길 위에서 배우는 공부', en: 'Lessons learned on the road' },
   directWealth: { ko: '한 장씩 쌓아 올린 돌탑', en: 'A cairn raised stone by stone' },
   indirectOfficer: { ko: '폭포를 거슬러 오르는 잉어', en: 'A carp leaping the waterfall' },
-  directOfficer: { ko: '한 계단씩 오르는 과거 길', en: 'A stairway climbed in order' },
+  directOfficer: { ko: '한 계단씩 오르는 급제의 길', en: 'A stairway climbed in order' },
   indirectResource: { ko: '밤 깊도록 꺼지지 않는 서재', en: 'A study lit deep into the night' },
   directResource: { ko: '먹물이 스미는 고운 한지', en: 'Fine paper drinking in the ink' },
 };
@@ -149,7 +149,7 @@ export const DECADES: Record<GodGroup, Localized> = {
   },
   output: {
     ko: '배운 것을 글과 작품으로 내놓고 싶어지는 10년이에요.',
-    en: 'In these ten years, you want to turn learning into writing and works.',
+    en: 'In these ten years, you want to turn learning into writing and work of your own.',
   },
   money: {
     ko: '책상 밖의 일이 많아져서, 바로 쓸 공부에 손이 가는 10년이에요.',

@@ -44,7 +44,7 @@ export const MONTH_ADVICE: Record<TenGod, Record<Tone, Advice>> = {
   },
   eatingGod: {
     good: [
-      '즐기는 만큼 열리는 달',
+      '즐기는 만큼 열매 맺는 달',
       'A month when joy bears fruit',
       '좋아서 하는 일에 결과가 따라와요. 만들고 싶던 것 하나를 끝까지 완성해 보세요.',
       'What you do for love gets results. Take one thing you have wanted to make all the way to finished.',
@@ -132,13 +132,13 @@ export const MONTH_ADVICE: Record<TenGod, Record<Tone, Advice>> = {
     mixed: [
       '맷집을 기르는 달',
       'A month to build stamina',
-      '바쁘지만 감당할 만한 흐름이에요. 큰 일은 주 단위로 쪼개서 하나씩 넘어가세요.',
+      '바쁘지만 감당할 만한 흐름이에요. 덩치 큰 일은 주 단위로 쪼개서 하나씩 넘어가세요.',
       'It is busy, but within your strength. Cut the big job into weeks and take them one at a time.',
     ],
     hard: [
       '나를 먼저 돌보는 달',
       'A month to look after yourself',
-      '요구받는 일이 많게 느껴질 수 있어요. 잠자는 시간부터 지키고, 버거우면 일찍 도움을 청하세요.',
+      '해내야 할 일이 많게 느껴질 수 있어요. 잠자는 시간부터 지키고, 버거우면 일찍 도움을 청하세요.',
       'A lot may be asked of you. Guard your sleep first, and ask for help early.',
     ],
   },

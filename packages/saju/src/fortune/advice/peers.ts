@@ -49,7 +49,7 @@ export const friend: DayAdvice = {
     [
       '닮은 사람에게서 나를 보는 날',
       'Someone holds up a mirror',
-      '유독 눈에 밟히는 사람이 있다면 나와 닮아서예요. 그 사람의 좋은 점 하나를 따라 해 보세요.',
+      '유독 신경 쓰이는 사람이 있다면 나와 닮아서예요. 그 사람의 좋은 점 하나를 따라 해 보세요.',
       'If someone keeps catching your attention, you are probably alike. Borrow one of their good habits.',
     ],
   ],
@@ -138,7 +138,7 @@ export const rival: DayAdvice = {
     [
       '지갑도 하루 쉬어 가는 날',
       'Give your wallet a day off',
-      '분위기에 휩쓸려 쓰기 쉬운 흐름이에요. 사고 싶은 것은 장바구니에 담고 하룻밤 재워 두세요.',
+      '분위기에 휩쓸려 쓰기 쉬운 흐름이에요. 사고 싶은 것은 장바구니에 담고 하룻밤 묵혀 두세요.',
       'It is easy to spend just to match the mood. Leave it in the basket and sleep on it.',
     ],
     [

@@ -99,7 +99,7 @@ export const directResource: DayAdvice = {
       '기다리던 소식이 가까워지는 날',
       'Good news is drawing near',
       '서류와 연락이 순하게 오가는 흐름이에요. 답을 기다리던 곳에 정중히 한 번 더 물어보세요.',
-      'Papers and messages are moving kindly. Send a polite nudge where you have been waiting to hear.',
+      'Papers and messages are moving smoothly. Send a polite nudge where you have been waiting to hear.',
     ],
     [
       '받는 것도 복이 되는 날',
@@ -110,7 +110,7 @@ export const directResource: DayAdvice = {
   ],
   mixed: [
     [
-      '조용히 속을 채우는 날',
+      '조용히 내실을 다지는 날',
       'A quiet day for refilling',
       '내보이기보다 쌓아 두기에 알맞은 때예요. 좋아하는 자리에서 열 쪽만 읽어 보세요.',
       'This is a time for taking in more than putting out. Read ten pages in your favourite seat.',

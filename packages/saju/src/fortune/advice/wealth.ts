@@ -5,7 +5,7 @@ export const indirectWealth: DayAdvice = {
     [
       '문밖에 기회가 있는 날',
       'Luck is outside your door',
-      '움직이는 만큼 만나는 것이 많아져요. 갈까 말까 하던 자리에 얼굴을 비춰 보세요.',
+      '움직이는 만큼 만나는 것이 많아져요. 갈까 말까 하던 자리에 얼굴을 내밀어 보세요.',
       'The more you get about, the more you run into. Show up at the thing you were unsure about.',
     ],
     [
@@ -50,7 +50,7 @@ export const indirectWealth: DayAdvice = {
       '물건보다 경험이 남는 날',
       'Choose the memory over the thing',
       '새로운 것에 마음이 들뜨는 흐름이에요. 무언가 사는 대신 해 본 적 없는 일을 해 보세요.',
-      'You are in the mood for something new. Try something you have never done, in place of shopping.',
+      'You are in the mood for something new. Try something you have never done, instead of shopping.',
     ],
   ],
   hard: [
@@ -156,7 +156,7 @@ export const directWealth: DayAdvice = {
     [
       '쉬는 것도 저축인 날',
       'Rest counts as saving',
-      '애쓴 만큼 티가 나지 않아도 쌓이고 있어요. 제시간에 일을 접고 저녁을 나에게 주세요.',
+      '애쓴 만큼 티가 나지 않아도 쌓이고 있어요. 제시간에 일을 접고 저녁은 나를 위해 비워 두세요.',
       'Your effort is adding up, even where it does not show. Stop on time and keep the evening for yourself.',
     ],
   ],
