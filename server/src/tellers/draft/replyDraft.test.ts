@@ -138,7 +138,7 @@ describe('the fact check', () => {
       { ...ENGLISH, today: '2033-06-01' },
       'Your current luck cycle is Fire Rat (丙子).',
     ],
-    ['시주는 갑오예요.', sampleBrief('saju', {}, JUNHO), '시주는 태어난 시간을 몰라 비워 둔 자리예요.'],
+    ['시주는 갑오예요.', sampleBrief('saju', {}, JUNHO), '시주는 태어난 시각을 몰라 비워 둔 자리예요.'],
     ['준호 님의 일주는 경진이에요.', sampleBrief('compatRoom'), '준호님의 일주는 병인(丙寅)이에요.'],
   ])('corrects "%s" with a sentence that itself passes', (claim, brief, truth) => {
     expect(write([claim], brief).text).toBe(truth);

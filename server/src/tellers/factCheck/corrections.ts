@@ -1,5 +1,5 @@
 import type { TellerId } from '@dalmasil/contract';
-import { luckCycleIn, placedPillars } from '@dalmasil/saju';
+import { luckCycleIn, placedPillars, withHonorific } from '@dalmasil/saju';
 import { placeName, withParticle } from '@dalmasil/saju/terms';
 import type { Localized, Position } from '@dalmasil/saju/types';
 import type { ReplyBrief } from '../brief';
@@ -17,7 +17,7 @@ const KOREAN_IS: Record<TellerId, (noun: string) => string> = {
 };
 
 const HOUR_UNKNOWN: Localized = {
-  ko: '태어난 시간을 몰라 비워 둔 자리',
+  ko: '태어난 시각을 몰라 비워 둔 자리',
   en: 'left blank, as the birth time is unknown',
 };
 const NO_LUCK_CYCLE: Localized = { ko: '아직 시작 전', en: 'yet to begin' };
@@ -73,5 +73,5 @@ export function correctionOf(claim: Claim, subject: Subject, brief: ReplyBrief):
   const [what, is] = truthAbout(claim, subject, brief);
   const name = brief.facts?.kind === 'compatibility' ? subject.name.replace(/[\\*_`[\]<#~]/g, '\\$&') : null;
   if (brief.locale === 'en') return `${name ? `${name}'s` : 'Your'} ${what.en} is ${is}.`;
-  return `${name ? `${name.replace(/님$/, '')}님의 ` : ''}${withParticle(what.ko, '은/는')} ${KOREAN_IS[brief.tellerId](is)}.`;
+  return `${name ? `${withHonorific(name)}의 ` : ''}${withParticle(what.ko, '은/는')} ${KOREAN_IS[brief.tellerId](is)}.`;
 }

@@ -39,14 +39,18 @@ const EN_CHARACTERS = '(?:characters?|elements?|signs?)';
 const EN_NOUN_ENDS = `(?![ -](?!(?:${EN_CHARACTERS}|energies|and|but|in|to|so|among|across|against|each|with|at|that|which|is|are|gives?|makes?|keeps?|means?)\\b)[a-z])`;
 
 /** The counts that a word without a number allows. */
-const RANGES = { none: [0, 0], few: [0, 1], many: [2, 8] };
+const RANGES = { none: [0, 0], few: [0, 1], some: [1, 8], many: [2, 8] };
 
 const PATTERNS: [RegExp, 'number' | 'most' | keyof typeof RANGES][] = (
   [
     [`${KO}[이가은는도을를만]? ?${KO_ADVERBS}${KO_NONE}`, 'none'],
     [`(?:없는|빠진|비어 있는) (?:오행|기운|건|것)[은이]? (?:바로 )?${KO}(?=[이예입야일네.])`, 'none'],
+    [`(?<=(?:사주|원국|명식|당신|자네|너|[①②])(?:에|에게|한테)는? )없는 ${KO}(?=[이가은는을를] )`, 'none'],
     [`${KO}(?:[이가은는도을를만]|:| ?[(|])? ?${KO_ADVERBS}${KO_NUMBER}`, 'number'],
-    [`(?<![가-힣\\d])(?<number>${KO_COUNTED})(?:의|나 되는|뿐인) ${KO}(?![가-힣]{3}|[표요일])`, 'number'],
+    [
+      `(?<![가-힣\\d])(?<number>${KO_COUNTED}|(?:하나|둘)(?=뿐|밖))(?:의|나 되는|뿐인|밖에 없는) ${KO}(?![가-힣]{3}|[표요일])`,
+      'number',
+    ],
     [
       `(?:중에?|가운데) ${KO_ADVERBS}(?<number>${KO_COUNTED}|하나|둘|셋|넷|다섯)[이가만] ${KO}(?=[이예입야일네])`,
       'number',
@@ -56,13 +60,40 @@ const PATTERNS: [RegExp, 'number' | 'most' | keyof typeof RANGES][] = (
       'many',
     ],
     [`${KO}[이가] (?:가장|제일) 많`, 'most'],
+    [`${KO}의 (?:부재|공백)`, 'none'],
+    [
+      `\\b(?:none|not one) of (?:your|[①②]'s) (?:\\w+ )?${EN_CHARACTERS} (?:is|are|belongs? to) ${EN}`,
+      'none',
+    ],
+    [
+      `\\b${EN} is (?:the (?:one |only )?element|what) (?:that )?(?:you|your chart)(?: lacks?|(?:'re| are| is) missing)`,
+      'few',
+    ],
+    [
+      `\\b(?:chart is|you have an?|yours is an?) (?:very |quite )?${EN}-(?:heavy|rich|dominant|dominated)`,
+      'many',
+    ],
+    // The strongest element need not be the most numerous, but it must be there.
+    [`${KO}[이가] (?:가장|제일) (?:강|왕성)(?:[해합하]|한 (?:사주|편|구조))`, 'some'],
+    [`\\b(?:strongest|dominant) element (?:in your chart )?is ${EN}`, 'some'],
+    [`\\b${EN} (?:is your (?:strongest|dominant) element|dominates your chart)`, 'some'],
+    [
+      `(?:오행|다섯 (?:가지 )?(?:기운|오행))[이을] (?:(?:모두|다|골?고루|빠짐없이) )+(?:갖[추춘췄춰]|있|들어 ?있)(?!\\S*(?:[려면야]|도록))`,
+      'some',
+    ],
+    [
+      '\\ball five elements (?:are (?:present|represented)|appear)|\\b(?:have|has|holds|contains) all five elements',
+      'some',
+    ],
+    [`\\blacks? ${EN_LIST} (?:entirely|completely|altogether)`, 'none'],
+    [`(?<=${EN_CHARACTERS}, ${EN_ADVERBS})${EN_NUMBER} (?:are|is|belongs? to) ${EN}`, 'number'],
     [`(?:가장|제일) 많은 (?:오행|기운|건|것)[은이]? (?:바로 )?${KO}`, 'most'],
     [
       `\\b(?:no(?! [a-z]+ (?:is (?!present|in)|can|will|could))|not a single|not one|neither|(?:\\w+n't|not) (?:have |hold |contain |see )?(?:any|a single)|absence of|without any|(?:no|not a) (?:trace|drop|spark|speck) of|devoid of|(?:is|are|'re) missing|(?:completely|entirely) lacks?) (?:the |visible )?${EN_LIST}`,
       'none',
     ],
     [
-      `\\b${EN_LIST}(?: elements?| energy)?${EN_ASIDE} (?:(?:is|are) ${EN_ADVERBS}(?:absent|missing|nowhere|not present|the (?:one |only )?missing)|(?:does not|doesn't|never) (?:appears?|shows? up))`,
+      `\\b${EN_LIST}(?: elements?| energy)?${EN_ASIDE} (?:(?:is|are) ${EN_ADVERBS}(?:absent|missing|nowhere|not present|the (?:one |only )?(?:element )?missing)|(?:does not|doesn't|never) (?:appears?|shows? up))`,
       'none',
     ],
     [`\\b(?:missing element|element (?:that )?you(?: lack|'re missing| are missing)) is ${EN}`, 'few'],
@@ -88,25 +119,26 @@ const PATTERNS: [RegExp, 'number' | 'most' | keyof typeof RANGES][] = (
   ] as const
 ).map(([pattern, meaning]) => [new RegExp(pattern, 'g'), meaning]);
 
-const ANY_ELEMENT = new RegExp(`${KO_ONE}|${EN_ONE}`);
+const ANY_ELEMENT = new RegExp(`${KO_ONE}|${EN_ONE}|오행|다섯|elements`);
 
 /** Without one of these, 물, 수, 화 and "water" are everyday words. */
 const ABOUT_A_CHART = either(
   '사주|원국|명식|팔자|오행|기운|글자|[木火土金水]|[①②](?:에게|한테|[은는]| ha)|(?:자네|너|당신)(?:에게|한테)',
-  '(?<![가-힣])[목화토금수][이가은는도]? (?:\\S+ )?\\S+ ?개|(?<![가-힣])[목토금][이가은는도]? ',
+  '(?<![가-힣])[목화토금수][이가은는도]? (?:\\S+ )?\\S+ ?개|(?<![가-힣])[목토금](?:[이가은는도]? |\\(\\d\\))',
+  '(?<![가-힣])[화수불흙쇠물][이가은는도] (?:\\S+ )?(?:\\S+ ?개|[둘셋넷])(?:[뿐밖나이예야라]|입니)',
   "chart|pillars|element|saju|character|count|you(?:'ve| also| only| do not| don't)? (?:have|got|hold|carry|lack)|you(?:'re| are) missing|with (?:only|just)",
-  `(?:\\b(?:[1-8]|two|three|four|five)) ${EN_ONE}|${EN_ONE}:? \\(?\\d|${EN_ONE} (?:appears|shows up|is \\w* ?(?:absent|missing))`,
+  `(?:\\b(?:[1-8]|two|three|four|five)) ${EN_ONE}|${EN_ONE}(?::| \\|)? \\(?\\d|${EN_ONE} (?:appears|shows up|is \\w* ?(?:absent|missing))`,
 );
 
 /** A count of only part of the chart, or of the chart with something added. */
 const OTHER_SCOPE = either(
-  '천간|지지|지장간|[년연월일시][주지간]에|합[치쳐하해]|더하|더해|포함|까지|숨[은어]|[대세월]운|운에|(?:올해|내년|오늘|이번 달|\\d[월년]|봄|여름|가을|겨울|그때|시기)(?:에는?|[은는의엔])',
+  '천간|지지|지장간|[년연월일시][주지간]에|합[치쳐하해]|더하|더해|포함|까지|숨[은어]|[대세월]운|운에|(?:올해|내년|오늘|이번 달|\\d[월년]|[갑을병정무기경신임계][자축인묘진사오미신유술해][년월일]|봄|여름|가을|겨울|그때|시기)(?:에는?|[은는의엔])',
   '\\b(?:stems?|branch(?:es)?|hidden|(?:year|month|day|hour) pillars?|together|combined|between you|including|add(?:s|ing)?|cycle|this (?:year|month)|today|20\\d\\d)\\b',
 );
 const NOT_A_COUNT_BEFORE =
   /(?:at least|at most|more than|less than|fewer than|almost|nearly|up to|little or|or|거의|적어도|최소) $/;
 const NOT_A_COUNT_AFTER = either(
-  '^ ?(?:이상|이하|넘|더 )|^(?:[가이]|으?로)? (?:더 )?(?:들어[오와옵온]|[되돼됩늘]|겹[쳐치칩]|생[겨기깁])|^(?:는|은) (?:건|것은|게|것이) 아[니닌닙냐]|^다시피|^는 (?:셈|편|것이나)',
+  '^ ?(?:이상|이하|넘|더 )|^(?:[가이]|으?로)? (?:더 )?(?:들어[오와옵온]|더해|보태|추가|[되돼됩늘]|겹[쳐치칩]|생[겨기깁])|^(?:는|은) (?:건|것은|게|것이) 아[니닌닙냐]|^다시피|^는 (?:셈|편|것이나)',
   '^[ -](?:years?|months?|days?|hours?|seasons?|decades?|luck|people|person|day master|bottles?|breaks?|to spare|shortage)\\b',
 );
 
@@ -118,7 +150,9 @@ function isAnotherSu(text: string, index: number): boolean {
   );
 }
 
-function elementsNamed(words: string): Element[] {
+/** A claim that names no element is about all five. */
+function elementsNamed(words: string | undefined): readonly Element[] {
+  if (words === undefined) return ELEMENTS;
   const bare = words.replace(/\([^)]*\)/g, '');
   return ELEMENTS.filter((element) => elementWords(element).some((word) => bare.includes(word)));
 }

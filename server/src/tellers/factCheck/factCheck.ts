@@ -6,7 +6,7 @@ import { misstatementFinder, subjectsOf } from './misstatements';
 
 /** A sentence with none of these, and no sign, says nothing of a chart. */
 const HOUR_OR_ELEMENTS =
-  /시[주지]|時|태어난 시|hour|time (?:pillar|stem|branch)|[목화토금수]기|(?:wood|fire|earth|metal|water)s/i;
+  /시[주지]|時|태어난 시|hour|time (?:pillar|stem|branch)|오행|다섯|elements|[목화토금수]기|(?:wood|fire|earth|metal|water)s/i;
 
 /** The words that most often finish a claim. One that they miss is still caught at the sentence's end. */
 const MAY_FINISH_A_CLAIM =

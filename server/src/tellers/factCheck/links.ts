@@ -3,7 +3,8 @@ import { either, type Span } from './claim';
 import type { Place } from './places';
 import { isEveryday, type Mention, type Part } from './mentions';
 
-const KO_ADVERB = '(?:바로|곧|즉|딱|사실|분명히?|다름 아닌|말이[야지죠]|말일세|그러니까|지금|현재),? ';
+const KO_ADVERB =
+  '(?:모두|둘 다|바로|곧|즉|딱|사실|타고나기를|본래|본디|원래|워낙|역시|분명히?|다름 아닌|말이[야지죠]|말일세|그러니까|지금|현재),? ';
 /** Words that describe the value to come, with no subject or clause of their own: "큰 나무를 뜻하는". */
 const KO_DESCRIBING_WORD = '(?:[^ ,]*[^ ,는서고면데]|흐르는|타오르는|빛나는|비추는|적시는|뻗는) ';
 const KO_LAST_DESCRIBING_WORD =
@@ -16,7 +17,7 @@ const KO_SITS = '(?:\\S+[게히] |떡하니 |딱 )?(?:있|자리|놓|앉|깔|[�
 export const KO_COPULA = new RegExp(
   `^(?:의? 기운)?(?!이?라는 (?![건것점뜻말게]|글자))(?:${[
     '이(?![랑나든])[가-힣]|일세|[입예야네지죠라랍란래거잖구군다고며요였여니시]',
-    '인(?:데| (?:만큼|[셈거것덕탓①②]|사주|당신|자네|너))',
+    '인(?:데| (?:만큼|[셈거것점게건덕탓①②]|사주|당신|자네|너))',
     // 경금으로, is "being 경금". 정화로 단련돼요 is "by means of 정화".
     '으?로(?!부터|[도는]| (?:\\S+ )?(?:인해|[단제]련|다듬|달[구궈]|[녹씻풀빛흘향변]|식[히혀]|보완|채[우워]|설기|균형|중화|완성|기울|흐[르름]|바뀌))',
     '에 해당|에 속|[과와] \\S+(?:로 이루|의 조합|[이가] 만난)',

@@ -10,10 +10,10 @@ export interface Mention {
 
 export type Part = 'stem' | 'branch' | null;
 
-/** One syllable starts many other words: 수입, 기다림, 자네. */
+/** One syllable starts many other words: 수입, 기운, 자네. */
 function limitOn(word: string): string {
   if (/^[인해자오]$/.test(word)) return '(?=[월시][생에])';
-  return /^[가-힣]$/.test(word) ? '(?![다고요지며거구군여니랍란래답]|입(?!니)|시(?![생에]))' : '';
+  return /^[가-힣]$/.test(word) ? '(?![다고요지며거구군여니랍란래답]|(?<=기)운|입(?!니)|시(?![생에]))' : '';
 }
 
 function anyOf(script: RegExp): string {

@@ -97,8 +97,10 @@ export function misstatementFinder(
     return [...pillarClaims(text), ...countClaims(text)].flatMap((claim) => {
       const subject = subjectOf(text, claim, setting);
       if (subject === 'nobody') return [];
-      const subjects = subject === 'anyone' || shareAName ? people : [people[subject]];
-      return subjects.some(({ pillars }) => isTrueOf(claim, pillars, year)) ? [] : [{ claim, subjects }];
+      const meant = typeof subject === 'number' && !shareAName ? [people[subject]] : people;
+      const subjects = meant.filter(({ pillars }) => !isTrueOf(claim, pillars, year));
+      const isFalse = subject === 'each' ? subjects.length > 0 : subjects.length === meant.length;
+      return isFalse ? [{ claim, subjects }] : [];
     });
   };
 }

@@ -6,9 +6,9 @@ export type Setting = 'one' | 'firstOfTwo' | 'both';
 
 /**
  * Whose chart a claim is about: one of the people by their index, `anyone` of them where the sentence
- * doesn't say, or `nobody` where it is denied, supposed or said of someone else.
+ * doesn't say, `each` of the two, or `nobody` where it is denied, supposed or said of someone else.
  */
-type Whose = number | 'anyone' | 'nobody';
+type Whose = number | 'anyone' | 'each' | 'nobody';
 
 const UNASSERTED_BEFORE = either(
   "(?:\\bnot|n't|\\bno|never|than|instead of|unlike|without) (?:have |born \\w+ )?(?:an? |the |any )?(?:\\w+ of (?:the )?)?$",
@@ -20,7 +20,8 @@ const UNASSERTED_BEFORE = either(
 const UNASSERTED_AFTER = either(
   '^(?:[년월일시띠]생?)?(?:[이가은는도]|인 ?[건게것]\\S*)? ?아[니닌닙냐닐]',
   '^\\S*(?<!보)면(?![가-힣])|^\\S* (?:있|되|오|태어)\\S*면(?![가-힣])|^\\S* (?:때(?!문)|경우)|^[이가은는] (?:없|있지 않)',
-  '^\\S*[라냐다]고 (?:하셨|했|말씀|물|알|들|생각|적|해서)|^\\S* 줄 |^으?로 (?:알|들|착각|바뀌|바뀔)',
+  '^\\S*[라냐다]고 (?:하셨|했|말씀|물|알|들|생각|적|해서|꼭|반드시|무조건)|^\\S* 줄 |^으?로 (?:알|들|착각|바뀌|바뀔)',
+  '^\\S*(?: \\S*)?[었았였]어도',
   '^ would\\b',
 );
 /** Another calculator's or another convention's chart, or the user's own belief. */
@@ -34,7 +35,7 @@ const STRANGER_KO =
 const REFERENT = new RegExp(
   [
     '(?<person>[①②])',
-    `(?<stranger>(?:${STRANGER_KO})[분님]?(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|someone|anyone|people|those|charts|a chart|a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|son|daughter|brother|sister|colleague|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
+    `(?<stranger>(?:${STRANGER_KO})[분님]?(?!의? (?:자리|궁))(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|someone|anyone|people|those|charts|a chart|a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|son|daughter|brother|sister|colleague|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
     '(?<you>당신|자네|(?<![가-힣])(?:너|넌|네(?= (?!개|기둥|글자)))|\\byour?\\b)',
   ].join('|'),
   'g',
@@ -47,13 +48,15 @@ const STRANGER_AFTER = new RegExp(
 );
 const PERSON_AFTER = new RegExp(`(?:${KO_DESCRIBES}|^(?: \\w+)? (?:in|for|of) )([①②])`);
 const ANYBODY = /사람|분들|one|people|those|whose|their|chart|person/;
+const EACH =
+  /(?:(?:두 (?:분|사람)은?|둘) (?:다|모두)|(?:you both|both of you|you are both|you're both)(?: are| have)?) $/;
 const BOTH = /[①②](?:[과와]|이?랑|하고| and)? [①②]/;
 
 /** 을목 일간과 잘 맞아요, 갑자 일주는 총명해요, "a Yang Wood day master stands tall": a type of person. */
 const TYPE_AFTER =
   /^(?:[년월일시띠]생?)?(?:[과와]|이?랑|하고|들|끼리|보다|처럼|[은는도] |에게|한테|[이가을를의] .*(?:맞|어울|궁합|만[나날]|인연|곁|추천|끌[리려]|귀인|찾))/;
 const TYPE_BEFORE =
-  /(?<!\b(?:are|is|as|being|have|has|got|carry|you|born with|born under|around|shows|reveals|on|by|see|such|quite)|'re|^\W*with)(?:^\W*| )(?:an?|every|any) (?:\w+ )?$/;
+  /(?<!\b(?:are|is|as|being|have|has|got|carry|you|born(?: with| under)?|around|shows|reveals|on|by|see|such|quite)|'re|^\W*with)(?:^\W*| )(?:an?|every|any) (?:\w+ )?$/;
 
 function namesAType(text: string, claim: Claim): boolean {
   if (claim.kind !== 'pillar' || claim.value.start !== claim.start || claim.part === 'branch') return false;
@@ -111,5 +114,6 @@ export function subjectOf(text: string, claim: Claim, setting: Setting): Whose {
   if (!isAsserted(text, claim) || STRANGER_AFTER.test(after)) return 'nobody';
   const personAfter = PERSON_AFTER.exec(after)?.[1];
   if (personAfter) return '①②'.indexOf(personAfter);
+  if (setting !== 'one' && EACH.test(text.slice(0, claim.start))) return 'each';
   return namesAType(text, claim) ? 'nobody' : lastMentioned(text, claim, setting);
 }
