@@ -1,8 +1,8 @@
 import { COSTS } from '@dalmasil/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../helpers/errorText';
+import { useOneAtATime } from '../helpers/hooks/useOneAtATime';
 import { isApiError } from '../services/api/ApiError';
 import { useStores } from '../store/StoreProvider';
 import type { Purpose } from './types';
@@ -22,8 +22,7 @@ export function usePaidAction(payer?: string): PaidAction {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { account, snackbar } = useStores();
-  const [busy, setBusy] = useState(false);
-  const running = useRef(false);
+  const single = useOneAtATime();
 
   function explain(error: unknown, purpose: Purpose): void {
     if (isApiError(error, 'insufficient_rights')) {
@@ -38,19 +37,13 @@ export function usePaidAction(payer?: string): PaidAction {
   }
 
   async function run<Result>(purpose: Purpose, action: () => Promise<Result>): Promise<Result | undefined> {
-    if (running.current) return undefined;
-    running.current = true;
-    setBusy(true);
     try {
-      return await action();
+      return await single.run(action);
     } catch (error) {
       explain(error, purpose);
       return undefined;
-    } finally {
-      running.current = false;
-      setBusy(false);
     }
   }
 
-  return { run, busy };
+  return { run, busy: single.busy };
 }

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { errorText } from '../errorText';
+import { useOneAtATime } from './useOneAtATime';
 
-export interface Attempt {
+interface Attempt {
   /** Never rejects, and ignores a call made while one runs. */
   run(request: () => Promise<unknown>): Promise<void>;
   busy: boolean;
@@ -10,19 +11,15 @@ export interface Attempt {
 }
 
 export function useAttempt(): Attempt {
-  const [busy, setBusy] = useState(false);
+  const single = useOneAtATime();
   const [failure, setFailure] = useState<string | null>(null);
-  const running = useRef(false);
 
-  async function run(request: () => Promise<unknown>): Promise<void> {
-    if (running.current) return;
-    running.current = true;
-    setBusy(true);
-    setFailure(null);
-    await request().catch((error: unknown) => setFailure(errorText(error)));
-    running.current = false;
-    setBusy(false);
+  function run(request: () => Promise<unknown>): Promise<void> {
+    return single.run(async () => {
+      setFailure(null);
+      await request().catch((error: unknown) => setFailure(errorText(error)));
+    });
   }
 
-  return { run, busy, failure };
+  return { run, busy: single.busy, failure };
 }

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { periodName } from '../../components/fortune/fortuneWords';
 import { Card, Icon, SectionHeading, Staged, Text, Touchable } from '../../components/ui';
-import { countFrom } from '../../components/ui/datePicker/calendarGrid';
+import { yearMonthOf } from '../../components/ui/datePicker/calendarGrid';
+import { DAY_WIDTH, MonthLead } from '../../components/ui/datePicker/MonthLead';
 import { makeStyles } from '../../constants/theme';
 
 const SHADES = [
@@ -34,7 +35,7 @@ function Day({ date, score, fortune, today, onPick }: MonthProps & Fortune['days
     <Touchable
       aria-label={t(`fortune.calendar.${best ? 'bestDay' : 'day'}`, { date: name, score })}
       onPress={() => onPick(date)}
-      style={[styles.column, styles.target]}
+      style={styles.target}
     >
       <View style={[styles.day, styles[shade], date === today && styles.today]}>
         <Text variant="strong" color={ink} maxFontSizeMultiplier={1.4}>
@@ -60,22 +61,7 @@ export function MonthCalendar(props: MonthProps): ReactElement {
   return (
     <Card style={[styles.card, width < ROOMY_FROM && styles.wide]}>
       <View style={styles.grid}>
-        {countFrom(0, 6).map((weekday) => (
-          <Text
-            key={weekday}
-            aria-hidden
-            variant="caption"
-            color="quiet"
-            align="center"
-            maxFontSizeMultiplier={1.4}
-            style={[styles.column, styles.weekday]}
-          >
-            {dayjs().day(weekday).format('dd')}
-          </Text>
-        ))}
-        {countFrom(1, dayjs(date).day()).map((blank) => (
-          <View key={blank} style={styles.column} />
-        ))}
+        <MonthLead month={yearMonthOf(date)} />
         <Staged perFrame={14}>
           {days.map((day) => (
             <Day key={day.date} {...day} {...props} />
@@ -118,9 +104,7 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   card: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.gap },
   wide: { marginHorizontal: -spacing.page, paddingHorizontal: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  column: { width: '14.28%' },
-  weekday: { paddingBottom: spacing.xs },
-  target: { padding: 2 },
+  target: { width: DAY_WIDTH, padding: 2 },
   day: {
     alignItems: 'center',
     paddingBottom: 2,

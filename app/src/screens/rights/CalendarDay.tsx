@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Coin, Text } from '../../components/ui';
+import { DAY_WIDTH } from '../../components/ui/datePicker/MonthLead';
 import { makeStyles } from '../../constants/theme';
 
-export const DAY_WIDTH = '14.28%';
 const DISC = 30;
 
 function stateOf(date: string, { today, checkIns }: Earnings): 'checked' | 'open' | 'missed' | 'ahead' {

@@ -5,20 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CheckInButton } from '../../components/rights';
 import { Card, Icon, SectionHeading, Text, Touchable } from '../../components/ui';
-import { countFrom, dateIn, firstWeekday, yearMonthOf } from '../../components/ui/datePicker/calendarGrid';
+import { countFrom, dateIn, yearMonthOf } from '../../components/ui/datePicker/calendarGrid';
+import { MonthLead } from '../../components/ui/datePicker/MonthLead';
 import { sizes, spacing } from '../../constants/theme';
-import { CalendarDay, DAY_WIDTH } from './CalendarDay';
+import { CalendarDay } from './CalendarDay';
 
 const WEEK = 7;
-
-/** The weekdays' names, and the empty cells before the 1st. */
-function MonthLead({ blanks }: { blanks: number }): ReactElement[] {
-  return countFrom(0, WEEK + blanks - 1).map((cell) => (
-    <Text key={cell} aria-hidden variant="small" color="quiet" align="center" style={styles.cell}>
-      {cell < WEEK ? dayjs().day(cell).format('dd') : ''}
-    </Text>
-  ));
-}
 
 /** The last seven days, which unfold into the whole month. */
 export function CheckInCalendar({ earnings }: { earnings: Earnings }): ReactElement {
@@ -48,7 +40,7 @@ export function CheckInCalendar({ earnings }: { earnings: Earnings }): ReactElem
       <View>
         <SectionHeading title={t('rights.checkIn.title')} right={toggle} />
         <View style={styles.grid}>
-          {unfolded && <MonthLead blanks={firstWeekday(month)} />}
+          {unfolded && <MonthLead month={month} />}
           {days.map((day) => (
             <CalendarDay key={day} date={dateIn(month, day)} earnings={earnings} />
           ))}
@@ -75,5 +67,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  cell: { width: DAY_WIDTH },
 });

@@ -1,7 +1,7 @@
 import type { LedgerEntry } from '@dalmasil/contract';
 import dayjs from 'dayjs';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
@@ -16,6 +16,7 @@ import {
 } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { errorText } from '../../helpers/errorText';
+import { useOneAtATime } from '../../helpers/hooks/useOneAtATime';
 import type { ScreenProps } from '../../navigation/types';
 import { useStores } from '../../store/StoreProvider';
 import { BalanceCard } from './BalanceCard';
@@ -55,16 +56,14 @@ export const LedgerScreen = observer(function LedgerScreen({
   const { account, connectivity, ledger, snackbar } = useStores();
   const { value: page, error, load } = ledger.entries;
   const { online } = connectivity;
-  const [busy, setBusy] = useState(false);
+  const { run, busy } = useOneAtATime();
 
   useEffect(() => void account.refresh(), [account]);
   useEffect(() => void load(), [load, online, account.rights]);
 
   async function showMore(): Promise<void> {
-    if (busy || !online) return;
-    setBusy(true);
-    await ledger.loadOlder().catch((failure: unknown) => snackbar.show(errorText(failure)));
-    setBusy(false);
+    if (!online) return;
+    await run(() => ledger.loadOlder()).catch((failure: unknown) => snackbar.show(errorText(failure)));
   }
 
   function placeholder(): ReactElement {

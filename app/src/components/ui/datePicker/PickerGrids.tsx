@@ -5,15 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../../../constants/theme';
 import { Text } from '../basics/Text';
 import { Touchable, type TouchableProps } from '../buttons/Touchable';
-import {
-  countFrom,
-  dateIn,
-  firstWeekday,
-  openMonths,
-  openYears,
-  type DateRange,
-  type YearMonth,
-} from './calendarGrid';
+import { countFrom, dateIn, openMonths, openYears, type DateRange, type YearMonth } from './calendarGrid';
+import { DAY_WIDTH, MonthLead } from './MonthLead';
 
 const ROW_HEIGHT = 46;
 const YEARS_IN_ROW = 4;
@@ -107,26 +100,7 @@ export function DayGrid({
   const styles = useStyles();
   return (
     <View style={styles.grid}>
-      {!lunar && (
-        <>
-          {countFrom(0, 6).map((weekday) => (
-            <Text
-              key={weekday}
-              aria-hidden
-              variant="caption"
-              color="quiet"
-              align="center"
-              maxFontSizeMultiplier={1.2}
-              style={[styles.day, styles.weekday]}
-            >
-              {dayjs().day(weekday).format('dd')}
-            </Text>
-          ))}
-          {countFrom(1, firstWeekday(shown)).map((blank) => (
-            <View key={blank} style={styles.day} />
-          ))}
-        </>
-      )}
+      {!lunar && <MonthLead month={shown} />}
       {countFrom(1, range.monthLength(shown.year, shown.month)).map((day) => {
         const date = dateIn(shown, day);
         return (
@@ -151,6 +125,5 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   chosen: { backgroundColor: colors.primary },
   year: { width: `${100 / YEARS_IN_ROW}%` },
   month: { width: '33.33%', marginVertical: spacing.gap },
-  day: { width: '14.28%' },
-  weekday: { paddingBottom: spacing.xs },
+  day: { width: DAY_WIDTH },
 }));
