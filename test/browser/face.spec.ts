@@ -193,6 +193,24 @@ test('a failed reading is refunded, and the photo can be sent again to the same 
   expect((await member.call(routes.listSessions)).items).toHaveLength(1);
 });
 
+test('a reload before the first words pays once, and still leads to the reading', async ({
+  stack,
+  phone,
+}) => {
+  const member = await stack.member({ rights: 4, locale: 'en' });
+  const page = await phone({ as: member, ...WITH_CHEONGSAN });
+  const reply = stack.model.hold();
+  await sendPhoto(page);
+  await expect.poll(() => member.rights()).toBe(2);
+
+  await page.reload();
+  await reply.say(DEFAULT_REPLY);
+  await reply.finish();
+  await sendPhoto(page);
+  await expect(page).toHaveURL(/face-reading\/[\da-f-]{36}$/);
+  expect(await member.rights()).toBe(2);
+});
+
 test.describe(() => {
   test.use({ stackOptions: { env: { MODEL_PROVIDER_NAME: 'Example AI' } } });
 

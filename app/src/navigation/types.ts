@@ -37,7 +37,7 @@ export type StackParams = {
   RoomWaiting: SessionParams;
   Tarot: { tellerId: TellerId };
   TarotResult: SessionParams;
-  /** `sessionId` names a failed reading to try again. */
+  /** `sessionId` names a reading that failed or went unanswered, to try again. */
   Face: { tellerId: TellerId; sessionId?: string };
   FaceResult: SessionParams;
   /** With params, the user came short of `cost` for that purpose, and goes back to it afterwards. */

@@ -31,14 +31,19 @@ function screenOf({ type, status }: Openable, view: View): keyof StackParams {
   return view === 'chat' ? 'Chat' : (RESULT_SCREENS[type] ?? 'Chat');
 }
 
-/** Opens a session on the screen that suits it. Pass `chat` to resume talking. */
+function shows({ params }: { params?: object }, sessionId: string): boolean {
+  return params !== undefined && 'sessionId' in params && params.sessionId === sessionId;
+}
+
+/** Opens a session on the screen that suits it, or returns to the one that shows it. Pass `chat` to resume talking. */
 export function useOpenSession(): (session: Openable, view?: View) => void {
   const navigation = useNavigation<AppNavigation>();
   return (session, view = 'result') => {
     const stack = navigation.getParent() ?? navigation;
     const opened = { name: screenOf(session, view), params: { sessionId: session.id } };
     stack.dispatch((state) => {
-      const routes = [...state.routes.filter(({ name }) => !STEPS.has(name)), opened];
+      const kept = state.routes.filter(({ name }) => !STEPS.has(name));
+      const routes = shows(kept[kept.length - 1], session.id) ? kept : [...kept, opened];
       return CommonActions.reset({ routes, index: routes.length - 1 } as typeof state);
     });
   };

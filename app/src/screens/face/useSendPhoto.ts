@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { when } from 'mobx';
 import { useState } from 'react';
 import { newId } from '../../helpers/newId';
-import type { StackParams } from '../../navigation/types';
+import { nextFocus } from '../../navigation/nextFocus';
+import type { AppNavigation, StackParams } from '../../navigation/types';
 import { useOpenSession } from '../../navigation/useOpenSession';
 import { usePaidAction } from '../../navigation/usePaidAction';
 import type { Conversation } from '../../store/conversation/Conversation';
@@ -35,25 +36,26 @@ export function useSendPhoto({ tellerId, sessionId }: StackParams['Face']): {
   sent: SentPhoto | null;
   send(uri: string): Promise<void>;
 } {
-  const navigation = useNavigation();
+  const navigation = useNavigation<AppNavigation>();
   const { account, api, conversations } = useStores();
   const openSession = useOpenSession();
   const { run, busy } = usePaidAction();
-  // One id for every try, so that sending again after a lost answer never pays twice.
+  // One id for every try, so that sending again after a lost answer or a reload never pays twice.
   const [id] = useState(() => sessionId ?? newId());
   const [sent, setSent] = useState<SentPhoto | null>(null);
 
   async function read(uri: string): Promise<void> {
     setSent({ step: 'sending', uri });
+    navigation.setParams({ sessionId: id });
     const file = await asUpload(uri);
     const session = conversations.adopt(await api.call(routes.readFace, { body: { id, tellerId }, file }));
     const failure = await failureToBegin(conversations.get(id), session);
     if (failure) {
       void account.refresh();
       setSent({ step: failure === 'images_unsupported' ? 'unsupported' : 'failed', uri });
-    } else if (navigation.isFocused()) {
-      if (sessionId) navigation.goBack();
-      else openSession(session);
+    } else {
+      if (!navigation.isFocused()) await nextFocus(navigation);
+      openSession(session);
     }
   }
 

@@ -4,6 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/ui';
+import { nextFocus } from '../../navigation/nextFocus';
+import type { AppNavigation } from '../../navigation/types';
 import { useStores } from '../../store/StoreProvider';
 import { ProfileSheet } from '../profile/ProfileSheet';
 
@@ -14,19 +16,17 @@ interface ProfileSwitchProps {
 
 export function ProfileSwitch({ profile: { name }, onChange }: ProfileSwitchProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<AppNavigation>();
   const { profiles } = useStores();
   const [open, setOpen] = useState(false);
 
   /** Whoever has been added by the time the user is back is the one to show. */
-  function add(): void {
+  async function add(): Promise<void> {
     const known = profiles.all.map(({ id }) => id);
-    const stop = navigation.addListener('focus', () => {
-      stop();
-      const added = profiles.all.find(({ id }) => !known.includes(id));
-      if (added) onChange(added.id);
-    });
     navigation.navigate('ProfileSetup');
+    await nextFocus(navigation);
+    const added = profiles.all.find(({ id }) => !known.includes(id));
+    if (added) onChange(added.id);
   }
 
   return (
