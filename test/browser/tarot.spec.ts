@@ -139,3 +139,16 @@ test('a missing or overlong question is explained, and nothing typed is lost', a
   await expect(page.getByText('A question can have up to 500 characters.')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveValue('?'.repeat(501));
 });
+
+test('going back asks before it drops a typed question', async ({ stack, phone }) => {
+  const page = await phone({ as: await stack.member({ rights: 2, locale: 'en' }), ...WITH_BORI });
+  await page.getByRole('textbox').fill('Is it time to move?');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(page.getByRole('textbox')).toHaveValue('Is it time to move?');
+
+  await button(page, 'Shuffle the cards').click();
+  await draw(page, 38, 39, 40);
+  await button(page, /^Read my cards/).click();
+  await expect(page).toHaveURL(/tarot\/[\da-f-]{36}$/);
+});

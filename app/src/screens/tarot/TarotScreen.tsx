@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HelpLines, Markdown } from '../../components/chat';
 import { Card, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
+import { LeaveGuard } from '../profile/LeaveGuard';
 import { DrawStep } from './DrawStep';
 import { QuestionStep } from './QuestionStep';
 import { useTarotDraw } from './useTarotDraw';
@@ -21,7 +22,14 @@ export function TarotScreen({ route, navigation }: ScreenProps<'Tarot'>): ReactE
     action.type === 'RESET' ? navigation.dispatch(action) : drawing.putAway(),
   );
 
-  if (!deck) return <QuestionStep tellerId={tellerId} form={form} drawing={drawing} />;
+  if (!deck) {
+    return (
+      <>
+        <QuestionStep tellerId={tellerId} form={form} drawing={drawing} />
+        <LeaveGuard active={form.formState.isDirty} />
+      </>
+    );
+  }
   if (!deck.care) return <DrawStep tellerId={tellerId} deck={deck} drawing={drawing} />;
   return (
     <Screen title={t('chat.care.from')}>
