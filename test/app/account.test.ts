@@ -106,3 +106,16 @@ it('lets the next account save a profile whose answer the last one lost', async 
   await app.account.signOut();
   expect((await app.profiles.create(input)).userId).toBe(app.account.userId);
 });
+
+it('catches up when a guest signs up, although their id stays', async () => {
+  const email = 'returning@example.com';
+  const former = await stack.member({ email });
+  await former.call(routes.checkIn);
+  await former.call(routes.deleteMe);
+  const app = await (await newDevice(stack.url, await stack.guest())).launch();
+  await eventually(() => app.earning.summary.value?.checkIns).toEqual([]);
+
+  await app.account.requestCode(email);
+  await app.account.signIn({ email, code: await stack.mailbox.codeFor(email) });
+  await eventually(() => app.earning.checkedIn).toBe(true);
+});

@@ -2,10 +2,10 @@ import { routes } from '@dalmasil/contract';
 import type { Page } from '@playwright/test';
 import { refusal } from '../support/client';
 import { alert, button, choice, consentBox, field, requestCode, signInByMail } from './accountSteps';
+import { tab } from './dailySteps';
 import { expect, test } from './fixtures';
 
 const EMAIL = 'moon@example.com';
-const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 async function openSignIn(page: Page) {
   await button(page, '로그인').click();

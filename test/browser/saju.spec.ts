@@ -1,6 +1,7 @@
 import { routes } from '@dalmasil/contract';
-import type { Page } from '@playwright/test';
 import { startStandInModel } from '../../dev/server/standInModel';
+import { button } from './accountSteps';
+import { heading } from './dailySteps';
 import { expect, test as base } from './fixtures';
 
 // The stand-in cites real findings, as a model would.
@@ -11,9 +12,6 @@ const test = base.extend({
     await model.close();
   },
 });
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 test('check 3: with no rights, the wealth topic opens the store, which leads back to it', async ({
   stack,

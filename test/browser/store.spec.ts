@@ -1,7 +1,7 @@
 import { routes } from '@dalmasil/contract';
 import type { Page } from '@playwright/test';
 import { fails } from '../support/modelServer';
-import { button, consentBox, field, signInByMail } from './accountSteps';
+import { button, consentBox, field, fillBirth, signInByMail } from './accountSteps';
 import { commerceTest } from './commerceFixtures';
 import { expect, test } from './fixtures';
 
@@ -100,6 +100,24 @@ test('the invite code is copied and shared, and its link earns +3', async ({ sta
   await expect.poll(() => member.rights()).toBe(3);
   await button(page, '이용 내역').click();
   await expect(text(page, '초대한 친구 가입')).toBeVisible();
+});
+
+test('a friend who tries the app as a guest before signing up still earns the +3', async ({
+  stack,
+  phone,
+}) => {
+  const member = await stack.member();
+  const friend = await phone({ path: `/sign-in?inviteCode=${member.tokens.user.inviteCode}` });
+  await button(friend, '뒤로').click();
+  await consentBox(friend).click();
+  await button(friend, /사주/).click();
+  await fillBirth(friend);
+  await button(friend, '다음').click();
+  await expect(friend).toHaveURL(/tellers/);
+
+  await friend.goto('/sign-in');
+  await signInByMail(friend, stack, 'star@example.com');
+  await expect.poll(() => member.rights()).toBe(3);
 });
 
 test('the ledger says in plain words where each right went', async ({ stack, phone }) => {

@@ -12,6 +12,8 @@ export interface Preferences {
   morningOn: boolean;
   /** When the daily notification comes: HH:mm on the phone's clock. */
   morningTime: string;
+  /** From a friend's link. It waits here while the user looks around before signing up. */
+  inviteCode: string;
 }
 
 interface Contents {

@@ -60,6 +60,7 @@ export class AccountStore {
     await this.enter(
       await this.api.call(routes.signUp, { body: { ...proof, locale: this.preferences.locale } }),
     );
+    this.preferences.update({ inviteCode: '' });
   }
 
   /** Clears the phone even when the server can't be told. */

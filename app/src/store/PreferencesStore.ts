@@ -9,6 +9,7 @@ export class PreferencesStore {
     consented: false,
     morningOn: false,
     morningTime: '08:00',
+    inviteCode: '',
   };
 
   constructor(
@@ -36,6 +37,10 @@ export class PreferencesStore {
 
   get morningTime(): string {
     return this.chosen.morningTime;
+  }
+
+  get inviteCode(): string {
+    return this.chosen.inviteCode;
   }
 
   async restore(): Promise<void> {

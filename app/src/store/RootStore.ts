@@ -69,7 +69,8 @@ export class RootStore {
     if (this.services.widget) feedWidget(this.services.widget, this);
     this.catchUp();
     reaction(
-      () => this.connectivity.active && (this.account.userId ?? 'signed out'),
+      // A guest who signs up keeps their id.
+      () => this.connectivity.active && (this.account.user?.authId ?? this.account.userId ?? 'signed out'),
       (active) => active && this.catchUp(),
     );
     reaction(
