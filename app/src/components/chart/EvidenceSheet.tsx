@@ -2,11 +2,11 @@ import type { Facts } from '@dalmasil/contract';
 import type { Finding } from '@dalmasil/saju/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLastShown } from '../../helpers/hooks/useLastShown';
 import { useLocalized } from '../../locales';
 import { Sheet, Text } from '../ui';
 import { Evidence } from './Evidence';
 import { ToneTag } from './ToneTag';
-import { useLastShown } from './useLastShown';
 
 interface EvidenceSheetProps {
   /** Null closes the sheet. */

@@ -1,11 +1,11 @@
 import type { TermId } from '@dalmasil/saju/terms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLastShown } from '../../helpers/hooks/useLastShown';
 import { ErrorState, Sheet, SkeletonCard } from '../ui';
 import { Definition } from './Definition';
 import { TermChips } from './TermChips';
 import { useGlossary } from './useGlossary';
-import { useLastShown } from './useLastShown';
 
 interface GlossarySheetProps {
   /** One term, or several that belong together. Null closes the sheet. */

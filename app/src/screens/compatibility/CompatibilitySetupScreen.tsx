@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BirthFields, submitBirth, useBirthForm } from '../../components/birth';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
+import { LeaveGuard } from '../../components/layouts/LeaveGuard';
 import { ProfileChoice } from '../../components/room/ProfileChoice';
 import { Button, PageHeading, Screen, SegmentedControl } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useFlow } from '../../navigation/useFlow';
 import { useStores } from '../../store/StoreProvider';
-import { LeaveGuard } from '../profile/LeaveGuard';
 import { RoomTerms } from './RoomTerms';
 
 const MODES = ['alone', 'together'] as const;

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ProfileSheet } from '../../components/profile/ProfileSheet';
 import { Chip } from '../../components/ui';
 import { nextFocus } from '../../navigation/nextFocus';
 import type { AppNavigation } from '../../navigation/types';
 import { useStores } from '../../store/StoreProvider';
-import { ProfileSheet } from '../profile/ProfileSheet';
 
 interface ProfileSwitchProps {
   profile: Profile;

@@ -4,13 +4,13 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { SessionRow } from '../../components/history/SessionRow';
+import { titleOf } from '../../components/history/sessionWords';
 import { Icon, IconButton, Text, Touchable } from '../../components/ui';
 import { makeStyles } from '../../constants/theme';
 import { useOpenSession } from '../../navigation/useOpenSession';
 import { useStores } from '../../store/StoreProvider';
 import type { Entry } from './entries';
-import { SessionRow } from './SessionRow';
-import { titleOf } from './sessionWords';
 
 interface HistoryRowProps extends Entry {
   /** Shows the delete button without a swipe. */

@@ -1,8 +1,8 @@
 import type { SessionSummary } from '@dalmasil/contract';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { spanOf, titleOf } from '../../components/history/sessionWords';
 import { entriesOf } from './entries';
-import { spanOf, titleOf } from './sessionWords';
 
 const NOW = new Date(2027, 0, 3, 0, 30);
 const at = (instant: Date) => ({ updatedAt: instant.toISOString() }) as SessionSummary;

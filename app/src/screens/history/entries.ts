@@ -1,5 +1,5 @@
 import type { SessionSummary } from '@dalmasil/contract';
-import { type Span, spanOf } from './sessionWords';
+import { type Span, spanOf } from '../../components/history/sessionWords';
 
 export interface Entry {
   session: SessionSummary;

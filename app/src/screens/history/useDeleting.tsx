@@ -1,8 +1,8 @@
 import type { SessionSummary } from '@dalmasil/contract';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLastShown } from '../../components/chart/useLastShown';
 import { Dialog } from '../../components/ui';
+import { useLastShown } from '../../helpers/hooks/useLastShown';
 import { useStores } from '../../store/StoreProvider';
 
 interface Deleting {

@@ -2,13 +2,13 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SessionRow } from '../../components/history/SessionRow';
+import { titleOf, whenOf } from '../../components/history/sessionWords';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
 import { AdSlot, CheckInCard } from '../../components/rights';
 import { Card, ListRow, Screen, SectionHeading, Staged } from '../../components/ui';
 import { useOpenSession } from '../../navigation/useOpenSession';
 import { useStores } from '../../store/StoreProvider';
-import { SessionRow } from '../history/SessionRow';
-import { titleOf, whenOf } from '../history/sessionWords';
 import { Tiles } from './Tiles';
 import { TodayCard } from './TodayCard';
 

@@ -3,12 +3,12 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ProfileSheet } from '../../components/profile/ProfileSheet';
 import { Card, type IconName, IconTile, Text } from '../../components/ui';
 import { type Accent, spacing } from '../../constants/theme';
 import { useLocale } from '../../locales';
 import { useFlow } from '../../navigation/useFlow';
 import { useStores } from '../../store/StoreProvider';
-import { ProfileSheet } from '../profile/ProfileSheet';
 
 const LOOKS = {
   saju: { name: 'columns', accent: 'purple' },

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { BirthFields } from '../../components/birth';
 import { ConsentBlock, useConsent } from '../../components/consent';
 import { ConfirmedRow } from '../../components/layouts/ConfirmedRow';
+import { LeaveGuard } from '../../components/layouts/LeaveGuard';
 import { Button, Card, Notice, PageHeading, Screen, SwitchRow, Text } from '../../components/ui';
 import type { Intent } from '../../navigation/intent';
 import { useStores } from '../../store/StoreProvider';
-import { LeaveGuard } from './LeaveGuard';
 import { useProfileForm } from './useProfileForm';
 
 interface ProfileFormProps {

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
+import { ProfilesFallback } from '../../components/profile/ProfilesFallback';
 import { Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useStores } from '../../store/StoreProvider';
 import { ProfileForm } from './ProfileForm';
-import { ProfilesFallback } from './ProfilesFallback';
 
 export const ProfileSetupScreen = observer(function ProfileSetupScreen({
   route,

@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ProfileRow } from '../../components/profile/ProfileRow';
+import { ProfilesFallback } from '../../components/profile/ProfilesFallback';
 import { Button, Card, EmptyState, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useStores } from '../../store/StoreProvider';
-import { ProfileRow } from './ProfileRow';
-import { ProfilesFallback } from './ProfilesFallback';
 
 export const ProfilesScreen = observer(function ProfilesScreen({
   navigation,

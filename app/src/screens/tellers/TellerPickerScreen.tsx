@@ -5,13 +5,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
+import { ProfilesFallback } from '../../components/profile/ProfilesFallback';
 import { Button, Card, PageHeading, Screen, TellerAvatar, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { useFlow } from '../../navigation/useFlow';
 import { useOpenSession } from '../../navigation/useOpenSession';
 import { useStores } from '../../store/StoreProvider';
-import { ProfilesFallback } from '../profile/ProfilesFallback';
 import { priceOf, savedReadings, SUGGESTED_TELLERS } from './offer';
 import { TellerCard } from './TellerCard';
 

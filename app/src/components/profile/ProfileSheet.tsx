@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Sheet } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useStores } from '../../store/StoreProvider';
+import { Button, Sheet } from '../ui';
 import { ProfileRow } from './ProfileRow';
 
 interface ProfileSheetProps {

@@ -2,9 +2,9 @@ import type { Profile } from '@dalmasil/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { describeBirth } from '../../components/birth';
-import { CharacterTile } from '../../components/chart/CharacterTile';
-import { Chip, ListRow } from '../../components/ui';
+import { describeBirth } from '../birth';
+import { CharacterTile } from '../chart/CharacterTile';
+import { Chip, ListRow } from '../ui';
 
 export function ProfileRow({ profile, onPress }: { profile: Profile; onPress: () => void }): ReactElement {
   const { t } = useTranslation();

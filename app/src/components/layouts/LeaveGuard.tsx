@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/ui';
+import { Dialog } from '../ui';
 
 /** While `active`, asks before the screen is left by any way: the arrow, a swipe or the back button. */
 export function LeaveGuard({ active }: { active: boolean }): ReactElement {

@@ -1,9 +1,9 @@
 import type { SessionSummary } from '@dalmasil/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TellerAvatar, Text, Touchable } from '../../components/ui';
-import type { TouchableProps } from '../../components/ui/buttons/Touchable';
 import { spacing } from '../../constants/theme';
+import { TellerAvatar, Text, Touchable } from '../ui';
+import type { TouchableProps } from '../ui/buttons/Touchable';
 import { lastLineOf } from './sessionWords';
 
 /** From this text size up, the time goes under the title, which needs the whole line. */

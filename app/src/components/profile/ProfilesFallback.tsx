@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ErrorState, SkeletonCard } from '../../components/ui';
 import { errorText } from '../../helpers/errorText';
 import { useStores } from '../../store/StoreProvider';
+import { ErrorState, SkeletonCard } from '../ui';
 
 /** Stands in for whatever needs the profiles, until they have loaded. */
 export const ProfilesFallback = observer(function ProfilesFallback(): ReactElement {
