@@ -25,7 +25,7 @@ export const STAR = {
   gender: 'male',
 } as const;
 
-export class Refused extends Error {
+class Refused extends Error {
   constructor(problem: Problem) {
     super(`${problem.status} ${problem.code}: ${problem.detail}`);
     Object.assign(this, problem);
@@ -42,10 +42,10 @@ export async function refusal(request: Promise<unknown>): Promise<Problem> {
   throw outcome;
 }
 
-export type ReceivedEvent = SessionEvent & { id?: string };
+type ReceivedEvent = SessionEvent & { id?: string };
 
 /** An open event stream. `seen` holds what has been read from it so far. */
-export class Events {
+class Events {
   readonly seen: ReceivedEvent[] = [];
   private readonly reader;
 

@@ -8,7 +8,7 @@ export const CENTER = { x: 300, y: 420 };
 export const CUT = '#000';
 export const GOLD = '#F2C14E';
 
-export interface Placement {
+interface Placement {
   x?: number;
   y?: number;
   scale?: number;

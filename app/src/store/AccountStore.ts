@@ -7,7 +7,7 @@ import type { PreferencesStore } from './PreferencesStore';
 
 type Proof = Omit<RouteInput<typeof routes.signUp>['body'], 'locale'>;
 
-export type SignInPrompt = 'signUp' | 'expired';
+type SignInPrompt = 'signUp' | 'expired';
 
 export class AccountStore {
   user: User | null = null;

@@ -2,7 +2,7 @@ import { makeAutoObservable, observableRef } from 'mobx';
 
 export const SNACK_MS = 5_000;
 
-export interface Snack {
+interface Snack {
   text: string;
   action?: { label: string; onPress(): void };
 }

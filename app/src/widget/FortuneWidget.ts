@@ -62,7 +62,7 @@ export class FortuneWidget implements WidgetService {
     try {
       return shownPart(await this.api.call(routes.getFortune, { query: { profileId } }));
     } catch (error) {
-      if (isApiError(error, 'unauthorized') || isApiError(error, 'not_found')) return null;
+      if (isApiError(error, 'unauthorized', 'not_found')) return null;
       throw error;
     }
   }

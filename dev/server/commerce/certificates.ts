@@ -11,7 +11,7 @@ const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 export const AUTHORITY = { extname: 'basicConstraints', critical: true, cA: true };
 
-export interface Identity {
+interface Identity {
   name: string;
   certificate: string;
   privateKey: string;

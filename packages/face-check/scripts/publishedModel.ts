@@ -13,14 +13,14 @@ export interface GraphNode {
   attr: { strides?: { list: { i: string[] } }; fused_ops?: { list: { s: string[] } } };
 }
 
-export interface WeightSpec {
+interface WeightSpec {
   name: string;
   shape: number[];
   dtype: 'float32' | 'int32';
 }
 
 /** A TensorFlow.js graph model. Its floats are stored in 16 bits. */
-export interface PublishedModel {
+interface PublishedModel {
   modelTopology: { node: GraphNode[] };
   weightSpecs: WeightSpec[];
   weightData: Buffer;

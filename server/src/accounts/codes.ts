@@ -9,7 +9,7 @@ import { codeMail } from './codeMail';
 const CODE_MINUTES = 10;
 const CODE_TRIES = 5;
 
-export interface Proof {
+interface Proof {
   email: string;
   code: string;
 }

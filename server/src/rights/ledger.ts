@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Sql } from '../platform/database';
 import { readCursor, toPage } from '../platform/paging';
 
-export type NewEntry = Omit<LedgerEntry, 'id' | 'createdAt'> & { at: Date };
+type NewEntry = Omit<LedgerEntry, 'id' | 'createdAt'> & { at: Date };
 
 /**
  * Moves a balance. False when that cause is already entered. An entry that would take the balance

@@ -1,6 +1,6 @@
 import type { Localized } from '@dalmasil/saju/types';
 
-export interface Place {
+interface Place {
   city: Localized;
   country: Localized;
   timeZone: string;

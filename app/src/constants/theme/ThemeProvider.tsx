@@ -6,7 +6,7 @@ import { fonts, typeScale } from './typography';
 
 const shared = { spacing, radius, sizes, fonts, type: StyleSheet.create(typeScale) };
 
-export type Theme = Palette & typeof shared & { scheme: Scheme };
+type Theme = Palette & typeof shared & { scheme: Scheme };
 
 const THEMES: Record<Scheme, Theme> = {
   light: { ...shared, ...PALETTES.light, scheme: 'light' },

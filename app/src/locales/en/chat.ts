@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const chat: Translation<typeof ko> = {
   messages: 'Conversation',
-  about: '{{kind}} · {{names}}',
   today: 'Today',
   yesterday: 'Yesterday',
   typing: '{{teller}} is looking into it',

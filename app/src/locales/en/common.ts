@@ -24,7 +24,6 @@ export const common: Translation<typeof ko> = {
   next: 'Next',
   retry: 'Try again',
   save: 'Save',
-  share: 'Share',
   undo: 'Undo',
   loading: 'Loading',
   free: 'Free',

@@ -1,6 +1,5 @@
 export const chat = {
   messages: '대화 내용',
-  about: '{{kind}} · {{names}}',
   today: '오늘',
   yesterday: '어제',
   typing: '{{teller, 이/가}} 살펴보고 있어요',

@@ -21,7 +21,6 @@ export const common = {
   next: '다음',
   retry: '다시 시도',
   save: '저장',
-  share: '공유',
   undo: '되돌리기',
   loading: '불러오는 중',
   free: '무료',

@@ -1,7 +1,7 @@
 import { COSTS, type Profile, type TellerId, type User } from '@dalmasil/contract';
 import type { Intent } from '../../navigation/intent';
 
-export type PickerKind = Exclude<Intent['kind'], 'join'>;
+type PickerKind = Exclude<Intent['kind'], 'join'>;
 
 /** Whose speciality is nearest, and so who is chosen to begin with. */
 export const SUGGESTED_TELLERS: Record<PickerKind, TellerId> = {

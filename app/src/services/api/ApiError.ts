@@ -1,6 +1,6 @@
 import { type Problem, type ProblemCode, problemSchema } from '@dalmasil/contract';
 
-export type ApiErrorCode = ProblemCode | 'unreachable';
+type ApiErrorCode = ProblemCode | 'unreachable';
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
