@@ -1,17 +1,9 @@
 import { format } from 'node:util';
 import NetInfo from '@react-native-community/netinfo';
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { runInAction } from 'mobx';
 import { AppState, BackHandler, DeviceEventEmitter, Linking, Platform } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { App } from '../../app/App';
 import { createDeviceServices } from '../../app/src/services/deviceServices';
 import type { Person } from '../support/client';
@@ -97,38 +89,51 @@ const inFront = () => within(topModal() ?? screen.UNSAFE_root);
 const AS_SEEN = { normalizer: (text: string) => text.replaceAll('\u2060', '') };
 
 export async function see(text: Name) {
-  const [found] = await screen.findAllByText(text, AS_SEEN);
+  await screen.findAllByText(text, AS_SEEN);
   expect(screenFaults()).toEqual([]);
-  return found;
 }
 
 export const gone = (text: Name) =>
   waitFor(() => expect(screen.queryAllByText(text, AS_SEEN).length).toBe(0));
 
-export const find = (name: Name, role = 'button') =>
-  waitFor(() => inFront().getByRole(role, { name, disabled: false }));
+const control = (name: Name, role = 'button') => inFront().getByRole(role, { name, disabled: false });
 
-export async function tap(name: Name, role?: string) {
-  const target = await find(name, role);
+function input(label: string) {
+  const found = inFront()
+    .getAllByLabelText(label)
+    .find(({ type }) => type === 'TextInput');
+  if (!found) throw new Error(`No field is labelled "${label}"`);
+  return found;
+}
+
+/** Acts in the same turn as it finds its target, which an answer from the server could otherwise replace. */
+async function actOn(get: () => ReactTestInstance, action: (target: ReactTestInstance) => void) {
+  await waitFor(() => action(get()));
   expect(screenFaults()).toEqual([]);
-  await userEvent.press(target);
 }
 
-export async function tapTab(name: string) {
-  const bar = await waitFor(() => screen.UNSAFE_root.findByProps({ role: 'tablist' }));
-  await userEvent.press(await within(bar).findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
+const press = (target: ReactTestInstance) => fireEvent.press(target, { nativeEvent: {} });
+
+export const find = (name: Name, role?: string) => waitFor(() => control(name, role));
+
+export const tap = (name: Name, role?: string) => actOn(() => control(name, role), press);
+
+export function tapTab(name: string) {
+  const bar = () => within(screen.UNSAFE_root.findByProps({ role: 'tablist' }));
+  return actOn(() => bar().getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }), press);
 }
 
-export const field = (label: string) =>
-  waitFor(() => {
-    const input = inFront()
-      .getAllByLabelText(label)
-      .find(({ type }) => type === 'TextInput');
-    if (!input) throw new Error(`No field is labelled "${label}"`);
-    return input;
-  });
+export const field = (label: string) => waitFor(() => input(label));
 
-export const fill = async (label: string, text: string) => userEvent.paste(await field(label), text);
+export const fill = (label: string, text: string) =>
+  actOn(
+    () => input(label),
+    (target) => {
+      fireEvent(target, 'focus');
+      fireEvent.changeText(target, text);
+      fireEvent(target, 'blur');
+    },
+  );
 
 export const openLink = (url: string) => emit('url', { url });
 export const goToBackground = () => emit('change', 'background');
