@@ -1,6 +1,6 @@
 import { routes } from '@dalmasil/contract';
 import { startStandInModel } from '../../dev/server/standInModel';
-import { button } from './accountSteps';
+import { button, signInByMail } from './accountSteps';
 import { heading } from './dailySteps';
 import { expect, test as base } from './fixtures';
 
@@ -132,4 +132,17 @@ test('an unknown time is labelled as three pillars, and a later edit is pointed 
   await expect(button(page, /^시[간지] /)).toHaveCount(0);
   await button(page, '시주를 뺀 삼주 풀이').click();
   await expect(page.getByRole('dialog')).toContainText('여섯 글자로 읽는 풀이');
+});
+
+test('a guest signs up from their result to keep it, and comes back to it', async ({ stack, phone }) => {
+  const guest = await stack.guest();
+  const { id } = await guest.consult();
+  const page = await phone({ as: guest, path: `/saju/${id}` });
+  const keep = button(page, /가입하고 풀이 간직하기/);
+
+  await keep.click();
+  await signInByMail(page, stack, 'moon@example.com');
+  await expect(page).toHaveURL(`/saju/${id}`);
+  await expect(button(page, '재물 심층 풀이, 이용권 3개')).toBeVisible();
+  await expect(keep).toBeHidden();
 });

@@ -1,12 +1,13 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionRow } from '../../components/history/SessionRow';
 import { titleOf, whenOf } from '../../components/history/sessionWords';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
+import { KeepReadingCard } from '../../components/layouts/KeepReadingCard';
 import { AdSlot, CheckInCard } from '../../components/rights';
-import { Card, ListRow, Screen, SectionHeading, Staged } from '../../components/ui';
+import { Card, Screen, SectionHeading, Staged } from '../../components/ui';
 import { useOpenSession } from '../../navigation/useOpenSession';
 import { useStores } from '../../store/StoreProvider';
 import { Tiles } from './Tiles';
@@ -14,9 +15,8 @@ import { TodayCard } from './TodayCard';
 
 export const HomeScreen = observer(function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openSession = useOpenSession();
-  const { account, connectivity, history } = useStores();
+  const { account, history } = useStores();
   const { latest } = history;
 
   useFocusEffect(useCallback(() => void history.refresh(), [history]));
@@ -25,17 +25,7 @@ export const HomeScreen = observer(function HomeScreen(): ReactElement {
     <Screen tab title={t('common.appName')} right={<BalanceButton />}>
       <Staged>
         <TodayCard />
-        {!account.isMember && (
-          <Card flush>
-            <ListRow
-              icon="bookmark"
-              title={t('home.guest.title')}
-              subtitle={t('home.guest.message')}
-              disabled={!connectivity.online}
-              onPress={() => navigation.navigate('SignIn')}
-            />
-          </Card>
-        )}
+        <KeepReadingCard />
         <CheckInCard />
         <Tiles />
         {latest && (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EvidenceSheet } from '../../components/chart/EvidenceSheet';
 import { GlossarySheet } from '../../components/chart/GlossarySheet';
 import { ReadingCard } from '../../components/chat';
+import { KeepReadingCard } from '../../components/layouts/KeepReadingCard';
 import { type Focusable, ScrollTarget, Staged, Text } from '../../components/ui';
 import type { Conversation } from '../../store/conversation/Conversation';
 import { BalanceCard } from './BalanceCard';
@@ -37,6 +38,7 @@ export function SajuResultView({ conversation, session, facts }: SajuResultViewP
           onOtherReading={() => timeCard.current?.focus()}
         />
         <ReadingCard conversation={conversation} onCitation={setCited} />
+        <KeepReadingCard />
         <Topics session={session} chart={facts.chart} />
         <Findings facts={facts} />
         <LuckTimeline chart={facts.chart} />
