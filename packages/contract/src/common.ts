@@ -19,6 +19,8 @@ export interface Page<T> {
   next: string | null;
 }
 
-export function pageOf<T>(item: z.ZodType<T>): z.ZodType<Page<T>> {
+export function pageOf<T>(
+  item: z.ZodType<T>,
+): z.ZodObject<{ items: z.ZodType<T[]>; next: z.ZodType<string | null> }> {
   return z.object({ items: z.array(item), next: z.string().nullable() });
 }
