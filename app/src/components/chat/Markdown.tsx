@@ -7,9 +7,15 @@ import { Text } from '../ui';
 import { markdownBlocks } from './markdownBlocks';
 
 /** Links, images and HTML are left out, so nothing that a model writes can load or open anything. */
-const parser = MarkdownIt('zero')
-  .enable(['heading', 'list', 'blockquote', 'table', 'hr', 'emphasis', 'backticks', 'newline', 'escape'])
-  .use(cjkFriendly);
+const SYNTAX = ['heading', 'list', 'blockquote', 'table', 'hr', 'emphasis', 'backticks', 'newline', 'escape'];
+
+type Parser = ReturnType<typeof MarkdownIt>;
+let sharedParser: Parser | undefined;
+
+/** Made at first use: together with loading the library, it would make one long task. */
+function parser(): Parser {
+  return (sharedParser ??= MarkdownIt('zero').enable(SYNTAX).use(cjkFriendly));
+}
 
 const HEADINGS = ['heading1', 'heading2', 'heading3', 'heading4', 'heading5', 'heading6'];
 const BOLD = ['strong', 'th', ...HEADINGS];
@@ -23,10 +29,10 @@ function Box({ type, children }: { type: BoxType; children: ReactNode }): ReactE
 
 // Elements are keyed by their place. The library's keys change with every word, which would mount them anew.
 
-function stack({ index }: ASTNode, children: ReactNode[]): ReactElement {
+function stack({ index, type }: ASTNode, children: ReactNode[]): ReactElement {
   if (children.length === 1) return <Fragment key={index}>{children}</Fragment>;
   return (
-    <View key={index} style={styles.stack}>
+    <View key={index} style={type !== 'paragraph' && styles.stack}>
       {children}
     </View>
   );
@@ -90,7 +96,7 @@ export function Markdown({ text, streaming = false }: MarkdownProps): ReactEleme
   return (
     <View style={styles.blocks}>
       {markdownBlocks(text, streaming).map((source, index) => (
-        <MarkdownDisplay key={index} markdownit={parser} renderer={renderer}>
+        <MarkdownDisplay key={index} markdownit={parser()} renderer={renderer}>
           {source}
         </MarkdownDisplay>
       ))}

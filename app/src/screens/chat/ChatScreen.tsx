@@ -75,7 +75,9 @@ export const ChatScreen = observer(function ChatScreen({
           onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.height >= ROOMY)}
         >
           <Wallpaper />
-          {roomy && session.facts && <ResultCard session={session} facts={session.facts} />}
+          {roomy && !conversation.endsInCare && session.facts && (
+            <ResultCard session={session} facts={session.facts} />
+          )}
           <MessageList conversation={conversation} session={session} onCitation={setCited} />
         </View>
         {room && <RoomNotice room={room} onMenu={openMenu} />}

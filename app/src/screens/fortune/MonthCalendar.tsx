@@ -62,7 +62,7 @@ export function MonthCalendar(props: MonthProps): ReactElement {
     <Card style={[styles.card, width < ROOMY_FROM && styles.wide]}>
       <View style={styles.grid}>
         <MonthLead month={yearMonthOf(date)} />
-        <Staged perFrame={14}>
+        <Staged perFrame={7}>
           {days.map((day) => (
             <Day key={day.date} {...day} {...props} />
           ))}

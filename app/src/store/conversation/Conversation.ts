@@ -41,6 +41,7 @@ export class Conversation {
   private readonly params: { id: string };
   private restored = false;
   private watchers = 0;
+  private saving: Promise<void> | null = null;
   /** Every change up to this revision is held. Null until the messages are first read. */
   private revision: number | null = null;
   /** Where older pages go on: null at the session's start, undefined when the cache doesn't know. */
@@ -88,6 +89,10 @@ export class Conversation {
 
   get replying(): boolean {
     return this.transcript.underWay.length > 0 || this.opening?.info.status === 'streaming';
+  }
+
+  get endsInCare(): boolean {
+    return this.messages.at(-1)?.info.kind === 'care';
   }
 
   get state(): 'loading' | 'ready' | 'offline' | 'failed' | 'gone' {
@@ -270,7 +275,13 @@ export class Conversation {
     this.outbox.dropDelivered((id) => transcript.find(id) !== undefined);
   }
 
+  /** Events that arrive together are saved once. */
   private save(): void {
+    this.saving ??= Promise.resolve().then(this.writeSnapshot);
+  }
+
+  private writeSnapshot(): void {
+    this.saving = null;
     const { id, session, revision } = this;
     if (!session || revision === null) return;
     if (session.room) void this.context.roomRevisions.set(id, revision);
