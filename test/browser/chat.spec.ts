@@ -2,8 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import { LIMITS, routes } from '@dalmasil/contract';
 import type { Page } from '@playwright/test';
 import type { Person } from '../support/client';
+import { lengthenChat } from '../support/longChat';
 import { DEFAULT_REPLY, says } from '../support/modelServer';
 import type { PhoneOptions } from '../support/phone';
+import { redrawsDuring } from '../support/redraws';
 import { alert, button, choice, field, signInByMail } from './accountSteps';
 import { expect, test } from './fixtures';
 
@@ -108,6 +110,7 @@ test('with no rights, a question leads to the store and back, and a call for hel
 
   await send(page, '죽고 싶어요');
   await expect(button(page, '109에 전화하기')).toBeVisible();
+  await expect(page.getByText('사주 풀이 보기')).toHaveCount(0);
 });
 
 test('the counter counts as a person does, and never cuts what was typed', async ({ stack, phone }) => {
@@ -181,6 +184,35 @@ test('a growing reply leaves a reader who has scrolled up in their place', async
   await expect(bubble(page, 'Line 10.')).toBeInViewport();
   await button(page, '최근 메시지로').click();
   await expect(bubble(page, 'Line 70.')).toBeInViewport();
+});
+
+test('a streaming reply redraws only its own bubble', async ({ stack, phone }) => {
+  const guest = await stack.guest();
+  const { id } = await guest.consult();
+  await guest.ask(id, '첫 질문');
+  const reply = stack.model.hold();
+  await guest.send(id, '다음 질문');
+  await reply.say('One.');
+  const { page } = await openChat(phone, guest, id);
+  await expect(page.getByTestId('message')).toHaveCount(5);
+
+  let said = 0;
+  async function sayMore() {
+    await reply.say(`\n\n**Line** ${++said}.`);
+    await expect(bubble(page, `Line ${said}.`)).toBeVisible();
+  }
+  // It is tried again while the screen is still loading. What words redraw would show in every try.
+  await expect
+    .poll(() => redrawsDuring(page, () => sayMore().then(sayMore)))
+    .toEqual({ bubbles: 1, otherElements: 0 });
+});
+
+test('the result of a 2,000-message conversation shows its reading', async ({ stack, phone }) => {
+  const guest = await stack.guest();
+  const { id } = await guest.consult();
+  await lengthenChat(stack, id, 2_000);
+  const page = await phone({ as: guest, path: `/saju/${id}` });
+  await expect(page.getByText(DEFAULT_REPLY, { exact: true })).toBeVisible();
 });
 
 test('in a room, each member is told what the limit, an empty balance and deletion mean for them', async ({

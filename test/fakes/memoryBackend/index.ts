@@ -22,9 +22,10 @@ const CONFIG: Config = {
 /** Every route of the API over HTTP, with no database, mail or model: a counter for rights and a canned reply. */
 export async function startMemoryBackend() {
   const state = new State();
+  const config = { ...CONFIG };
   const handlers: Handlers = {
     health: () => ({ status: 'ok' }),
-    config: () => CONFIG,
+    config: () => config,
     ...accountHandlers(state),
     ...consultationHandlers(state),
   };
@@ -54,6 +55,7 @@ export async function startMemoryBackend() {
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     codeFor: async (email: string) => state.codes.get(email)!,
+    configure: (changes: Partial<Config>) => void Object.assign(config, changes),
     failNextReply: () => void (state.failNextReply = true),
     grant: async ({ id }: { id: string }, rights: number) => state.move(id, rights, 'purchase'),
     close: async () => server.close().closeAllConnections(),
