@@ -73,6 +73,22 @@ test('a saved partner with no birth time is read on three pillars', async ({ sta
   await expect(characters(page, '별님')).toHaveText([...'乙癸戊酉亥辰'].map((hanja) => new RegExp(hanja)));
 });
 
+test('a reload between paying and the answer does not pay twice', async ({ stack, phone }) => {
+  const member = await stack.member({ rights: 4 });
+  await member.addProfile();
+  await member.addProfile({ name: '별님', isSelf: false, ...STAR });
+  const page = await phone({ as: member, path: '/compatibility' });
+  await page.route('**/sessions', (route) => route.fetch(), { times: 1 });
+
+  await page.getByRole('radiogroup', { name: '상대' }).getByRole('radio', { name: '별님' }).click();
+  await consultYeonu(page);
+  await expect.poll(() => member.rights()).toBe(2);
+  await page.reload();
+  await button(page, /^연우.*이용권 2개$/).click();
+  await expect(page).toHaveURL(/compatibility\//);
+  expect(await member.rights()).toBe(2);
+});
+
 test('a partner’s birth that does not exist is refused, and not dropped without asking', async ({
   stack,
   phone,

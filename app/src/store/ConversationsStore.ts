@@ -6,18 +6,17 @@ import type { Cache } from '../services/cache/Cache';
 import type { AccountStore } from './AccountStore';
 import type { ConnectivityStore } from './ConnectivityStore';
 import { Conversation, type ConversationContext } from './conversation/Conversation';
+import { missingSessions } from './missingSessions';
 import type { ProfilesStore } from './ProfilesStore';
 import { RequestIds } from './RequestIds';
 
-const IDS_PER_CHECK = 1_000;
-
 type WithOptionalId<Body> = Body extends unknown ? Omit<Body, 'id'> & { id?: string } : never;
-export type ReadingRequest = WithOptionalId<RouteInput<typeof routes.createSession>['body']>;
+type ReadingRequest = WithOptionalId<RouteInput<typeof routes.createSession>['body']>;
 
 /** Starts and deletes sessions, and keeps one live model for each that has been opened. */
 export class ConversationsStore {
   private readonly live = new Map<string, Conversation>();
-  private readonly requestIds = new RequestIds();
+  private readonly requestIds: RequestIds;
   private readonly context: ConversationContext;
 
   constructor(
@@ -27,6 +26,7 @@ export class ConversationsStore {
     connectivity: ConnectivityStore,
     private readonly profiles: ProfilesStore,
   ) {
+    this.requestIds = new RequestIds(cache.shelf('requests'));
     this.context = {
       api,
       account,
@@ -103,12 +103,8 @@ export class ConversationsStore {
   }
 
   private async dropDeleted(): Promise<void> {
-    const unchecked = await this.context.snapshots.ids();
-    while (unchecked.length > 0) {
-      const body = { ids: unchecked.splice(0, IDS_PER_CHECK) };
-      for (const id of (await this.api.call(routes.findMissingSessions, { body })).ids)
-        this.get(id).discard();
-    }
+    const cached = await this.context.snapshots.ids();
+    for (const id of await missingSessions(this.api, cached)) this.get(id).discard();
   }
 
   /** A partner who has deleted their data must not stay readable in a room that is never reopened. */

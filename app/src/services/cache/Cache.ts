@@ -5,7 +5,7 @@ const VERSION = 2;
  * These hold what the user did and the server doesn't know yet, so they outlive a change of version.
  * Every later release must go on reading the shapes that they have now.
  */
-const LASTING_SHELVES = ['unsent', 'deletions'];
+const LASTING_SHELVES = ['unsent', 'deletions', 'requests'];
 
 const SCHEMA = `CREATE TABLE IF NOT EXISTS entries (
   shelf TEXT NOT NULL, id TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (shelf, id)
