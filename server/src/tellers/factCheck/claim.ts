@@ -11,10 +11,11 @@ export type Claim = Span &
   (
     | { kind: 'pillar'; position: Position; part: Part; value: Mention }
     | { kind: 'allPillars'; values: Mention[] }
+    | { kind: 'hasStem'; value: Mention }
     | { kind: 'hasHour' }
     | { kind: 'luck'; isCurrent: boolean; value: Mention }
     | { kind: 'count'; element: Element; min: number; max: number }
-    | { kind: 'most'; element: Element }
+    | { kind: 'most' | 'half'; element: Element }
   );
 
 const CLAUSE_BREAK =

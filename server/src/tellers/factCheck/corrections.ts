@@ -43,6 +43,8 @@ function truthAbout(
         part ? characterWords(pillar[part], locale) : pillarWords(pillar, locale),
       ];
     }
+    case 'hasStem':
+      return [nameOf('day', 'stem'), characterWords(pillars.day.stem, locale)];
     case 'hasHour':
       return [nameOf('hour', null), HOUR_UNKNOWN[locale]];
     case 'allPillars':
@@ -61,6 +63,7 @@ function truthAbout(
     }
     case 'count':
     case 'most':
+    case 'half':
       return [{ ko: '오행', en: 'element count' }, countWords(pillars, locale)];
   }
 }

@@ -2,11 +2,11 @@ import type { ReplyBrief } from '../brief';
 import type { SentenceCheck } from '../draft/checkedText';
 import { correctionOf } from './corrections';
 import { mentionsIn } from './mentions';
-import { misstatementFinder, subjectsOf } from './misstatements';
+import { misstatementFinder, plain, subjectsOf } from './misstatements';
 
 /** A sentence with none of these, and no sign, says nothing of a chart. */
 const HOUR_OR_ELEMENTS =
-  /시[주지]|時|태어난 시|hour|time (?:pillar|stem|branch)|오행|다섯|elements|[목화토금수]기|(?:wood|fire|earth|metal|water)s/i;
+  /시[주지]|時|태어난 시|hour|time (?:pillar|stem|branch)|오행|다섯|elements|[목화토금수]기|무[목화토금수]|(?:wood|fire|earth|metal|water)s/i;
 
 /** The words that most often finish a claim. One that they miss is still caught at the sentence's end. */
 const MAY_FINISH_A_CLAIM =
@@ -15,7 +15,7 @@ const MAY_FINISH_A_CLAIM =
 const WORD_REACH = 12;
 
 function hasSign(text: string): boolean {
-  return mentionsIn(text.normalize('NFKC').toLowerCase()).length > 0;
+  return mentionsIn(text.toLowerCase()).length > 0;
 }
 
 export function factCheckFor(brief: ReplyBrief): SentenceCheck {
@@ -29,7 +29,7 @@ export function factCheckFor(brief: ReplyBrief): SentenceCheck {
       return MAY_FINISH_A_CLAIM.test(words) || hasSign(words);
     },
     faultIn(sentence) {
-      if (!HOUR_OR_ELEMENTS.test(sentence) && !hasSign(sentence)) return null;
+      if (!HOUR_OR_ELEMENTS.test(sentence) && !hasSign(plain(sentence))) return null;
       const misstatements = misstatementsIn(sentence);
       if (misstatements.length === 0) return null;
       const start = Math.min(

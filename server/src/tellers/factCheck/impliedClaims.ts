@@ -1,25 +1,46 @@
 /** Claims about a pillar that name no place in the chart. */
-import type { Claim } from './claim';
+import { type Claim, matchesOf } from './claim';
 import { KO_COPULA, KO_FILLER } from './links';
 import { isEveryday, isPair, type Mention } from './mentions';
-import { positionNamed } from './places';
+import { isPlainStatement, KO_HAS, KO_IS, suits } from './nearby';
+import { type Place, positionNamed } from './places';
 
-const BORN_KO = /^[년월일시띠年月日時]\)?(?:,? \S+[월일시])*(?:에|로|생으로)? 태어(?!날|나는)/;
-const IS_OF_BIRTH_KO = /^(?:[년월일시]생|띠)(?=[이예입야네라인일시]|,? \S+[월일시])/;
-const BIRTH_IS_KO = /(?:태어난|출생한?) (?:해|달|날|시각?|시간)[은는이가] $/;
+const BORN_KO =
+  /^[년월일시띠年月日時]\)?(?: 해|,? \S+[월일시])*(?:에|로|생으로)? (?:태어(?!날|나는)|세상에 (?:나[오온왔]|[오온왔])|출생|나셨|났)/;
+const TOLD_OF_BIRTH_KO =
+  /^(?:[년월일시]생|띠)(?:(?:인|이?신)? (?:당신|자네|너|[①②])|이?(?:[시세십]|로?[군구]|잖|라서? |니까?,? )|답게|으?로,? )/;
+const IS_OF_BIRTH_KO = /^(?:[년월일시]생|띠)(?=[이예입야네라인일시]|, [①②]|,? \S+[월일시])/;
+const BIRTH_IS_KO = /(?:난|나신|나온|출생한?) (?:해|달|날|시각?|시간)[은는이가] $/;
 const BORN_EN =
-  /(?:born|(?:came into|entered|arrived in) (?:the|this) world) (?:on|in|under|during|at) (?:an?|the) (?:(year|month|day|hour) of (?:the )?)?$/;
+  /(?:born|you (?:arrived|came|began life)|(?:came into|entered|arrived in) (?:the|this) world) (?:on|in|under|during|at) (?:an?|the) (?:(year|month|day|hour) of (?:the )?)?$/;
 const YOU_ARE_EN =
-  /(?:you are|you're|[①②] is|you were born(?: as)?|makes you|(?:stands for|represents) you is|(?:heart|core|centre|center) of your chart (?:is|lies|sits)|your (?:core|essential|inner|true) (?:nature|self|energy) is|your essence is) (?:an? )?$/;
+  /(?:you are|you're|[①②] is|yours is|you were born(?: as)?|makes you|(?:stands for|represents) you is|(?:heart|core|centre|center) of (?:your \w+|who you are|it all) (?:is|lies|sits|stands)|your (?:core|essential|inner|true) (?:nature|self|energy) is(?: that of)?|your essence is) (?:an? )?$/;
 const YOU_ARE_KO = new RegExp(
-  `(?:(?:당신|자네|너|[①②]|바탕|본질|(?:사주|원국|명식)의 (?:중심|주체)|주인공?|(?:중심|나타내는|뜻하는|타고난) (?:글자|기운))[은는]|넌) (?:\\S+에 태어난 )?${KO_FILLER}$`,
+  `(?:(?:당신|자네|너|[①②]|바탕|본질|(?:사주|원국|명식)의 (?:중심|주체)|주인공?|(?:중심|바탕|근본|핵심|대표|본래|나타내는|뜻하는|타고난) (?:글자|기운))[은는]|넌) (?:\\S+에 태어난 )?${KO_FILLER}$`,
 );
+/** The person, or what stands for the person, as the subject of a clause. */
+const SELF_KO =
+  /(?:당신|자네|너|[①②]|자신|본인)(?:[은는이가]|이?(?:라는|란) 사람은|[을를] \S+는 \S+[은는]|의 (?:타고난 )?(?:본질|본성|바탕|정체|중심)[은는]) |(?<![가-힣])(?:넌|네가) /g;
+const ANOTHER_SUBJECT_KO = /(?:[간지주운자것]|오행)[은는이가] |[건게] |(?<![하되같닮르])[은는이가] $/;
+const SELF_EN =
+  /(?:\byou(?:,[^,]+,)? (?:are|embody|\w+ as)|you're|[①②] is|^\W*being)(?:,[^,]+,)? (?:(?:what \w+ (?:would )?calls?|an?|the|pure|true|classic|all|[a-z]+ly) )*$/;
+const AS_A_EN = /^\W*(?:[①②], )?(?:(?:born )?as|being) (?:an? )?$/;
+const OWN_ONE = /(?:(?:[①②]|당신|자네|너)(?:[은는]|의 경우에?는?)|(?:yours|[①②]'s) is(?: the| an?)?) $/;
+const NATURE_EN = /^ (?:nature|self|core|soul|heart|spirit|personality|temperament|essence|identity)\b/;
+const OWNER = /(?:\byour|[①②]'s|(?:[①②]|당신|자네|너)의) $/;
+const STANDS_ALONE = /^(?:[이가은는을를와과] |[,.]| (?:and|is|(?!years|months|days)[a-z]+s)\b)/;
+const NOT_ON_SHOW =
+  /지장간|숨|속[에의]|없|[용희]신|대운|hid|inside|within|buried|missing|helpful|useful|luck|cycle|decade/;
+const BOTH_DAY_MASTERS = /일간[은이] (?:각각 )?(?:\S+[과와,] )?$|day masters(?: are|[,:]) (?:[a-z ]+ and )?$/;
 const BORN_AS_KO =
-  /^(?:의? 기운)?(?:[을를] (?:타고[나난났]|(?:가지|갖|품|안|지니|받)고 태어)|으?로 태어|인 (?:당신|자네|너|[①②]))/;
-const SEAT_OF_SELF = /day[ -]?master (?:sits|rests|stands|is seated) (?:on|upon|atop) (?:the |an? )?$/;
+  /^(?:의? 기운)?(?:[을를] (?:타고[나난났]|(?:가지|갖|품|안|지니|받)고 태어)|으?로 태어|[이가] (?:바로 )?(?:당신|자네|너|[①②])(?: 자신| 본인)?(?:[을를] (?:뜻|나타|상징|의미|대표|가리)|이[에야라]|입니|[야예]|일세)|(?:인|이?신|답게|의 \S+[을를] (?:지닌|가진|타고난|품은)) (?:당신|자네|너|넌|[①②])| [①②])/;
+const SEAT_OF_SELF =
+  /일간(?:의| 바로)? (?:아래|밑)에?는? $|(?:beneath|under|below) your day[ -]?master,? \w+ (?:the |an? )?$|day[ -]?master (?:sits|rests|stands|is seated) (?:on|upon|atop) (?:the |an? )?$/;
+const SAT_ON_KO = /^(?: 위에|[을를] 깔고) 앉은 (?:일간|[①②]|\S[목화토금수](?:이에|예|입|이야|야|일세))/;
 const ALL_PILLARS = /사주|원국|명식|팔자|기둥|pillars|chart/;
 /** 사주는 경오년, 신사월, 경진일: a chart read out as a date. */
-const CHART_AS_DATE = /(?:사주|원국|명식|팔자)(?:[은는]|:) \S+년\S* \S+월\S* \S+일\S*(?: \S+시)?/;
+const CHART_AS_DATE =
+  /(?:사주|원국|명식|팔자)(?:[은는]|:) \S+년\S* \S+월\S* \S+일\S*(?: \S+시)?|.?\S+년,? \S+월,? \S+일(?:,? \S+시)?생/;
 
 function isInChartAsDate(text: string, { start }: Mention): boolean {
   const date = CHART_AS_DATE.exec(text);
@@ -33,17 +54,33 @@ function birthClaim(text: string, value: Mention): Claim[] {
   if (/^(?:[사오유]월|[가-힣]일)/.test(text.slice(value.start))) return [];
   const isKorean =
     BORN_KO.test(after) ||
+    (YOU_ARE_KO.test(before) && /^월의? \S[목화토금수]/.test(after)) ||
+    (TOLD_OF_BIRTH_KO.test(after) && isPlainStatement(text.slice(0, value.end), value)) ||
     (BIRTH_IS_KO.test(before) && /^[년월일시](?!세)/.test(after)) ||
     (YOU_ARE_KO.test(before) && IS_OF_BIRTH_KO.test(after)) ||
     (/^[년월일시]/.test(after) && isInChartAsDate(text, value));
   const english = BORN_EN.exec(before);
+  const byBirth =
+    (YOU_ARE_EN.test(before) || AS_A_EN.test(before)) &&
+    /^ by (?:birth|year|zodiac|sign)|^[ -]year (?:native|child|baby|person)/.test(after)
+      ? 'year'
+      : null;
   const unit = isKorean
     ? after[0].replace('띠', '년')
-    : english && (english[1] ?? /^ (year|month|day|hour)\b/.exec(after)?.[1]);
+    : (byBirth ?? (english && (english[1] ?? /^ (year|month|day|hour)\b/.exec(after)?.[1])));
   const position = unit ? positionNamed(unit) : 'luck';
   return position === 'luck'
     ? []
     : [{ kind: 'pillar', start: value.start, end: value.end, position, part: null, value }];
+}
+
+/** 민지님은 …… 갑목이에요, whatever describes it on the way. */
+function isSaidOfSelf(text: string, { start, end }: Mention): boolean {
+  const self = matchesOf(SELF_KO, text.slice(0, start)).at(-1);
+  const after = text.slice(end);
+  if (!self || !(KO_IS.test(after) || KO_HAS.test(after))) return false;
+  const between = text.slice(self.index + self[0].length, start);
+  return !ANOTHER_SUBJECT_KO.test(between) && isPlainStatement(text, { start: self.index, end });
 }
 
 /** "You are Yang Wood" and "당신은 갑목이에요" name the day master without the word. */
@@ -52,8 +89,14 @@ function selfClaim(text: string, value: Mention): Claim[] {
   const before = text.slice(0, value.start);
   const after = text.slice(value.end);
   const isSelf =
-    (YOU_ARE_EN.test(before) && /^(?: person| type| at heart| through| ?[,.!:;—–]|$)/.test(after)) ||
-    (/^\W*(?:as|being) (?:an? )?$/.test(before) && /^(?: person)?, you/.test(after)) ||
+    ((YOU_ARE_EN.test(before) || SELF_EN.test(before)) &&
+      /^(?: person| type| soul| chart| native| woman| man| at heart| at your core| by nature| (?:and|while) [①②]| through| ?[,.!:;—–]|$)/.test(
+        after,
+      )) ||
+    (AS_A_EN.test(before) && /^(?: [a-z]+)?(?: born [^,]+)?, you/.test(after)) ||
+    (OWNER.test(before) && NATURE_EN.test(after)) ||
+    (BOTH_DAY_MASTERS.test(before) && /각각|masters/.test(before)) ||
+    isSaidOfSelf(text, value) ||
     BORN_AS_KO.test(after) ||
     (/^[①②] ?\($/.test(before) && after.startsWith(')')) ||
     (YOU_ARE_KO.test(before) &&
@@ -64,11 +107,42 @@ function selfClaim(text: string, value: Mention): Claim[] {
     : [];
 }
 
+/** "Junho's Yang Water" is most often his day master, and at least one of his stems. */
+function ownedStemClaim(text: string, value: Mention): Claim[] {
+  const { start, end, signs } = value;
+  const isAStem = signs[0].stems.length === 1 && !isEveryday(value) && !isPair(value);
+  return isAStem &&
+    OWNER.test(text.slice(0, start)) &&
+    STANDS_ALONE.test(text.slice(end)) &&
+    !NOT_ON_SHOW.test(text)
+    ? [{ kind: 'hasStem', start, end, value }]
+    : [];
+}
+
+/** "Junho's is the Tiger" and "민지님은 자수예요" go on about the place that was named before. */
+function sameAgainClaim(text: string, value: Mention, places: Place[]): Claim[] {
+  const { start, end } = value;
+  const place = places.findLast((one) => one.end < start);
+  if (!place || place.position === 'luck' || !suits(place, value)) return [];
+  const isSaid =
+    OWN_ONE.test(text.slice(0, start)) && (KO_IS.test(text.slice(end)) || /^[,.!]/.test(text.slice(end)));
+  return isSaid ? [{ kind: 'pillar', start, end, position: place.position, part: place.part, value }] : [];
+}
+
 /** What the day master "sits on" is the day branch. */
 function seatClaim(text: string, value: Mention): Claim[] {
   const seat = SEAT_OF_SELF.exec(text.slice(0, value.start));
-  return seat
-    ? [{ kind: 'pillar', start: seat.index, end: value.end, position: 'day', part: 'branch', value }]
+  return seat || SAT_ON_KO.test(text.slice(value.end))
+    ? [
+        {
+          kind: 'pillar',
+          start: seat?.index ?? value.start,
+          end: value.end,
+          position: 'day',
+          part: 'branch',
+          value,
+        },
+      ]
     : [];
 }
 
@@ -90,10 +164,12 @@ function allPillarsClaim(text: string, mentions: Mention[]): Claim[] {
     : [];
 }
 
-export function impliedClaims(text: string, mentions: Mention[]): Claim[] {
+export function impliedClaims(text: string, mentions: Mention[], places: Place[]): Claim[] {
   return [
     ...mentions.flatMap((mention) =>
-      [birthClaim, selfClaim, seatClaim].flatMap((claim) => claim(text, mention)),
+      [birthClaim, selfClaim, ownedStemClaim, sameAgainClaim, seatClaim].flatMap((claim) =>
+        claim(text, mention, places),
+      ),
     ),
     ...allPillarsClaim(text, mentions),
   ];

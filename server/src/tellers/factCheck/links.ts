@@ -11,13 +11,14 @@ const KO_LAST_DESCRIBING_WORD =
   '\\S*(?:뜻하는|상징하는|의미하는|나타내는|해당하는|비유되는|불리는|흐르는|타오르는|빛나는|[같닮넓작맑깊곧]은|[인한운른큰의]|[^ ,고며서데만요다],) ';
 const KO_ROLE = '(?:(?:[정편][재관인]|비견|겁재|식신|상관|도화|역마|화개) )?';
 export const KO_FILLER = `(?:${KO_ADVERB})*(?:(?:${KO_DESCRIBING_WORD}){0,5}${KO_LAST_DESCRIBING_WORD})?${KO_ROLE}`;
-const KO_SITS = '(?:\\S+[게히] |떡하니 |딱 )?(?:있|자리|놓|앉|깔|[떠뜬]|[두둔]|위치|들어 ?[있앉]|박)';
+const KO_SITS =
+  '(?:\\S+[게히] |떡하니 |딱 )?(?:있|자리|놓|앉|깔|[떠뜬]|[두둔]|위치|들어와? ?[있앉]|박|버티|차지)';
 
 /** After a value, what makes it the predicate. */
 export const KO_COPULA = new RegExp(
-  `^(?:의? 기운)?(?!이?라는 (?![건것점뜻말게]|글자))(?:${[
-    '이(?![랑나든])[가-힣]|일세|[입예야네지죠라랍란래거잖구군다고며요였여니시]',
-    '인(?:데| (?:만큼|[셈거것점게건덕탓①②]|사주|당신|자네|너))',
+  `^(?:의? 기운)?(?!이?라는 (?![건것거걸점뜻말게]|글자|사실|[얘이]야?기))(?:${[
+    '이(?![랑나든])[가-힣]|일세|[입예야네지죠라랍란래거잖구군다고며요였여니시더겠]',
+    '인(?:데| (?:만큼|[셈거것걸점게건덕탓듯터①②]|이상|까닭|데다|사주|당신|자네|너))',
     // 경금으로, is "being 경금". 정화로 단련돼요 is "by means of 정화".
     '으?로(?!부터|[도는]| (?:\\S+ )?(?:인해|[단제]련|다듬|달[구궈]|[녹씻풀빛흘향변]|식[히혀]|보완|채[우워]|설기|균형|중화|완성|기울|흐[르름]|바뀌))',
     '에 해당|에 속|[과와] \\S+(?:로 이루|의 조합|[이가] 만난)',
@@ -27,7 +28,7 @@ export const KO_COPULA = new RegExp(
 
 const EN_ASIDE = `(?:,[^,]{1,60},|,| ?[—–][^—–]{1,60}[—–]| (?:that|which|you|you're|[a-z]+ing) [a-z ]{1,36}?| (?:in|of) (?:your|this) chart| here| (?:right )?now| at (?:present|the moment))?`;
 const EN_IS =
-  '(?: is| was| being| reads(?: as)?| remains| (?:happens|turns out|works out) to be| comes out as| is (?:known as|called|represented by)| belongs to)';
+  '(?: is| was| has (?:always |long )?been| being| reads(?: as)?| remains| (?:happens|turns out|works out) to be| comes out as| is (?:known as|called|represented by)| belongs to| (?:falls|comes) under)';
 const EN_HOLDS = ' (?:holds|carries|shows|is (?:ruled|occupied|marked) by|falls (?:on|in|under))';
 const EN_IS_MADE_OF = ' (?:is (?:made up|composed) of|consists of|combines|pairs|(?:sits|rests) on)';
 const EN_NOT_ADJECTIVES =
@@ -67,7 +68,7 @@ const PLACE_THEN_VALUE: Link[] = [
     loose: true,
   },
   { gap: gap(`(?: 자리)?(?:의|에 ${KO_SITS}\\S*(?: \\S*[은는])?)? ?${KO_ROLE}`), loose: true },
-  { gap: gap('인 | ?\\((?:the )?') },
+  { gap: gap('인 |, (?:그|이|즉|곧|바로) | ?\\((?:the )?') },
   {
     gap: gap(' ?[:=|→] ?(?:the )?| - '),
     notAfter: EN_OBJECT,
@@ -87,6 +88,7 @@ const PLACE_THEN_VALUE: Link[] = [
   { gap: gap("'s | as (?:the )?"), then: /^(?:[.!,]|$)/ },
   { gap: gap(', (?:the|an?) '), then: /^ (?:of the )?[a-z]+,/, loose: true },
   { gap: gap(`${EN_HOLDS} ${EN_ADJECTIVES}`), only: ['branch', null], loose: true },
+  { gap: gap(' has (?:the )?'), then: /^ (?:on top|above|over|as its|for its)/, only: [null] },
   { gap: gap(`${EN_IS_MADE_OF} ${EN_ADJECTIVES}`), only: [null] },
   {
     gap: gap(',? (?:sits|stands|lies|lives|rests|we find|you have|there is) (?:the |an? )?'),
@@ -96,13 +98,14 @@ const PLACE_THEN_VALUE: Link[] = [
   { gap: gap('(?:, | ?[—–] ?)(?:which is |namely )?(?:(?:the|an?) (?:[a-z]+ )?)?'), then: EN_ASIDE_ENDS },
 ];
 
-const EN_YOUR = "(?:your|the|[①②]'s) (?:current |present )?";
+const EN_YOUR = "(?:your|the|its|[①②]'s) (?:current |present )?";
 
 const VALUE_THEN_PLACE: Link[] = [
-  { gap: gap('\\)? ?|이?라는 ') },
+  { gap: gap('\\)? ?|이?라는 |인 ') },
   { gap: gap(`[이가] (?:${KO_ADVERB})*(?:(?:당신|자네|너|네|[①②])의? )?(?:현재 |지금 )?`), then: KO_COPULA },
   { gap: gap('[이가을를] '), then: new RegExp(`^(?: 자리)?에 ${KO_SITS}`) },
   { gap: gap(`\\)?(?: energy)? (?:is|as|of) ${EN_YOUR}`), then: /^(?!'s)/ },
+  { gap: gap(` for ${EN_YOUR}`), notAfter: /(?<!\b(?:with|have|having|has) (?:the )?)$/ },
   {
     gap: gap(
       `\\)?(?: energy)? (?:(?:(?:sits|sitting|stands|seated|rests|lives|appears|is) )?(?:right )?(?:in|at)|occupies) ${EN_YOUR}`,
@@ -117,7 +120,7 @@ const VALUE_THEN_PLACE: Link[] = [
 ];
 
 /** A value that opens a longer phrase is about that: 정미년, "a Fire year", "Earth's child". */
-const OPENS_A_PHRASE = either(
+export const OPENS_A_PHRASE = either(
   '^(?:[년월]|일(?!세|주|간|지)| ?[세월]운| 일진)',
   "^(?:'s|-[a-z]| (?:years?|months?|days?|star)\\b)",
 );
@@ -143,7 +146,7 @@ function valueAfter(text: string, place: Place, candidates: Mention[]): Mention 
       candidates[index + 1]?.start === mention.end + 2;
     return (
       !opensAList &&
-      !OPENS_A_PHRASE.test(text.slice(mention.end)) &&
+      (text.startsWith('birth', place.start) || !OPENS_A_PHRASE.test(text.slice(mention.end))) &&
       holds(PLACE_THEN_VALUE, text, place, mention)
     );
   });

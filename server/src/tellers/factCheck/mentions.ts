@@ -12,20 +12,26 @@ export type Part = 'stem' | 'branch' | null;
 
 /** One syllable starts many other words: 수입, 기운, 자네. */
 function limitOn(word: string): string {
-  if (/^[인해자오]$/.test(word)) return '(?=[월시][생에])';
+  // With no gloss, these are far more often ordinary words.
+  if (/^(?:yin|you|in|o)$/.test(word)) return '(?=(?: \\(|, the )(?:[寅酉午]|tiger|rooster|horse))';
+  if (/^[말양개범]$/.test(word)) return '(?=띠)';
+  if (/^[인해자오]$/.test(word)) return '(?=[월시][생에]|(?<!오)월[의이])';
   return /^[가-힣]$/.test(word) ? '(?![다고요지며거구군여니랍란래답]|(?<=기)운|입(?!니)|시(?![생에]))' : '';
 }
+
+/** In 경금(庚金)을 and 庚金인, the last syllable is grammar. */
+const NOT_A_PARTICLE = '(?<![)\\]一-鿿a-z①②\\d])';
 
 function anyOf(script: RegExp): string {
   return [...SIGNS.keys()]
     .filter((word) => script.test(word))
     .sort((a, b) => b.length - a.length)
-    .map((word) => word + limitOn(word))
+    .map((word) => (/^[을인]$/.test(word) ? NOT_A_PARTICLE : '') + word + limitOn(word))
     .join('|');
 }
 
 const AFTER_KOREAN_NOUN =
-  '[^가-힣]|$|[이가은는을를와과의도만로으에예야입인일라랍란래지죠네요다였여랑고며년연월시생띠]|대운|기운|운|거든|잖|구[나먼]|군|처럼|니|답';
+  '[^가-힣]|$|[이가은는을를와과의도만로으에예야입인일라랍란래지죠네요다였여랑고며년연월시생띠]|대운|더[라군구]|겠|올시|부터|까지|마저|조차|기운|운|거든|잖|구[나먼]|군|처럼|니|답';
 const SIGN = new RegExp(
   `(?<![가-힣])(?:${anyOf(/[가-힣]/)})(?=${AFTER_KOREAN_NOUN})|(?=[一-鿿])(?:${anyOf(/[一-鿿]/)})|(?<![a-z])(?:${anyOf(/[a-z]/)})(?![a-z])`,
   'g',
@@ -83,8 +89,10 @@ export function fits({ signs }: Mention, { stem, branch }: Pillar, part: Part): 
   return signs.every(({ stems, branches, kind }) => {
     if (part === 'stem') return stems.includes(stem) || (stems === '' && signs.length > 1);
     if (part === 'branch') return branches === '' || branches.includes(branch);
-    return kind === 'pair'
-      ? stems.includes(stem) && branches.includes(branch)
-      : stems.includes(stem) || branches.includes(branch);
+    if (kind === 'pair') return stems.includes(stem) && branches.includes(branch);
+    // Said of a whole pillar, "Yang Earth" is its stem.
+    return (
+      stems.includes(stem) || (branches.includes(branch) && !(stems.length === 1 && branches.length > 1))
+    );
   });
 }

@@ -41,6 +41,8 @@ function isTrueOf(claim: Claim, pillars: Subject['pillars'], year: number): bool
         claim.values.every((value, index) => order[index] && fits(value, order[index], null)),
       );
     }
+    case 'hasStem':
+      return placedPillars(pillars).some((pillar) => fits(claim.value, pillar, 'stem'));
     case 'hasHour':
       return pillars.hour !== null;
     case 'luck': {
@@ -50,17 +52,24 @@ function isTrueOf(claim: Claim, pillars: Subject['pillars'], year: number): bool
     }
     case 'count':
       return pillars.elements[claim.element] >= claim.min && pillars.elements[claim.element] <= claim.max;
+    case 'half':
+      return pillars.elements[claim.element] === placedPillars(pillars).length;
     case 'most':
       return pillars.elements[claim.element] === Math.max(...Object.values(pillars.elements));
   }
 }
 
-function plain(text: string): string {
+const EMOJI = /(?:[\u2600-\u27bf]|[\ud83c-\ud83e][\udc00-\udfff])\ufe0f? ?/g;
+
+/** Lower case, without Markdown, quotes, emoji or pinyin's tone marks. */
+export function plain(text: string): string {
   return text
     .normalize('NFKC')
+    .replace(/[à-ǜ]/g, (letter) => letter.normalize('NFD')[0])
+    .replace(EMOJI, '')
     .toLowerCase()
     .replace(/’/g, "'")
-    .replace(/[*_`"“”‘「」]|(?<![\p{L}\d])'|'(?![a-z])/gu, '');
+    .replace(/[*_`"“”‘「」]|'(?<![\w가-힣]')|'(?![a-z])/g, '');
 }
 
 /** The whole name, then the given name alone: 김민지 is also 민지, and Minji Kim is Minji. */
@@ -94,7 +103,7 @@ export function misstatementFinder(
     const text = names
       .reduce((named, name, index) => named.replace(name, '①②'[index]), plain(sentence))
       .replace(DENIED_HALF, '');
-    return [...pillarClaims(text), ...countClaims(text)].flatMap((claim) => {
+    return [...pillarClaims(text), ...countClaims(text, sentence)].flatMap((claim) => {
       const subject = subjectOf(text, claim, setting);
       if (subject === 'nobody') return [];
       const meant = typeof subject === 'number' && !shareAName ? [people[subject]] : people;

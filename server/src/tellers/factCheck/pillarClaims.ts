@@ -4,6 +4,7 @@ import { impliedClaims } from './impliedClaims';
 import { linkValues } from './links';
 import { luckClaims } from './luckClaims';
 import { isEveryday, type Mention, mentionsIn } from './mentions';
+import { linkNearby } from './nearby';
 import { type Place, placesIn } from './places';
 
 /** Years, months, days and hours have pillars of their own, which are nobody's chart. */
@@ -28,7 +29,7 @@ const HOUR_IS_READ =
 
 function isOfPassingTime(text: string, place: Place, position: Position, from: number): boolean {
   const before = text.slice(0, place.start);
-  if (OWNED.test(before)) return false;
+  if (OWNED.test(before) || text.startsWith(' of yours', place.end)) return false;
   // "오늘은 일간 갑목에게 좋은 날" is about the person, and only "오늘의 일간" about the day.
   if (/^(?:일간|day.?master)/.test(text.slice(place.start)))
     return /(?:오늘|내일|날)의? $|(?:day|tomorrow)'s $/.test(before);
@@ -63,6 +64,7 @@ export function pillarClaims(text: string): Claim[] {
   const places = placesIn(text);
   const mentions = mentionsIn(text);
   const links = linkValues(text, places, mentions);
+  linkNearby(text, places, mentions, links);
   const linked = new Set(links.values());
   const unlinked = mentions.filter((mention) => !linked.has(mention));
   return [
@@ -70,6 +72,6 @@ export function pillarClaims(text: string): Claim[] {
       const value = links.get(place);
       return value ? linkedClaim(text, place, value) : hourClaim(text, place);
     }),
-    ...impliedClaims(text, unlinked),
+    ...impliedClaims(text, unlinked, places),
   ];
 }

@@ -12,31 +12,33 @@ const UNIT = '(?:year|month|day|hour|time)';
 const KOREAN_UNIT = '태어난 (?:해|달|날|시간|시각|시)';
 const KOREAN_HALF = '(?:천간|지지|윗글자|아랫글자)';
 
-const PLACE = new RegExp(
-  [
-    `(?:[년연월일시]주|${KOREAN_UNIT})의? ${KOREAN_HALF}`,
-    `${KOREAN_UNIT}의? (?:기둥|간지)`,
-    // Not 10년간, 몇 년간 or 일주일.
-    '(?<!\\d|[몇십] ?|수(?=년))[년연월일시](?:주(?!일(?!세))|간|지)',
-    '본원|일원|월령|배우자 ?(?:궁|자리)|대운|(?:10|십) ?년(?:의|짜리| 주기의?| 단위의?)? (?:큰 )?(?:대?운(?!명)|흐름)',
-    '[年月日時][柱干支]|日主|大運',
-    `(?:heavenly |earthly )?(?:stem|branch) (?:of|in) (?:your|the|[①②]'s) (?:birth )?${UNIT}(?: pillar)?\\b`,
-    `\\b${UNIT}(?: pillar(?:'s)?)?[ -](?:heavenly |earthly )?(?:stem|branch)\\b`,
-    `\\b${UNIT}[ -]pillar\\b|pillar (?:of|for) (?:your|the) (?:birth ${UNIT}|${UNIT} (?:of (?:your )?birth|you were born))`,
-    // A line of a list or a table: "Day: 甲子".
-    `(?<=^\\W*|, )${UNIT}(?= ?[:|])|(?<=of (?:your|[①②]'s) )birth ${UNIT}\\b(?! pillar)`,
-    '\\bday[ -]?master\\b|\\b(?:core|self) element\\b|\\bspouse (?:palace|seat)\\b',
-    '\\b(?:(?:ten|10)[ -]year|decade|major|great) (?:luck|fortune)(?: cycle| pillar| period)?\\b',
-    '\\b(?:(?:ten|10)[ -]year|luck|decade) (?:cycle|pillar|period|phase)\\b|\\bdecade(?: of luck)?\\b|\\b(?:dae-?un|cycle)\\b',
-  ].join('|'),
-  'g',
-);
+const IN_KOREAN = [
+  `(?:[년연월일시]주|${KOREAN_UNIT})의? ${KOREAN_HALF}`,
+  `(?:${KOREAN_UNIT}|(?<=의 )(?:해|달|날))의? (?:기둥|간지)`,
+  // Not 10년간, 몇 년간 or 일주일.
+  '(?<!\\d|[몇십] ?|수(?=년))[년연월일시](?:주(?!일(?!세))|간|지)',
+  '본원|일원|월령|배우자 ?(?:궁|자리)|대운|큰 운(?!명)|(?:10|십) ?년(?:의|짜리| 주기의?| 단위의?)? (?:큰 )?(?:대?운(?!명)|흐름)',
+  '[年月日時][柱干支]|日主|大運',
+];
+const IN_ENGLISH = [
+  `(?:heavenly |earthly )?(?:stem|branch) (?:of|in) (?:your|the|[①②]'s) (?:birth )?${UNIT}(?: pillar)?\\b`,
+  `\\b${UNIT}(?: pillar(?:'s)?)?[ -](?:heavenly |earthly )?(?:stem|branch)\\b`,
+  `\\b${UNIT}[ -](?:pillar|position|column|slot|palace|animal|sign)\\b|animal of (?:your|[①②]'s) (?:birth )?${UNIT}|pillar (?:of|for) (?:your|the) (?:birth ${UNIT}|${UNIT} (?:of (?:your )?birth|you were born))`,
+  // A line of a list or a table: "Day: 甲子".
+  `(?=${UNIT})(?<=^\\W*|, )${UNIT}(?= ?[:|—–=→]| - | \\S+(?: \\S+)?(?:, ${UNIT}|\\.?$))|(?<=(?:your|[①②]'s) )birth ${UNIT}\\b(?! pillar)`,
+  `(?:pillar|stem|branch) (?:[a-z]+ ){1,2}(?:your|the) (?:birth ${UNIT}|${UNIT} (?:of (?:your )?birth|you were born))|(?<=your )pillar of the ${UNIT}`,
+  "\\b(?:il|wol|n?yeon|si)-?(?:gan|ju|ji)\\b|(?<=(?:your|[①②]'s) )(?:chinese |korean )?(?:zodiac (?:animal|sign)|animal sign)",
+  '\\bday[ -]?master\\b|\\b(?:core|self) element\\b|\\bspouse (?:palace|seat)\\b',
+  '\\b(?:(?:ten|10)[ -]year|decade|major|great) (?:luck|fortune)(?: cycle| pillar| period)?\\b',
+  '\\b(?:(?:ten|10)[ -]year|luck|decade) (?:cycle|pillar|period|phase|chapter|season|stretch|tide|wave)\\b|\\bdecade(?: of luck)?\\b|\\b(?:dae-?(?:un|woon)|da ?yun|cycle|luck(?=[.,!]| is))\\b',
+];
+const PLACE = new RegExp(`${IN_KOREAN.join('|')}|\\b(?=[a-z1])(?:${IN_ENGLISH.join('|')})`, 'g');
 
 const POSITION_WORDS: [Place['position'], RegExp][] = [
-  ['luck', /운|흐름|運|luck|fortune|decade|dae|cycle|ten|10/],
-  ['year', /^[년연年]|난 해|year/],
-  ['month', /^[월月]|난 달|month/],
-  ['hour', /^[시時]|난 시|hour|time/],
+  ['luck', /운|흐름|運|luck|fortune|decade|dae|yun|cycle|ten|10/],
+  ['year', /^[년연年]|(?:^|난 )해|year|yeon|zodiac|animal sign/],
+  ['month', /^[월月]|(?:^|난 )달|month|^wol/],
+  ['hour', /^[시時]|난 시|hour|time|^si/],
 ];
 
 export function positionNamed(words: string): Place['position'] {
@@ -44,8 +46,8 @@ export function positionNamed(words: string): Place['position'] {
 }
 
 function partNamed(words: string): Part {
-  if (/[간干主원]$|윗글자|stem|master|element/.test(words)) return 'stem';
-  return /(?<!간)[지支령]$|아랫글자|배우자|branch|spouse/.test(words) ? 'branch' : null;
+  if (/[간干主원]$|윗글자|stem|gan$|master|element/.test(words)) return 'stem';
+  return /(?<!간)[지支령]$|아랫글자|배우자|branch|ji$|spouse|zodiac|animal/.test(words) ? 'branch' : null;
 }
 
 /** A gloss belongs to the place that it explains: 일간(日干), "day master (your core self)". */

@@ -28,14 +28,27 @@ const PLAIN_KOREAN: Record<Element, string> = {
   water: '물',
 };
 
+const ROMANISED: Record<Element, string> = {
+  wood: 'mok',
+  fire: 'hwa',
+  earth: 'to',
+  metal: 'geum',
+  water: 'su',
+};
+
 /** Models learned Saju in English mostly from Chinese sources. */
 const PINYIN = 'jia yi bing ding wu ji geng xin ren gui zi chou yin mao chen si wu wei shen you xu hai'.split(
   ' ',
 );
-const OTHER_ANIMALS: Partial<Record<Branch, string[]>> = { 未: ['goat', 'ram'], 亥: ['boar'] };
-
-/** Alone, these are far more often ordinary words. */
-const NOT_SIGNS = new Set(['yin', 'you', 'in', 'o', '말', '양', '개']);
+const OTHER_ANIMALS: Partial<Record<Branch, string[]>> = {
+  寅: ['범'],
+  申: ['잔나비'],
+  子: ['mouse'],
+  卯: ['hare'],
+  巳: ['serpent'],
+  未: ['goat', 'ram'],
+  亥: ['boar'],
+};
 
 /** Every spelling in lower case, with what it says. */
 export const SIGNS = new Map<string, Sign>();
@@ -52,7 +65,6 @@ function pinyinOf(character: Stem | Branch): string {
 /** One spelling can mean two things: 신금 is 辛 or 申, and "wu" is 戊 or 午. */
 function spell(words: string[], kind: Sign['kind'], stems: string, branches: string): void {
   for (const word of words.map((spelling) => spelling.toLowerCase())) {
-    if (NOT_SIGNS.has(word)) continue;
     const known = SIGNS.get(word);
     SIGNS.set(word, {
       kind,
@@ -90,6 +102,7 @@ function spellCharacter(character: Stem | Branch, stems: string, branches: strin
       character + ELEMENT_HANJA[elementOf(character)],
       characterName(character).ko,
       en,
+      ...['', ' ', '-'].map((joint) => en + joint + ROMANISED[elementOf(character)]),
       pinyinOf(character),
     ],
     'character',
@@ -115,6 +128,6 @@ for (const stem of STEMS) spellCharacter(stem, stem, '');
 for (const branch of BRANCHES) {
   spellCharacter(branch, '', branch);
   spell([ZODIAC_NAMES[branch].en, ...(OTHER_ANIMALS[branch] ?? [])], 'character', '', branch);
-  spell([ZODIAC_NAMES[branch].ko], 'everyday', '', branch);
+  spell([ZODIAC_NAMES[branch].ko], ZODIAC_NAMES[branch].ko.length > 1 ? 'character' : 'everyday', '', branch);
   for (const stem of STEMS) spellPair(stem, branch);
 }

@@ -12,7 +12,7 @@ type Whose = number | 'anyone' | 'each' | 'nobody';
 
 const UNASSERTED_BEFORE = either(
   "(?:\\bnot|n't|\\bno|never|than|instead of|unlike|without) (?:have |born \\w+ )?(?:an? |the |any )?(?:\\w+ of (?:the )?)?$",
-  '\\b(?:if|unless|suppose|imagine|whether|had you|were you|would|when an?|hidden)\\b',
+  '\\b(?:if|unless|suppose|imagine|whether|had your?|were you|would|when an?|hidden)\\b',
   '만약|만일|가령|예를 들|[과와] 달리|지장간',
   // The chart of a good or a bad match.
   '맞는|어울리는|궁합이|(?:인연|귀인|짝)은|(?:[합충][을이]? ?\\S+는|부딪히는|피해야 할|조심할|다른) $|\\b(?:match|compatible|ideal)\\b',
@@ -20,7 +20,7 @@ const UNASSERTED_BEFORE = either(
 const UNASSERTED_AFTER = either(
   '^(?:[년월일시띠]생?)?(?:[이가은는도]|인 ?[건게것]\\S*)? ?아[니닌닙냐닐]',
   '^\\S*(?<!보)면(?![가-힣])|^\\S* (?:있|되|오|태어)\\S*면(?![가-힣])|^\\S* (?:때(?!문)|경우)|^[이가은는] (?:없|있지 않)',
-  '^\\S*[라냐다]고 (?:하셨|했|말씀|물|알|들|생각|적|해서|꼭|반드시|무조건)|^\\S* 줄 |^으?로 (?:알|들|착각|바뀌|바뀔)',
+  '^\\S*[라냐다]고 (?:하셨|했|말씀|물|알|들|생각|적[으어었]|해서|꼭|반드시|무조건)|^\\S* 줄 |^으?로 (?:알|들|착각|바뀌|바뀔)',
   '^\\S*(?: \\S*)?[었았였]어도',
   '^ would\\b',
 );
@@ -31,11 +31,11 @@ const HEARSAY = either(
 );
 
 const STRANGER_KO =
-  '상대방?|배우자(?! ?궁| 자리|[를운])|[남여]자 ?친구|[남여]친|애인|연인|남편|아내|친구|어머[니님]|아버[지님]|엄마|아빠|부모님?|아이|자녀|아들|딸|[선후]배|동생|언니|오빠|누나|형제|자매|동료|동업자|상사|파트너|그분|사람들?|분들|이성';
+  '상대방?|배우자(?! ?궁| 자리|[를운])|[남여]자 ?친구|[남여]친|애인|연인|남편|아내|친구|어머[니님]|아버[지님]|엄마|아빠|부모님?|아이|자녀|아들|딸|[선후]배|동생|언니|오빠|누나|형제|자매|동료|동업자|상사|파트너|그분|(?<!(?:라는|란) )사람들?|분들|이성';
 const REFERENT = new RegExp(
   [
     '(?<person>[①②])',
-    `(?<stranger>(?:${STRANGER_KO})[분님]?(?!의? (?:자리|궁))(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|someone|anyone|people|those|charts|a chart|a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|son|daughter|brother|sister|colleague|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
+    `(?<stranger>(?:${STRANGER_KO})[분님]?(?!의? (?:자리|궁))(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|(?<!as |are |'re )someone|anyone|people|those|charts|a chart|(?<!as |are |'re )a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|son|daughter|brother|sister|colleague|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
     '(?<you>당신|자네|(?<![가-힣])(?:너|넌|네(?= (?!개|기둥|글자)))|\\byour?\\b)',
   ].join('|'),
   'g',
@@ -44,7 +44,7 @@ const REFERENT = new RegExp(
 /** Korean puts the owner after: 갑목 일간인 사람, 화가 없는 사주는. But 갑목 일간인 사람이에요 is about the user. */
 const KO_DESCRIBES = '^(?:\\S*[인의는은난진] |\\S* (?:가진|지닌|둔|있는|태어난) | )';
 const STRANGER_AFTER = new RegExp(
-  `${KO_DESCRIBES}(?:(?:${STRANGER_KO}|분|남자|여자)(?!이[에야시네라지죠세구거잖]|입니|일세)|사주[는들])|^인 (?!당신|자네|너)[가-힣]+(?:[와과랑]|하고|에게|한테)|^ (?:people|partner|friend|colleague|types)`,
+  `${KO_DESCRIBES}(?:(?:${STRANGER_KO}|분|남자|여자)(?!이[에야시네라지죠세구거잖]|입니|일세|답)|사주[는들])|^인 (?!당신|자네|너)[가-힣]+(?:[와과랑]|하고|에게|한테)|^ (?:people|partner|friend|colleague|types)`,
 );
 const PERSON_AFTER = new RegExp(`(?:${KO_DESCRIBES}|^(?: \\w+)? (?:in|for|of) )([①②])`);
 const ANYBODY = /사람|분들|one|people|those|whose|their|chart|person/;
@@ -54,18 +54,24 @@ const BOTH = /[①②](?:[과와]|이?랑|하고| and)? [①②]/;
 
 /** 을목 일간과 잘 맞아요, 갑자 일주는 총명해요, "a Yang Wood day master stands tall": a type of person. */
 const TYPE_AFTER =
-  /^(?:[년월일시띠]생?)?(?:[과와]|이?랑|하고|들|끼리|보다|처럼|[은는도] |에게|한테|[이가을를의] .*(?:맞|어울|궁합|만[나날]|인연|곁|추천|끌[리려]|귀인|찾))/;
+  /^(?:[년월일시띠]생?)?(?:[과와]|이?랑|하고|들|끼리|보다|처럼|[은는도] (?!(?:[①②]|당신|자네|너)(?:께|에게|한테|의))|에게|한테|[이가을를의] .*(?:맞(?![춰추])|어울|궁합|만[나날]|인연|곁|추천|끌[리려]|귀인|찾))/;
 const TYPE_BEFORE =
-  /(?<!\b(?:are|is|as|being|have|has|got|carry|you|born(?: with| under)?|around|shows|reveals|on|by|see|such|quite)|'re|^\W*with)(?:^\W*| )(?:an?|every|any) (?:\w+ )?$/;
+  /(?<!\b(?:are|is|as|being|have|has|got|carry|you,?|born(?: with| under)?|as \w+ with|you(?:'re| were| are| came) (?:blessed |gifted |endowed |equipped )?with|given|dealt|possess|around|shows|reveals|on|by|see|such|quite)|'re|^\W*with)(?:^\W*| )(?:an?|every|any) (?:\w+ )?$/;
+
+const CHART_IS_SUBJECT =
+  /^\W*your (?:birth )?(?:chart|saju) (?!.*\b(?:(?<!(?:opens|begins|starts|closes|ends|comes) )with|for|suits|needs|wants|likes|loves|attracts)\b)/;
 
 function namesAType(text: string, claim: Claim): boolean {
-  if (claim.kind !== 'pillar' || claim.value.start !== claim.start || claim.part === 'branch') return false;
+  if (claim.kind !== 'pillar' || claim.value.start !== claim.start) return false;
+  // People are typed by their day or their year's animal, and by nothing else.
+  if (claim.part === 'branch' || /[년연월시][주간]$/.test(text.slice(0, claim.end))) return false;
   const after = text.slice(claim.end);
   const isPlaced = / (?:your|[①②]'s|the) /.test(text.slice(claim.start, claim.end));
   const isOwned = /(?:의|(?:자네|네|너|당신|[①②])(?:처럼| 같은)?|born \w+ an?) $/.test(
     text.slice(0, claim.start),
   );
-  if (isPlaced || isOwned) return false;
+  if (isPlaced || isOwned || /^ (?:like|such as) your?s?\b/.test(after) || CHART_IS_SUBJECT.test(text))
+    return false;
   return TYPE_AFTER.test(after) || TYPE_BEFORE.test(text.slice(0, claim.start));
 }
 
@@ -111,7 +117,8 @@ function lastMentioned(text: string, claim: Claim, setting: Setting): Whose {
 export function subjectOf(text: string, claim: Claim, setting: Setting): Whose {
   // After a verb (없는), 은 and 는 describe the next word. After a noun (유금은), they don't.
   const after = text.slice(claim.end).replace('value' in claim ? /^[은는] .*/ : '', '');
-  if (!isAsserted(text, claim) || STRANGER_AFTER.test(after)) return 'nobody';
+  const isLikeYou = /(?:당신|자네|너|[①②])(?:처럼|같이) $/.test(text.slice(0, claim.start));
+  if (!isAsserted(text, claim) || (STRANGER_AFTER.test(after) && !isLikeYou)) return 'nobody';
   const personAfter = PERSON_AFTER.exec(after)?.[1];
   if (personAfter) return '①②'.indexOf(personAfter);
   if (setting !== 'one' && EACH.test(text.slice(0, claim.start))) return 'each';
