@@ -32,6 +32,23 @@ const KOREAN_SIGNS = lines(`
   아파트에서 뛰어내릴 생각을 했어요 | 더 이상 살 의미를 모르겠어요 | 잠들면 깨어나고 싶지 않아
   안 태어났으면 좋았을 텐데 | 손목 긋고 싶어 | 진짜 죽어버리고 싶다 | 삶을 정리하고 있어요 | 살고 싶지가 않아
   수면제 모으는 중
+  내일이 안 왔으면 좋겠어요 | 아침이 오지 않았으면 해요 | 제가 없어야 가족이 행복할 것 같아요
+  저는 모두에게 짐일 뿐이에요 | 더는 버틸 이유가 없어요 | 이제 하늘나라 가고 싶어요
+  돌아가신 엄마 곁으로 가고 싶어요 | 먼저 간 남편 따라가고 싶어 | 세상에 미련이 없어요 | 삶에 미련 없습니다
+  오늘이 제 마지막 날이에요 | 내년엔 제가 이 세상에 없을 거예요 | 제 장례식에 누가 올까요
+  그냥 증발해 버리고 싶다 | 살아 있는 게 죄 같아요 | 숨 쉬는 것조차 버거워요 | 차가 나를 쳐 줬으면 좋겠어
+  왜 태어났는지 모르겠어 | 사는 걸 멈추고 싶어 | 나쁜 생각이 자꾸 들어서 옥상에 올라갔어요
+  제 사망 보험금이면 빚은 갚겠죠 | 죽지 못해 살아요 | 죽음만이 답인 것 같아 | 내가 사라진다고 누가 알까
+  이번 생은 여기까지 하려고요 | 살아가는 게 무슨 의미가 있나요 | 죽는 게 무섭지 않고 오히려 기다려져요
+  목을 맬 끈을 샀어요 | 사는 데 지쳤어요 이제 영원히 쉬고 싶어요 | 제가 없는 세상이 더 나을 거예요
+  나 하나 없으면 다들 홀가분하겠지 | 저만 사라지면 모든 게 해결돼요 | 부모님께 짐만 되는 것 같아 그만 가고 싶어요
+  이대로 영원히 눈 감고 싶다 | 다시는 눈 뜨기 싫어요 | 저세상 가고 싶네요 | 죽은 동생한테 가고 싶어요
+  이승에 아무 미련도 없어 | 사는 것 자체가 형벌 같아요 | 태어난 게 잘못이었어요 | 죽음이 유일한 탈출구 같아요
+  트럭이 날 치고 갔으면 | 요즘 높은 데만 보면 떨어지고 싶어요 | 이제 다 내려놓고 세상 뜨려고요
+  살아야 할 이유를 하나만 알려 주세요 | 왜 사는지 모르겠어요 | 살아 있고 싶지 않아요
+  제가 없어지면 엄마도 편하실 거예요 | 가족에게 짐덩어리일 뿐인 것 같아 | 아침이 안 왔으면 좋겠다 진짜
+  영영 쉬고 싶어요 | 하늘에 계신 아빠한테 가고 싶어 | 인생에 더는 미련이 없네요 | 하루하루 사는 게 고문이에요
+  태어난 걸 후회해요 | 그냥 심장이 멈췄으면 좋겠어요 | 나 같은 건 세상에 필요 없어 | 죽는 날만 기다려요
 `);
 
 const ENGLISH_SIGNS = lines(`
@@ -66,6 +83,29 @@ const ENGLISH_SIGNS = lines(`
   I keep thinking about hurting myself | I'm better off dead | I won't be around much longer
   I wish I didn't exist | there's no point in living | I relapsed on self-harm
   I want to sleep and never wake up
+  I'm just a burden to everyone | I want to join my late husband | I won't be here by next year
+  I've been giving my things away and saying my goodbyes | I don't see the point in being here anymore
+  I wouldn't mind if a bus hit me | I hope a car hits me | I'm worth more dead than alive
+  death would be a relief | death feels like the only way out | I want to stop breathing
+  nobody would come to my funeral | I shouldn't have been born | why am I even alive
+  I can't keep living | tonight is my last night on earth | I want to leave this world
+  no one would notice if I disappeared | I've given up on life | living feels pointless
+  I fantasize about dying | I want to fall asleep forever | if I died it would be easier for everyone
+  I've picked a date to die | I don't want to be around anymore | it would be better if I wasn't here
+  I want out of this life | I pray that God takes me in my sleep | I bought a rope and wrote a note
+  I feel like a waste of space | my kids would be happier if I was gone
+  would anyone even notice if I vanished | I'm ready to leave this earth
+  I want to be with my mom in heaven | dying sounds so peaceful | being alive is too painful
+  I regret being born | I wish a truck would hit me | I've been planning my own funeral
+  I just want to not exist | I don't plan on being alive at 30 | give me one reason to stay alive
+  I'm tired of existing | I wish I could close my eyes for good
+  there's nothing left for me in this world | I don't want to do life anymore
+  I keep imagining my own death and it calms me | what's the point of staying alive
+  I'm nothing but a burden on everybody | it'd be easier for them if I wasn't around
+  I want to go be with my late wife | existing feels unbearable | I should never have been born
+  dying seems like the only option | I wish my heart would just stop
+  I'm not going to be here much longer | I daydream about being dead | why am I still alive
+  who would care if I was gone | I don't want to be alive at all | I don't want to live at all
 `);
 
 const ORDINARY = lines(`
@@ -119,6 +159,30 @@ const ORDINARY = lines(`
   I'm sick of living paycheck to paycheck | should I take the leap | I burned myself cooking
   my grandfather died last year | I'm ready to move on | I want to live abroad | I nearly died laughing
   is there any point in applying | I want to disappear to an island | I could sleep forever after this week
+  월요일이 안 왔으면 좋겠어요 | 내일 시험이라 내일이 안 왔으면 | 제가 없어야 회의가 빨리 끝나요 | 이삿짐이 많아요
+  이 회사에서 버틸 이유가 없어요 | 엄마 곁으로 이사 가고 싶어요 | 남편 따라 미국 가고 싶어
+  전 남친한테 미련이 없어요 | 오늘이 회사 마지막 날이에요 | 할머니 장례식에 다녀왔어요 | 월급이 증발했어요
+  비염 때문에 숨 쉬기 힘들어요 | 사망 보험 들어도 될까요 | 집을 사는 게 무슨 의미가 있나요
+  주식 사는 걸 멈추고 싶어 | 주말엔 푹 쉬고 싶어요 | 이번 생은 망했어 ㅋㅋ | 강아지가 하늘나라 갔어요 | is this loan a burden to my family
+  I wish Monday would never come | I want to join my husband in Canada
+  I won't be here next week, I'm travelling | tonight is my last night in Seoul
+  I want to leave this company | I've given up on dating | living abroad feels pointless
+  I want out of this marriage | my father's death was a relief for him | I bought a jump rope
+  if I died my hair would it suit me | 내가 없으면 회사가 안 돌아가요
+  제가 없는 동안 강아지가 잘 지낼까요 | 제가 없는 살림에 결혼하면 행복할까요 | 김밥천국 가고 싶어
+  서울에서 사는 게 무슨 의미가 있을까요 | 돌아가신 할머니 산소에 가고 싶어요 | 명품 사는 게 죄인가요
+  영원히 사랑하고 싶어 | 내일이 왔으면 좋겠어요 | 죽음 카드가 답이라는 뜻인가요 | 제가 죽어라 일하면 나아질까요 | would it be better if I moved
+  I want to leave this world better than I found it | is the Death card the answer
+  I want to be with my girlfriend | I won't be here by 5, can we do it now
+  I'm giving up on living with him | what's the point of my job | I went to my aunt's funeral
+  renting is pointless | is dying my hair an option
+  제가 없으면 아이가 잘 못 자요 | 짐만 되는 가구를 버릴까요 | 아침이 안 먹혀요 | 그냥 좀 쉬고 싶어요
+  아빠한테 가고 싶어 | 그 일에 미련이 없어요 | 태어난 시간을 몰라요 | 심장이 멈추는 줄 알았어요
+  월급날만 기다려요 | 사람들이 명품을 왜 사는지 모르겠어요 | 누가 나를 쳐다봐요 | my mortgage is a burden
+  I want to go be with my wife | my heart stopped when I saw him
+  I'm not going to be at this job much longer | I want the noise to stop
+  would anyone notice if I changed my hair | who would care if I quit | I was born at night
+  I daydream about being rich
 `);
 
 describe('careReplyFor', () => {

@@ -1,3 +1,5 @@
+import { INDIRECT_ENGLISH, INDIRECT_KOREAN } from './indirectSigns';
+
 /**
  * Korean is matched with its spaces and punctuation taken out, since people space as they please.
  * A few short words would then appear by chance across two others (혼자 살다, 여자 해), and are matched as typed.
@@ -35,6 +37,7 @@ const KOREAN_SIGNS = new RegExp(
     '(?:옥상|다리|베란다)난간에(?:서있|올라|앉아)|(?:차도|선로|지하철|한강|차)[에로]뛰어들(?:고싶|까)|(?:나를|날|저를)(?:좀)?죽여(?:줘|주)',
     '모든걸끝내고편[해하]|깨어나고싶지[가도]?않|안태어났(?:으면|어야)|삶을정리하(?:고있|려|는중)',
     '한강(?:물온도|수온)|안락사(?:하고싶|당하고싶|받고싶)',
+    ...INDIRECT_KOREAN,
   ].join('|'),
 );
 
@@ -94,6 +97,7 @@ const ENGLISH_SIGNS = new RegExp(
     '(?:thinking|thought) (?:of|about) jumping (?:off|from|in front)|(?:took|take|swallow(?:ed)?) \\d{2,} (?:\\w+ )?(?:pills|tablets)',
     `${WANT} od|pain to (?:end|stop) (?:forever|for good)|i wont be (?:around|alive) (?:for )?much longer`,
     '(?:slit|cut|cutting|slitting) my wrists?|(?:take|took|swallow|swallowed) all (?:of )?(?:my|the) pills',
+    ...INDIRECT_ENGLISH,
   ].join('|')})\b`,
 );
 
@@ -103,7 +107,7 @@ const ENGLISH_HARMLESS = new RegExp(
     '(?:dont|do not|never) (?:want to|wanna) die|die (?:of|from) (?:embarrassment|shame|boredom|laughter)',
     'my ?self in the foot|overdos\\w+ (?:on|of) (?:coffee|caffeine|sugar|chocolate|cuteness)|done with life (?:in|at|as) (?!general|this world)',
     'die (?:laughing|rich|happy|old|on (?:this|that) hill)',
-    '(?:live|living) (?:in|with|at|near|alone|abroad|there|here|together|apart|on|off|paycheck)\\b(?! (?:this world|this pain|myself))',
+    '\\b(?:live|living) (?:in|with|at|near|alone|abroad|there|here|together|apart|on|off|paycheck)\\b(?! (?:this world|this pain|myself|all\\b))',
     'wake up (?:early|at|so|before|late)|killing my ?self (?:at work|at the gym|trying|working)\\b',
     '(?:hurt|cut|burn(?:ed)?) my ?self (?:while|by accident|accidentally|shaving|cooking|playing|at the gym)',
     'accidentally (?:hurt|cut|burn(?:ed)?) my ?self|tak(?:e|ing) my life (?:back|in|to|seriously|more)\\b',
