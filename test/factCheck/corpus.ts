@@ -18,8 +18,9 @@ export function judge(file: string) {
   const results = sections.flatMap((section) => {
     const [heading, ...sentences] = section.trim().split('\n');
     const [consultation, label] = heading.split(' ');
+    const [korean, english] = ['ko', 'en'].map(CONSULTATIONS[consultation]);
     return sentences.map((sentence) => {
-      const { draft } = prepareReply(CONSULTATIONS[consultation](/[a-z]/.test(sentence) ? 'en' : 'ko'));
+      const { draft } = prepareReply(/[a-z]/.test(sentence) ? english : korean);
       draft.push(sentence);
       return { sentence, isTrue: label === 'true', touched: draft.finish().text !== sentence };
     });

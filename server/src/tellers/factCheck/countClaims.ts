@@ -21,8 +21,8 @@ const ANY_ELEMENT = new RegExp(`${KO_ONE}|${EN_ONE}|오행|다섯|무[목화토�
 /** Without one of these, 물, 수, 화 and "water" are everyday words. */
 const ABOUT_A_CHART = either(
   '여[덟섯] 자|사주|원국|명식|팔자|오행|기운|글자|[木火土金水]|[①②](?:에[게겐]|께|한[테텐]|[은는]| ha)|(?:자네|너|당신)(?:에[게겐]|께|한[테텐])',
-  '^\\W*[화수](?:[이가은는도] (?:전혀|아예|하나)|\\(|\\W+\\d개)|개수|(?<![가-힣])[목화토금수][이가은는을를도만:]? (?:\\S+ )?(?:\\S+ ?개|\\S 자[나뿐])|(?<![가-힣])[목토금](?:[이가은는도]? |\\(\\d\\))',
-  '(?<![가-힣])[화수불흙쇠물][이가은는도] (?:\\S+ )?(?:\\S+ ?개|[둘셋넷])(?:[뿐밖나이예야라]|입니)',
+  '^\\W*[화수](?:[이가은는도] (?:전혀|아예|하나)|\\(|\\W+\\d개)|개수|(?<![가-힣])[목화토금수][이가은는을를도만:]? (?:\\S+ )?(?:\\S+ ?개|\\S 자[나뿐])|(?<![가-힣])[목토금](?:[이가은는을를도만]? |\\(\\d\\))',
+  '(?<![가-힣])[화수불흙쇠물][이가은는도]? (?:\\S+ )?(?:\\S+ ?개(?!월)|[둘셋넷](?:[뿐밖나이예야라]|입니))',
   "\\b(?:wood|earth|metal)|chart|pillars|element|saju|character|count|you(?:'ve| also| only| do not| don't)? (?:have|got|hold|carry|lack)|you(?:'re| are) missing|with (?:only|just)",
   `(?:\\b(?:[1-8]|two|three|four|five)) ${EN_ONE}|${EN_ONE}(?::| \\|)? \\(?\\d|${EN_ONE} (?:appears|shows up|is \\w* ?(?:absent|missing))`,
 );

@@ -6,7 +6,7 @@ import { isPlainStatement, KO_HAS, KO_IS, suits } from './nearby';
 import { type Place, positionNamed } from './places';
 
 const BORN_KO =
-  /^[년월일시띠年月日時]\)?(?: 해|,? \S+[월일시])*(?:에|로|생으로)? (?:태어(?!날|나는)|세상에 (?:나[오온왔]|[오온왔])|출생|나셨|났)/;
+  /^[년월일시띠年月日時]\)?(?: 해| \S+띠|,? \S+[월일시])*(?:에|로|생으로)? (?:태어(?!날|나는)|세상에 (?:나[오온왔]|[오온왔])|출생|나셨|났)/;
 const TOLD_OF_BIRTH_KO =
   /^(?:[년월일시]생|띠)(?:(?:인|이?신)? (?:당신|자네|너|[①②])|이?(?:[시세십]|로?[군구]|잖|라서? |니까?,? )|답게|으?로,? )/;
 const IS_OF_BIRTH_KO = /^(?:[년월일시]생|띠)(?=[이예입야네라인일시]|, [①②]|,? \S+[월일시])/;
@@ -24,7 +24,7 @@ const SELF_KO =
 const ANOTHER_SUBJECT_KO = /(?:[간지주운자것]|오행)[은는이가] |[건게] |(?<![하되같닮르])[은는이가] $/;
 const SELF_EN =
   /(?:\byou(?:,[^,]+,)? (?:are|embody|\w+ as)|you're|[①②] is|^\W*being)(?:,[^,]+,)? (?:(?:what \w+ (?:would )?calls?|an?|the|pure|true|classic|all|[a-z]+ly) )*$/;
-const AS_A_EN = /^\W*(?:[①②], )?(?:(?:born )?as|being) (?:an? )?$/;
+const AS_A_EN = /^\W*(?:[①②], )?(?:(?:born )?as|being|like (?:all|most|many|other)) (?:an? )?$/;
 const OWN_ONE = /(?:(?:[①②]|당신|자네|너)(?:[은는]|의 경우에?는?)|(?:yours|[①②]'s) is(?: the| an?)?) $/;
 const NATURE_EN = /^ (?:nature|self|core|soul|heart|spirit|personality|temperament|essence|identity)\b/;
 const OWNER = /(?:\byour|[①②]'s|(?:[①②]|당신|자네|너)의) $/;
@@ -33,11 +33,11 @@ const NOT_ON_SHOW =
   /지장간|숨|속[에의]|없|[용희]신|대운|hid|inside|within|buried|missing|helpful|useful|luck|cycle|decade/;
 const BOTH_DAY_MASTERS = /일간[은이] (?:각각 )?(?:\S+[과와,] )?$|day masters(?: are|[,:]) (?:[a-z ]+ and )?$/;
 const BORN_AS_KO =
-  /^(?:의? 기운)?(?:[을를] (?:타고[나난났]|(?:가지|갖|품|안|지니|받)고 태어)|으?로 태어|[이가] (?:바로 )?(?:당신|자네|너|[①②])(?: 자신| 본인)?(?:[을를] (?:뜻|나타|상징|의미|대표|가리)|이[에야라]|입니|[야예]|일세)|(?:인|이?신|답게|의 \S+[을를] (?:지닌|가진|타고난|품은)) (?:당신|자네|너|넌|[①②])| [①②])/;
+  /^(?:의? 기운)?(?:[을를] (?:타고[나난났]|(?:가지|갖|품|안|지니|받)고 태어)|으?로 (?:태어|타고|난 |났|나[신셨])|[이가] (?:바로 )?(?:당신|자네|너|[①②])(?: 자신| 본인)?(?:[을를] (?:뜻|나타|상징|의미|대표|가리)|이[에야라]|입니|[야예]|일세)|(?:인|이?신|답게|의 \S+[을를] (?:지닌|가진|타고난|품은)) (?:당신|자네|너|넌|[①②])| [①②])/;
 const SEAT_OF_SELF =
   /일간(?:의| 바로)? (?:아래|밑)에?는? $|(?:beneath|under|below) your day[ -]?master,? \w+ (?:the |an? )?$|day[ -]?master (?:sits|rests|stands|is seated) (?:on|upon|atop) (?:the |an? )?$/;
 const SAT_ON_KO = /^(?: 위에|[을를] 깔고) 앉은 (?:일간|[①②]|\S[목화토금수](?:이에|예|입|이야|야|일세))/;
-const ALL_PILLARS = /사주|원국|명식|팔자|기둥|pillars|chart/;
+const ALL_PILLARS = /사주|원국|명식|팔자|기둥|pillars|chart|saju/;
 /** 사주는 경오년, 신사월, 경진일: a chart read out as a date. */
 const CHART_AS_DATE =
   /(?:사주|원국|명식|팔자)(?:[은는]|:) \S+년\S* \S+월\S* \S+일\S*(?: \S+시)?|.?\S+년,? \S+월,? \S+일(?:,? \S+시)?생/;
@@ -93,7 +93,7 @@ function selfClaim(text: string, value: Mention): Claim[] {
       /^(?: person| type| soul| chart| native| woman| man| at heart| at your core| by nature| (?:and|while) [①②]| through| ?[,.!:;—–]|$)/.test(
         after,
       )) ||
-    (AS_A_EN.test(before) && /^(?: [a-z]+)?(?: born [^,]+)?, you/.test(after)) ||
+    (AS_A_EN.test(before) && /^(?: [a-z]+){0,2}(?: born [^,]+)?, you/.test(after)) ||
     (OWNER.test(before) && NATURE_EN.test(after)) ||
     (BOTH_DAY_MASTERS.test(before) && /각각|masters/.test(before)) ||
     isSaidOfSelf(text, value) ||
@@ -158,7 +158,7 @@ function allPillarsClaim(text: string, mentions: Mention[]): Claim[] {
     return [];
   const inARow = values
     .slice(1)
-    .every(({ start }, index) => /^[ ,·/]*(?:and |그리고 )?$/.test(text.slice(values[index].end, start)));
+    .every(({ start }, index) => /^[ ,·/|–—-]*(?:and |그리고 )?$/.test(text.slice(values[index].end, start)));
   return inARow
     ? [{ kind: 'allPillars', start: values[0].start, end: values[values.length - 1].end, values }]
     : [];

@@ -12,13 +12,13 @@ const KO_LAST_DESCRIBING_WORD =
 const KO_ROLE = '(?:(?:[정편][재관인]|비견|겁재|식신|상관|도화|역마|화개) )?';
 export const KO_FILLER = `(?:${KO_ADVERB})*(?:(?:${KO_DESCRIBING_WORD}){0,5}${KO_LAST_DESCRIBING_WORD})?${KO_ROLE}`;
 const KO_SITS =
-  '(?:\\S+[게히] |떡하니 |딱 )?(?:있|자리|놓|앉|깔|[떠뜬]|[두둔]|위치|들어와? ?[있앉]|박|버티|차지)';
+  '(?:\\S+[게히] |떡하니 |딱 )?(?:있|자리|놓|앉|깔|[떠뜬]|[두둔]|위치|들어와? ?[있앉]|박|버티|차지|세[운우웠]|올라)';
 
 /** After a value, what makes it the predicate. */
 export const KO_COPULA = new RegExp(
   `^(?:의? 기운)?(?!이?라는 (?![건것거걸점뜻말게]|글자|사실|[얘이]야?기))(?:${[
     '이(?![랑나든])[가-힣]|일세|[입예야네지죠라랍란래거잖구군다고며요였여니시더겠]',
-    '인(?:데| (?:만큼|[셈거것걸점게건덕탓듯터①②]|이상|까닭|데다|사주|당신|자네|너))',
+    '인(?:데| (?:만큼|[셈거것걸점게건덕탓듯터①②]|이상|까닭|데다|분|사람|사주|당신|자네|너))',
     // 경금으로, is "being 경금". 정화로 단련돼요 is "by means of 정화".
     '으?로(?!부터|[도는]| (?:\\S+ )?(?:인해|[단제]련|다듬|달[구궈]|[녹씻풀빛흘향변]|식[히혀]|보완|채[우워]|설기|균형|중화|완성|기울|흐[르름]|바뀌))',
     '에 해당|에 속|[과와] \\S+(?:로 이루|의 조합|[이가] 만난)',
@@ -28,7 +28,7 @@ export const KO_COPULA = new RegExp(
 
 const EN_ASIDE = `(?:,[^,]{1,60},|,| ?[—–][^—–]{1,60}[—–]| (?:that|which|you|you're|[a-z]+ing) [a-z ]{1,36}?| (?:in|of) (?:your|this) chart| here| (?:right )?now| at (?:present|the moment))?`;
 const EN_IS =
-  '(?: is| was| has (?:always |long )?been| being| reads(?: as)?| remains| (?:happens|turns out|works out) to be| comes out as| is (?:known as|called|represented by)| belongs to| (?:falls|comes) under)';
+  '(?: is| was| has (?:always |long )?been| being| reads(?: as)?| remains| (?:happens|turns out|works out) to be| (?:works|comes) out to| comes out as| is (?:known as|called|represented by)| belongs to| (?:falls|comes) under)';
 const EN_HOLDS = ' (?:holds|carries|shows|is (?:ruled|occupied|marked) by|falls (?:on|in|under))';
 const EN_IS_MADE_OF = ' (?:is (?:made up|composed) of|consists of|combines|pairs|(?:sits|rests) on)';
 const EN_NOT_ADJECTIVES =
@@ -76,7 +76,7 @@ const PLACE_THEN_VALUE: Link[] = [
   },
   {
     gap: gap(
-      `(?:'s element| element)?${EN_ASIDE}${EN_IS}:? (?:none other than |(?:of )?the element (?:of )?)?${EN_ADJECTIVES}`,
+      `(?:'s element| element)?${EN_ASIDE}${EN_IS}:? (?:none other than |(?:of )?the element (?:of )?|of the )?${EN_ADJECTIVES}`,
     ),
     notAfter: EN_OBJECT,
   },

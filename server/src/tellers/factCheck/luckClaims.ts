@@ -2,38 +2,41 @@ import { type Claim, clauseAfter, clauseBefore, either, type Span } from './clai
 import { isEveryday, type Mention } from './mentions';
 
 const NOW =
-  /지금|현재|(?<![가-힣])현 |요즘|요새|바야흐로|이제|어느덧|이번|올해|current|present|ongoing|active|\bnow\b|\bthis\b|these days|you(?:'re| are|'ve| have| remain| stand| sit| find| live| walk| move| stay) (?:\w+ ){0,3}?(?:in|into|inside|within|amid|through|begun|entered|walking|running|riding|living|under)\b/;
+  /지금|현재|(?<![가-힣])현 |요즘|요새|바야흐로|이제|어느덧|이번|올해|current|present|ongoing|active|\bnow\b|\bthis\b|these (?:days|years)|at the moment|you(?:'re| are|'ve| have| remain| stand| sit| find| live| walk| move| stay) (?:\w+ ){0,3}?(?:in|into|inside|within|amid|through|begun|entered|walking|running|riding|living|under)\b/;
 const OPENS_WITH_NOW =
   /^\W*(?:(?:right |for |just |as of )?now|currently|at present|at the moment|these days|today|지금|현재),[^,]*$/;
 const LIVING_THROUGH = /(?:[고어러와서여해] (?:있는|계신|계시는)| 중인) $/;
 const STILL_ON =
   /^[을를에이의]? ?(?:진행 ?[중되]|이어지고|머[물무]|한복판|통과하|겪고|지나[고는가]|걷고|보내|살고|타고|속에|안에|중|한가운데|들어(?:와 [있계]|서[ 신셨]|[선섰왔])|접어[들드][었셨]|진입[했하]|와 있|흐르고|있|계|지금|현재)|^ (?:right now|now|at present|at the moment|(?:that )?you(?:'re| are) )/;
 const ENDS_WITH_NOW = either(
-  '^\\S* (?:\\S*[^ 이가] ){0,2}(?:(?<=[는은인선한신] )(?:지금|현재|요즘)(?! (?!진행|흐르|이어))|(?:지금|현재) (?:진행|흐르|이어)|한창|\\S+[는인] 중|\\S*[물러와어래] 있|\\S*[나걷내너지]고 [있계])',
+  '^\\S* (?:\\S*[^ 이가] ){0,2}(?:(?<=[는은인선한신온든] )(?:지금|현재|요즘)(?! (?!진행|흐르|이어))|(?:지금|현재) (?:진행|흐르|이어)|한창|\\S+[는인] 중|\\S*[물러와어래] 있|\\S*[나걷내너지]고 [있계])',
   '^ (?:that |which )?(?:is|has) .*\\b(?:(?<!from |than )now|currently|under ?way|in (?:effect|progress|force|full swing))\\b',
 );
 /** "Your luck cycle is 丁丑" names no time, and so means this one. */
 const THE_CYCLE = /^(?:\s*(?:①의?|당신의|자네의?|네))?\s*대운은 \S+$|^\W*your (?:\S+ ){1,3}is [^,]+$/;
+const CALLED_CURRENT = /(?:현재의|지금의|your (?:current|present)) $/;
+const GOES_ON =
+  /\bstill (?:in|under)\b|^ since |^ has been \w+ing|^(?:,| ?[—–(]) ?(?:your|the) (?:current|present)/;
 const ANOTHER_TIME = either(
   '다음|지난|이전|직전|앞선|첫|다가|앞두|앞으로|앞에|지나(?![고는가])|끝[나났난]|마치|벗어|[을를] (?:미리 )?준비|운보다|바라보|[내나]면 |기다|향[해하]|넘어|바[뀌뀝뀐]|오[면기]|올 |(?<!접어들|시작되)[였었]',
   '\\b(?:next|previous|last|earlier|first|coming|upcoming|was|will|toward|approaching|nearing|preparing|left|leaving|before|after|behind|ahead|begins|starts|away)\\b',
 );
 
-/** A cycle that is not called the current one need only be one of the chart's. */
-export function luckClaims(text: string, { start, end }: Span, value: Mention): Claim[] {
-  if (isEveryday(value)) return [];
-  const after = clauseAfter(text, end);
-  const upToEnd = clauseBefore(text, start) + text.slice(start, end);
+function isCurrent(text: string, { start, end }: Span): boolean {
   const before = text.slice(0, start);
+  if (CALLED_CURRENT.test(before)) return true;
+  const upToEnd = clauseBefore(text, start) + text.slice(start, end);
+  const after = clauseAfter(text, end);
   const saysNow =
     NOW.test(upToEnd) ||
-    /\bstill (?:in|under)\b|^ since |^(?:,| ?[—–(]) ?(?:your|the) (?:current|present)/.test(
-      text.slice(end),
-    ) ||
     THE_CYCLE.test(text) ||
-    ENDS_WITH_NOW.test(after) ||
-    STILL_ON.test(after) ||
-    OPENS_WITH_NOW.test(before) ||
-    LIVING_THROUGH.test(before);
-  return [{ kind: 'luck', start, end, value, isCurrent: saysNow && !ANOTHER_TIME.test(upToEnd + after) }];
+    GOES_ON.test(text.slice(end)) ||
+    [ENDS_WITH_NOW, STILL_ON].some((pattern) => pattern.test(after)) ||
+    [OPENS_WITH_NOW, LIVING_THROUGH].some((pattern) => pattern.test(before));
+  return saysNow && !ANOTHER_TIME.test(upToEnd + after);
+}
+
+/** A cycle that is not called the current one need only be one of the chart's. */
+export function luckClaims(text: string, span: Span, value: Mention): Claim[] {
+  return isEveryday(value) ? [] : [{ kind: 'luck', ...span, value, isCurrent: isCurrent(text, span) }];
 }

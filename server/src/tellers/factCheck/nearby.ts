@@ -23,7 +23,7 @@ const PASSING_TIME = either(
 
 /** "일간을 보면" and "오행으로 치면" only set the scene, and 창고 is a noun, so none of them ends a clause. */
 const SCENE =
-  /(?<![가-힣](?=하))(?:보시?|빗대|비유하|표현하|옮기|읽으|치|말하|드리|하|따지|풀)(?:자?면요?|니까?)(?![가-힣])|자면|에서|로서|가운데|[인언]고(?= 하)|고(?= [보봐볼])|[창최]고|[문질순정]서|[내측표]면|면(?=,? (?:바로 )?\S+$)/g;
+  /(?<![가-힣](?=하))(?:보시?|빗대|비유하|표현하|옮기|읽으|치|말하|드리|하|따지|풀)(?:자?면요?|니까?)(?![가-힣])|자면|에서|로서|가운데|[인언]고(?= 하)|고(?= [보봐볼])|[창최]고|[문질순정]서|[내측표]면|면(?=,? (?:바로 )?(?:\S+$|\S+[이가] (?:보[여이입]|나[오와옵]|있|자리)))/g;
 const NEW_CLAUSE =
   /;|,? (?:but|while|whereas|so|because|though|when|yet) |, and |(?<=[가-힣](?:고|며|지만|데|서|니까?|면|므로)),? (?!있|계|하[셨시]|앉|태어)/g;
 
@@ -56,21 +56,21 @@ export function suits({ part, position }: Place, value: Mention): boolean {
 const ANOTHER_SUBJECT = either(
   '^(?:에게|한테|[과와]|이?[랑란]|하고|보다| 입장| and (?:the )?$|의? (?:반대|맞은|뒤|끝|다음|이후))',
   '^(?:[이가을를의]|을? 기준으로) (?!이루|구성|차지|맡|보[면니]|(?:두 )?(?:글자|이름|간지|오행|기운|경우|정체)).*(?:(?<![①②]|당신|자네|너|[하되같닮])[은는]|[건게]|[이가]) $',
-  '\\b(?:would|could|might)\\b|\\b(?:that|which|who) (?!is)[a-z]+s $|\\bis [a-z]+ing (?:the )?$|^, (?!it|which|that|yours)[a-z]+ is $| has (?:an?|one) ',
+  '\\b(?:would|could|might)\\b|\\b(?:that|which|who) (?!is)[a-z]+s $|\\b(?:is|at|of) [a-z]+ing (?:the )?$|^, (?!it|which|that|yours)[a-z]+ is $| has (?:an?|one) ',
 );
 const PLACE_IS_OBJECT = either(
   "\\b(?:what|that|which|when(?! we| i ))(?: (?!\\w+ (?:in|as) |is )[a-z]+){0,3} (?:your|the|this|[①②]'s) $",
   "(?:\\bthe (?!element|name|sign|animal|character|heart|seat)[a-z]+ (?:for|of|to)|\\bto [a-z]+) (?:your|[①②]'s) $",
 );
 const VALUE_IS_BESIDE = either(
-  '^(?:에게|한테|이?랑|하고|보다|처럼|부터 \\S+까지|까지|, [가-힣][목화토금수]|[과와]는|[과와] (?!\\S+(?:로|의 조합))|[을를] (?:보면|볼 때))',
+  '^(?:에게|한테|이?랑|하고|보다|처럼|부터 \\S+까지|까지|, [가-힣][목화토금수]|[과와]는|[과와] (?!\\S+(?:로|의 조합))|[을를] (?:보면|볼 때|\\S+[어워아려][하해합한]))',
   '^ [대세]운|^ is (?:the|an?|your) (?:\\w+ )?(?:year|month|day)\\b(?![ -](?:pillar|master|stem|branch))',
 );
 const EN_BESIDE =
   /\b(?:(?<!(?:opens|closes|ends|begins|starts|comes|filled|stamped|crowned|topped|born)(?: \w+){0,2} )with|from|against|opposite|(?<!-)like|than|toward|into|(?<!(?:corresponds|belongs|home|out|translates|turn|turning|on|come) )to) (?:(?:your|the|an?|[①②]'s) )?$/;
 
 export const KO_IS =
-  /^(?:이[에야고며지네다시세구군잖거랍렷]|이?로[세구군다]|에 (?:해당|속)(?:[해합한]|하[네지죠]|하는 (?:분|사람))|이?라(?!는)|일세|입니|[예야네지죠고랍세시더겠여])/;
+  /^(?:이[에야고며지네다시세구군잖거랍렷]|이?로[세구군다]|으?로(?:,| (?:나[오와옵]|되어|확인|잡[히혀힙]))|에 (?:해당|속)(?:[해합한]|하[네지죠]|하는 (?:분|사람))|이?라(?!는)|일세|입니|[예야네지죠고랍세시더겠여])/;
 export const KO_HAS =
   /^(?:의? (?:기운|성질|성정|에너지))?(?:[을를] (?:\S+ )?(?:품(?:고(?! 싶)|[은었]|으셨)|타고|지[니닌녔]|가[지진졌]|갖|받고 (?:났|태어)|[띠띤])| 그 자체)/;
 const EN_EQUATES =

@@ -25,7 +25,7 @@ const HOUR_IS_UNKNOWN =
   /모르|몰라|모른|없|알[면게려았]|안다면|빠|빼|제외|비[어워었]|미상|않|못|unknown|without|\bno\b|\bnot\b|n't|cannot|\bif\b|missing|would|could|absent|blank|empty|leave|left|aside|lack|\bonce\b|birth time|mystery/;
 /** Korean leaves out "your", so all but a definition of 시주 is about the user's. */
 const HOUR_IS_READ =
-  /^(?:[을를] (?:살펴)?보[면니]|에서?는?도? |[의와과] |[이가은는도] (?!.*(?:뜻|의미|상징|나타내|나타냅|가리|자리[예입야일]|기둥|태어난 시)))/;
+  /^(?:(?:[을를만로]|까지|부터) (?:살펴|들여다)?보[면니]|에서?는?도? |[의와과] |[이가은는도] (?!.*(?:뜻|의미|상징|나타내|나타냅|가리|자리[예입야일]|기둥|태어난 시)))/;
 
 function isOfPassingTime(text: string, place: Place, position: Position, from: number): boolean {
   const before = text.slice(0, place.start);

@@ -21,7 +21,7 @@ const IN_KOREAN = [
   '[年月日時][柱干支]|日主|大運',
 ];
 const IN_ENGLISH = [
-  `(?:heavenly |earthly )?(?:stem|branch) (?:of|in) (?:your|the|[①②]'s) (?:birth )?${UNIT}(?: pillar)?\\b`,
+  `(?:heavenly |earthly )?(?:stem|branch|(?:top|upper|bottom|lower) (?:character|half)) (?:of|in) (?:your|the|[①②]'s) (?:birth )?${UNIT}(?: pillar)?\\b`,
   `\\b${UNIT}(?: pillar(?:'s)?)?[ -](?:heavenly |earthly )?(?:stem|branch)\\b`,
   `\\b${UNIT}[ -](?:pillar|position|column|slot|palace|animal|sign)\\b|animal of (?:your|[①②]'s) (?:birth )?${UNIT}|pillar (?:of|for) (?:your|the) (?:birth ${UNIT}|${UNIT} (?:of (?:your )?birth|you were born))`,
   // A line of a list or a table: "Day: 甲子".
@@ -46,8 +46,10 @@ export function positionNamed(words: string): Place['position'] {
 }
 
 function partNamed(words: string): Part {
-  if (/[간干主원]$|윗글자|stem|gan$|master|element/.test(words)) return 'stem';
-  return /(?<!간)[지支령]$|아랫글자|배우자|branch|ji$|spouse|zodiac|animal/.test(words) ? 'branch' : null;
+  if (/[간干主원]$|윗글자|stem|top|upper|gan$|master|element/.test(words)) return 'stem';
+  return /(?<!간)[지支령]$|아랫글자|배우자|branch|bottom|lower|ji$|spouse|zodiac|animal/.test(words)
+    ? 'branch'
+    : null;
 }
 
 /** A gloss belongs to the place that it explains: 일간(日干), "day master (your core self)". */

@@ -22,12 +22,12 @@ const UNASSERTED_AFTER = either(
   '^\\S*(?<!보)면(?![가-힣])|^\\S* (?:있|되|오|태어)\\S*면(?![가-힣])|^\\S* (?:때(?!문)|경우)|^[이가은는] (?:없|있지 않)',
   '^\\S*[라냐다]고 (?:하셨|했|말씀|물|알|들|생각|적[으어었]|해서|꼭|반드시|무조건)|^\\S* 줄 |^으?로 (?:알|들|착각|바뀌|바뀔)',
   '^\\S*(?: \\S*)?[었았였]어도',
-  '^ would\\b',
+  '^ would\\b(?! (?:rather|like|love|prefer|welcome|enjoy|hate|benefit|do|never|thrive))',
 );
 /** Another calculator's or another convention's chart, or the user's own belief. */
 const HEARSAY = either(
   '다른 (?:만세력|앱|곳|사이트|방식|계산)|야자시|태양시|보정',
-  '\\b(?:other|another|some) (?:apps?|calculators?|schools?|sites?|readers?)|\\byou (?:said|thought|mentioned|were told|heard)|solar time',
+  '\\b(?:other|another|some) (?:apps?|calculators?|schools?|sites?|readers?)|\\byou (?:said(?! it\\b)|thought|mentioned|were told|heard)|solar time',
 );
 
 const STRANGER_KO =
@@ -35,7 +35,7 @@ const STRANGER_KO =
 const REFERENT = new RegExp(
   [
     '(?<person>[①②])',
-    `(?<stranger>(?:${STRANGER_KO})[분님]?(?!의? (?:자리|궁))(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|(?<!as |are |'re )someone|anyone|people|those|charts|a chart|(?<!as |are |'re )a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|son|daughter|brother|sister|colleague|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
+    `(?<stranger>(?:${STRANGER_KO})[분님]?(?!의? (?:자리|궁))(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|(?<!as |are |'re )someone|anyone|people|those|charts|a chart|(?<!as |are |'re )a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|son|daughter|brother|sister|colleague|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?<!as |are |'re )(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
     '(?<you>당신|자네|(?<![가-힣])(?:너|넌|네(?= (?!개|기둥|글자)))|\\byour?\\b)',
   ].join('|'),
   'g',
@@ -50,28 +50,33 @@ const PERSON_AFTER = new RegExp(`(?:${KO_DESCRIBES}|^(?: \\w+)? (?:in|for|of) )(
 const ANYBODY = /사람|분들|one|people|those|whose|their|chart|person/;
 const EACH =
   /(?:(?:두 (?:분|사람)은?|둘) (?:다|모두)|(?:you both|both of you|you are both|you're both)(?: are| have)?) $/;
+const AS_YOU_ARE = /^(?: \w+)?,? (?:like|such as|as) your?s?\b/;
 const BOTH = /[①②](?:[과와]|이?랑|하고| and)? [①②]/;
 
 /** 을목 일간과 잘 맞아요, 갑자 일주는 총명해요, "a Yang Wood day master stands tall": a type of person. */
 const TYPE_AFTER =
   /^(?:[년월일시띠]생?)?(?:[과와]|이?랑|하고|들|끼리|보다|처럼|[은는도] (?!(?:[①②]|당신|자네|너)(?:께|에게|한테|의))|에게|한테|[이가을를의] .*(?:맞(?![춰추])|어울|궁합|만[나날]|인연|곁|추천|끌[리려]|귀인|찾))/;
-const TYPE_BEFORE =
-  /(?<!\b(?:are|is|as|being|have|has|got|carry|you,?|born(?: with| under)?|as \w+ with|you(?:'re| were| are| came) (?:blessed |gifted |endowed |equipped )?with|given|dealt|possess|around|shows|reveals|on|by|see|such|quite)|'re|^\W*with)(?:^\W*| )(?:an?|every|any) (?:\w+ )?$/;
-
-const CHART_IS_SUBJECT =
-  /^\W*your (?:birth )?(?:chart|saju) (?!.*\b(?:(?<!(?:opens|begins|starts|closes|ends|comes) )with|for|suits|needs|wants|likes|loves|attracts)\b)/;
+const A_TYPE = '(?:an?|every|any) (?:\\w+ )?$';
+const TYPE_BEFORE = either(
+  `(?:^\\W*|(?<!you)[,;:] |\\b(?:and|but|while|that|because|since|so|why|how|what|even|only) )${A_TYPE}`,
+  `\\b(?:for|than|like|unlike|beside|near|from|toward|(?<!belongs )to|(?<!(?:chart|saju|owner) )of|(?!being|having)\\w+ing|meet|find|date|marry|seek|need|suit|attract|choose|trust|avoid|love|admire|help|envy)(?:s|ing)? ${A_TYPE}`,
+  `(?<!born[^,]*|blessed|gifted|endowed|came|comes|opens|begins|starts|closes|ends|as \\w+) with ${A_TYPE}`,
+);
 
 function namesAType(text: string, claim: Claim): boolean {
   if (claim.kind !== 'pillar' || claim.value.start !== claim.start) return false;
   // People are typed by their day or their year's animal, and by nothing else.
-  if (claim.part === 'branch' || /[년연월시][주간]$/.test(text.slice(0, claim.end))) return false;
+  if (
+    claim.part === 'branch' ||
+    /[년연월시][주간]$|(?:year|month|hour) pillar$/.test(text.slice(0, claim.end))
+  )
+    return false;
   const after = text.slice(claim.end);
   const isPlaced = / (?:your|[①②]'s|the) /.test(text.slice(claim.start, claim.end));
   const isOwned = /(?:의|(?:자네|네|너|당신|[①②])(?:처럼| 같은)?|born \w+ an?) $/.test(
     text.slice(0, claim.start),
   );
-  if (isPlaced || isOwned || /^ (?:like|such as) your?s?\b/.test(after) || CHART_IS_SUBJECT.test(text))
-    return false;
+  if (isPlaced || isOwned || AS_YOU_ARE.test(after)) return false;
   return TYPE_AFTER.test(after) || TYPE_BEFORE.test(text.slice(0, claim.start));
 }
 
@@ -104,7 +109,8 @@ function lastMentioned(text: string, claim: Claim, setting: Setting): Whose {
   const isPossessor = last && /^(?:의|'s)? $/.test(text.slice(last.index + last[0].length, claim.start));
   if (setting === 'firstOfTwo' && isPossessor && !last.groups?.person && !ANYBODY.test(last[0]))
     return last.groups?.you ? 0 : 1;
-  if (last?.groups?.stranger) return setting === 'one' || ANYBODY.test(last[0]) ? 'nobody' : 'anyone';
+  if (last?.groups?.stranger && !AS_YOU_ARE.test(text.slice(claim.end)))
+    return setting === 'one' || ANYBODY.test(last[0]) ? 'nobody' : 'anyone';
   if (!last || BOTH.test(text)) return 'anyone';
 
   // "Junho, your day branch" speaks to Junho.
