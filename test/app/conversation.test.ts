@@ -84,6 +84,8 @@ it('pays once for a question that is sent again because its answer was lost', as
   proxy.cutConnections();
   await chat.outbox.send('들려요?');
   await chat.outbox.resend(chat.outbox.pending[0]);
+  chat.outbox.takeBack(chat.outbox.pending[0]);
+  await chat.outbox.sendDraft();
   expect(chat.outbox.pending).toMatchObject([{ text: '들려요?', unanswered: true }]);
   proxy.faults.clear();
   await chat.outbox.resend(chat.outbox.pending[0]);

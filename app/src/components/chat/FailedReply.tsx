@@ -13,13 +13,11 @@ import { payerOf } from './payerOf';
 interface FailedReplyProps {
   session: Session;
   message: LiveMessage;
-  onRetry?: () => void;
 }
 
 export const FailedReply = observer(function FailedReply({
   session,
   message,
-  onRetry,
 }: FailedReplyProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -53,7 +51,7 @@ export const FailedReply = observer(function FailedReply({
         label={t('common.retry')}
         busy={busy}
         disabled={!connectivity.online}
-        onPress={onRetry ?? retry}
+        onPress={retry}
       />
     </Setback>
   );

@@ -13,18 +13,13 @@ import { Typing } from './Typing';
 
 interface ReadingCardProps {
   conversation: Conversation;
-  /** In place of the teller's name. */
-  title?: string;
   onCitation?: (finding: Finding) => void;
-  /** In place of asking the server to try a failed reading again. */
-  onRetry?: () => void;
 }
 
 /** A conversation's opening reading, as it streams and afterwards. */
 export const ReadingCard = observer(function ReadingCard({
   conversation,
-  title,
-  ...handlers
+  onCitation,
 }: ReadingCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { online } = useStores().connectivity;
@@ -37,11 +32,11 @@ export const ReadingCard = observer(function ReadingCard({
       <View style={styles.head}>
         <TellerAvatar tellerId={session.tellerId} size={36} />
         <Text role="heading" aria-level={2} variant="heading" style={styles.grow}>
-          {title ?? t('chat.readingBy', { teller })}
+          {t('chat.readingBy', { teller })}
         </Text>
       </View>
       {opening ? (
-        <Reply session={session} message={opening} {...handlers} />
+        <Reply session={session} message={opening} onCitation={onCitation} />
       ) : (
         <Typing label={t(online ? 'common.loading' : 'chat.states.offline.message')} />
       )}

@@ -19,7 +19,6 @@ interface ReplyProps {
   /** It waits for an earlier reply to end. */
   queued?: boolean;
   onCitation?: (finding: Finding) => void;
-  onRetry?: () => void;
 }
 
 /** A teller's message at any point of its life. Only this redraws as words arrive. */
@@ -28,13 +27,12 @@ export const Reply = observer(function Reply({
   message,
   queued,
   onCitation,
-  onRetry,
 }: ReplyProps): ReactElement {
   const { t } = useTranslation();
   const localized = useLocalized();
   const { status, kind, citations } = message.info;
 
-  if (status === 'failed') return <FailedReply session={session} message={message} onRetry={onRetry} />;
+  if (status === 'failed') return <FailedReply session={session} message={message} />;
   if (!message.text) {
     const teller = t(`tellers.${session.tellerId}.name`);
     return <Typing label={queued ? t('chat.queued') : t('chat.typing', { teller })} />;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, ListRow, Notice, Text } from '../../components/ui';
 import { makeStyles } from '../../constants/theme';
-import { errorText } from '../../helpers/errorText';
+import { useAttempt } from '../../helpers/hooks/useAttempt';
 import { useStores } from '../../store/StoreProvider';
 import type { RoomView } from './roomView';
 
@@ -19,15 +19,11 @@ export function PartnerLimit({ sessionId, room, onSaved }: PartnerLimitProps): R
   const styles = useStyles();
   const { conversations } = useStores();
   const [limit, setLimit] = useState(room.questionLimit);
-  const [saving, setSaving] = useState(false);
-  const [failure, setFailure] = useState('');
+  const { run, busy, failure } = useAttempt();
 
   async function save(): Promise<void> {
-    setSaving(true);
-    await conversations
-      .limitPartner(sessionId, limit)
-      .then(onSaved, (error: unknown) => setFailure(errorText(error)));
-    setSaving(false);
+    await conversations.limitPartner(sessionId, limit);
+    onSaved();
   }
 
   const stepper = (
@@ -63,9 +59,9 @@ export function PartnerLimit({ sessionId, room, onSaved }: PartnerLimitProps): R
       <Button
         compact
         label={t('common.save')}
-        busy={saving}
+        busy={busy}
         disabled={limit === room.questionLimit}
-        onPress={save}
+        onPress={() => run(save)}
       />
     </>
   );

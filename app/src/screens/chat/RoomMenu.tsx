@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ListRow, Notice, Sheet, Text } from '../../components/ui';
-import { errorText } from '../../helpers/errorText';
+import { useAttempt } from '../../helpers/hooks/useAttempt';
 import type { AppNavigation } from '../../navigation/types';
 import { useStores } from '../../store/StoreProvider';
 import { PartnerLimit } from './PartnerLimit';
@@ -20,22 +20,16 @@ export function RoomMenu({ sessionId, room, onClose }: RoomMenuProps): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const { conversations } = useStores();
-  const [step, setStep] = useState<'menu' | 'confirm' | 'leaving'>('menu');
-  const [failure, setFailure] = useState('');
+  const [confirming, setConfirming] = useState(false);
+  const { run, busy, failure } = useAttempt();
   const exit = room.isInviter ? 'delete' : 'leave';
 
   async function leave(): Promise<void> {
-    setStep('leaving');
-    try {
-      await conversations.remove(sessionId);
-      navigation.popToTop();
-    } catch (error) {
-      setFailure(errorText(error));
-      setStep('confirm');
-    }
+    await conversations.remove(sessionId);
+    navigation.popToTop();
   }
 
-  if (step !== 'menu') {
+  if (confirming) {
     return (
       <Sheet visible title={t(`chat.room.${exit}.title`)} onClose={onClose}>
         <Text color="quiet">{t(`chat.room.${exit}.message`)}</Text>
@@ -43,8 +37,8 @@ export function RoomMenu({ sessionId, room, onClose }: RoomMenuProps): ReactElem
         <Button
           variant="danger"
           label={t(`chat.room.${exit}.confirm`)}
-          busy={step === 'leaving'}
-          onPress={leave}
+          busy={busy}
+          onPress={() => run(leave)}
         />
         <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
       </Sheet>
@@ -59,7 +53,7 @@ export function RoomMenu({ sessionId, room, onClose }: RoomMenuProps): ReactElem
         danger
         icon={room.isInviter ? 'trash-2' : 'log-out'}
         title={t(`chat.room.${exit}.action`)}
-        onPress={() => setStep('confirm')}
+        onPress={() => setConfirming(true)}
         style={styles.row}
       />
     </Sheet>

@@ -21,6 +21,8 @@ export interface Unsent {
 export class Outbox {
   draft = '';
   pending: Outgoing[] = [];
+  /** The server may hold it after all, so sending it unchanged must use the same id. */
+  private takenBack: Outgoing | null = null;
 
   constructor(
     private readonly sessionId: string,
@@ -51,8 +53,12 @@ export class Outbox {
     await this.send(text, aside);
   }
 
-  async send(text: string, aside = false): Promise<void> {
-    const message = { id: newId(), text: cleanText(text), aside, unanswered: false };
+  async send(typed: string, aside = false): Promise<void> {
+    const { takenBack } = this;
+    const text = cleanText(typed);
+    const id = takenBack?.text === text && takenBack.aside === aside ? takenBack.id : newId();
+    const message = { id, text, aside, unanswered: false };
+    this.takenBack = null;
     this.pending = [...this.pending, message];
     await this.resend(message);
   }
@@ -69,7 +75,9 @@ export class Outbox {
   }
 
   /** Moves a message back into the draft, ahead of anything typed since. */
-  takeBack({ id, text }: Outgoing): void {
+  takeBack(taken: Outgoing): void {
+    const { id, text } = taken;
+    this.takenBack = taken;
     this.pending = this.pending.filter((message) => message.id !== id);
     this.setDraft(this.draft && this.draft !== text ? `${text}\n${this.draft}` : text);
   }
