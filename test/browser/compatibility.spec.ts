@@ -107,3 +107,12 @@ test('a partner’s birth that does not exist is refused, and not dropped withou
   await button(page, '뒤로').click();
   await expect(page.getByRole('dialog')).toBeVisible();
 });
+
+test('a partner needs no name', async ({ stack, phone }) => {
+  const member = await stack.member({ rights: 2 });
+  await member.addProfile();
+  const page = await phone({ as: member, path: '/compatibility' });
+  await fillBirth(page, { name: '', date: '19881126', time: '0610', gender: '남성' });
+  await consultYeonu(page);
+  await expect(characters(page, '인연')).toContainText([...'己乙癸戊卯酉亥辰']);
+});

@@ -11,7 +11,7 @@ import { TimeField } from './TimeField';
 import { TimeOptions } from './TimeOptions';
 import type { BirthForm } from './useBirthForm';
 
-export function BirthFields({ form }: { form: BirthForm }): ReactElement {
+export function BirthFields({ form, nameHint }: { form: BirthForm; nameHint?: string }): ReactElement {
   const { t } = useTranslation();
   const { control, getFieldState, trigger } = form;
   const values = useWatch({ control }) as BirthValues;
@@ -30,7 +30,7 @@ export function BirthFields({ form }: { form: BirthForm }): ReactElement {
           control={control}
           name="name"
           label={t('profile.name')}
-          placeholder={t('profile.namePlaceholder')}
+          placeholder={nameHint ?? t('profile.namePlaceholder')}
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="next"

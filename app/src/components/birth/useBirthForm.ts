@@ -1,6 +1,6 @@
 import { nameSchema, type NamedBirth } from '@dalmasil/contract';
 import { normalizeBirth } from '@dalmasil/saju';
-import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { useForm, type ResolverResult, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { birthProblems } from './birthProblems';
 import { birthOf, valuesOf, type BirthValues } from './birthValues';
@@ -12,16 +12,20 @@ export interface BirthFieldProps {
   values: BirthValues;
 }
 
-const resolver: Resolver<BirthValues> = (values) => {
+function check(values: BirthValues): ResolverResult<BirthValues> {
   const errors = Object.entries(birthProblems(values)).map(([name, message]) => [
     name,
     { type: 'birth', message },
   ]);
   return errors.length === 0 ? { values, errors: {} } : { values: {}, errors: Object.fromEntries(errors) };
-};
+}
 
-export function useBirthForm(initial?: Partial<NamedBirth>): BirthForm {
-  return useForm({ defaultValues: valuesOf(initial), resolver });
+/** With `nameIfBlank`, the name may be left out. */
+export function useBirthForm(initial?: Partial<NamedBirth>, nameIfBlank = ''): BirthForm {
+  return useForm({
+    defaultValues: valuesOf(initial),
+    resolver: (values) => check({ ...values, name: values.name.trim() || nameIfBlank }),
+  });
 }
 
 /** A press handler that shows each field's error or, with none, hands over the clean birth. */

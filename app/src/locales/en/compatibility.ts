@@ -6,6 +6,8 @@ export const compatibility: Translation<typeof ko> = {
   modes: { alone: 'Alone', together: 'Together' },
   me: 'Your chart',
   partner: 'The other person',
+  unnamed: 'Partner',
+  nameOptional: 'Optional',
   someoneNew: 'Someone new',
   alone: { title: 'Who’s on your mind?', hint: 'They won’t be told, and you don’t need their birth time.' },
   together: {

@@ -3,6 +3,8 @@ export const compatibility = {
   modes: { alone: '혼자 보기', together: '함께 보기' },
   me: '내 사주',
   partner: '상대',
+  unnamed: '인연',
+  nameOptional: '비워 둬도 돼요',
   someoneNew: '새로 입력',
   alone: {
     title: '누구와의 궁합이 궁금하세요?',

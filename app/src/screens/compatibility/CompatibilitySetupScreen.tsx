@@ -22,7 +22,7 @@ export const CompatibilitySetupScreen = observer(function CompatibilitySetupScre
   const { connectivity, profiles } = useStores();
   const { advance } = useFlow();
   const focused = useIsFocused();
-  const form = useBirthForm();
+  const form = useBirthForm({}, t('compatibility.unnamed'));
   const [ownId, setOwnId] = useState<string>();
   const [partnerId, setPartnerId] = useState<string>();
 
@@ -79,7 +79,7 @@ export const CompatibilitySetupScreen = observer(function CompatibilitySetupScre
               onSomeoneNew={() => setPartnerId(undefined)}
             />
           )}
-          {!saved && <BirthFields form={form} />}
+          {!saved && <BirthFields form={form} nameHint={t('compatibility.nameOptional')} />}
         </>
       )}
       <LeaveGuard active={form.formState.isDirty && focused} />
