@@ -83,6 +83,7 @@ export class Outbox {
   }
 
   dropDelivered(isDelivered: (id: string) => boolean): void {
+    if (this.takenBack && isDelivered(this.takenBack.id)) this.takenBack = null;
     const pending = this.pending.filter(({ id }) => !isDelivered(id));
     if (pending.length === this.pending.length) return;
     this.pending = pending;
