@@ -17,14 +17,17 @@ it('judges every sentence that it was tuned to', () => {
   expect(judge('tuning.txt')).toMatchObject({ missed: [], touched: [] });
 });
 
-it('catches 95% of held-out false claims, and touches under 1% of true sentences', async ({ annotate }) => {
-  const { missed, falseCount, touched, trueCount } = judge('heldOut.txt');
-  await annotate(
-    `caught ${falseCount - missed.length} of ${falseCount}, touched ${touched.length} of ${trueCount}`,
-  );
-  expect(missed.length / falseCount).toBeLessThanOrEqual(0.05);
-  expect(touched.length / trueCount).toBeLessThan(0.01);
-});
+it.for(['heldOut.txt', 'blind.txt'])(
+  'in %s, catches 95 in 100 false claims and touches under 1 in 100 true sentences',
+  async (file, { annotate }) => {
+    const { missed, falseCount, touched, trueCount } = judge(file);
+    await annotate(
+      `caught ${falseCount - missed.length} of ${falseCount}, touched ${touched.length} of ${trueCount}`,
+    );
+    expect(missed.length / falseCount).toBeLessThanOrEqual(0.05);
+    expect(touched.length / trueCount).toBeLessThan(0.01);
+  },
+);
 
 const charts = fc
   .record({
