@@ -28,10 +28,10 @@ import type { StackParams } from './types';
 
 // These bring the deck and the face detector with them, which start-up must not wait for.
 const TarotScreen = lazy(async () => ({
-  default: (await import('../screens/tarot/TarotScreen')).TarotScreen,
+  default: (await import('../screens/tarot/TarotScreens')).TarotScreen,
 }));
 const TarotResultScreen = lazy(async () => ({
-  default: (await import('../screens/tarot/TarotResultScreen')).TarotResultScreen,
+  default: (await import('../screens/tarot/TarotScreens')).TarotResultScreen,
 }));
 const FaceScreen = lazy(async () => ({ default: (await import('../screens/face/FaceScreen')).FaceScreen }));
 const FaceResultScreen = lazy(async () => ({

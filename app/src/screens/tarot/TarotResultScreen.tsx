@@ -2,12 +2,12 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConversationFallback, ReadingCard } from '../../components/chat';
-import { ShareButton } from '../../components/share/ShareButton';
 import { Spread } from '../../components/tarot/Spread';
 import { Button, NightCard, Screen } from '../../components/ui';
 import { useConversation } from '../../helpers/hooks/useConversation';
 import type { ScreenProps } from '../../navigation/types';
 import { CardMeanings } from './CardMeanings';
+import { ShareSpreadButton } from './ShareSpreadButton';
 
 export const TarotResultScreen = observer(function TarotResultScreen({
   route,
@@ -29,7 +29,7 @@ export const TarotResultScreen = observer(function TarotResultScreen({
   return (
     <Screen
       title={title}
-      right={<ShareButton facts={session.facts} />}
+      right={<ShareSpreadButton facts={session.facts} />}
       footer={
         <Button
           label={t('tarot.ask', { teller: t(`tellers.${session.tellerId}.name`) })}

@@ -1,11 +1,7 @@
-import { spreadById } from '@dalmasil/tarot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CARD_FACES } from '../../../../assets/tarot/faces';
-import { useLocalized } from '../../../locales';
-import { useSpreadWords, type WordedCard } from '../../tarot/useSpreadWords';
-import type { CardProps } from '../shareable';
+import type { CardProps, SharedPlace } from '../shareable';
 import { Band } from './bands';
 import { Glow } from './Drawing';
 import { Frame } from './Frame';
@@ -23,7 +19,7 @@ function shorten(question: string): string {
   return characters.length > LONGEST_QUESTION ? `${kept.replace(/ \S{0,12}$/, '')}…` : kept;
 }
 
-function Place({ name, card }: { name: string; card: WordedCard }): ReactElement {
+function Place({ name, card, picture }: SharedPlace): ReactElement {
   return (
     <View style={styles.place}>
       <View style={styles.placeName}>
@@ -31,7 +27,7 @@ function Place({ name, card }: { name: string; card: WordedCard }): ReactElement
           {name}
         </Words>
       </View>
-      <Picture source={CARD_FACES[card.cardId]} style={[styles.picture, card.reversed && styles.reversed]} />
+      <Picture source={picture} style={[styles.picture, card.reversed && styles.reversed]} />
       <Words variant="heading" size={11.5} color="primary">
         {card.name}
       </Words>
@@ -45,9 +41,7 @@ function Place({ name, card }: { name: string; card: WordedCard }): ReactElement
 
 export function TarotCard({ facts, personal }: CardProps<'tarot'>): ReactElement {
   const { t } = useTranslation();
-  const localized = useLocalized();
-  const places = useSpreadWords(facts);
-  const heading = personal ? shorten(facts.question) : localized(spreadById(facts.spreadId).name);
+  const heading = personal ? shorten(facts.question) : facts.spreadName;
 
   return (
     <Frame title={t('share.tarot.title')} art={<Glow x={180} y={220} radius={170} />}>
@@ -57,7 +51,9 @@ export function TarotCard({ facts, personal }: CardProps<'tarot'>): ReactElement
         </Words>
       </Band>
       <View style={styles.spread}>
-        {places.map(({ name, card }) => card && <Place key={name} name={name} card={card} />)}
+        {facts.places.map((place) => (
+          <Place key={place.name} {...place} />
+        ))}
       </View>
     </Frame>
   );
