@@ -1,7 +1,7 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Tokens } from '@dalmasil/contract';
 import type { Authenticate, Caller } from '../platform/api';
-import { batched, type Numbered } from '../platform/batched';
+import { batched } from '../platform/batched';
 import type { Sql } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/problem';
@@ -22,14 +22,15 @@ const newToken = (): string => randomBytes(32).toString('base64url');
 const digest = (token: string): Buffer => createHash('sha256').update(token).digest();
 
 export function authenticator({ db, now }: Platform): Authenticate {
-  return batched((accessTokens: readonly string[]) =>
-    db.query<Caller & Numbered>(
+  const findCaller = batched<string, Caller>((sql, accessTokens) =>
+    sql.query(
       `select n, users.id, sign_in_id as "signInId", auth_id is null as "isGuest", locale
        from unnest($1::bytea[]) with ordinality given (hash, n)
        join tokens on access_hash = hash and access_until > $2 join users on users.id = user_id`,
       [accessTokens.map(digest), now()],
     ),
   );
+  return (accessToken) => findCaller(db, accessToken);
 }
 
 export async function issueTokens(

@@ -57,7 +57,7 @@ export class Desk {
     readonly writer: ReplyWriter,
   ) {
     this.limitFreeMessages = platform.limits.shared('messages', { times: 120, seconds: 60 });
-    this.inTurn = pLimit(platform.settings.DATABASE_CONNECTIONS);
+    this.inTurn = pLimit(2 * platform.settings.DATABASE_CONNECTIONS);
   }
 
   /**
@@ -79,7 +79,12 @@ export class Desk {
 
   async visit(sql: Sql, sessionId: string, asker: Asker, wanted: Wanted): Promise<Visit | null> {
     const counters = countersFor(this.platform, asker);
-    const situation = await readSituation(sql, sessionId, asker.id, counters.refunded, wanted);
+    const situation = await readSituation(sql, {
+      sessionId,
+      userId: asker.id,
+      refunded: counters.refunded,
+      wanted,
+    });
     return situation ? { situation, asker, counters } : null;
   }
 
@@ -141,15 +146,20 @@ export class Desk {
     reply: Message,
     signal: AbortSignal,
   ): Promise<Situation> {
-    const { id, ownerId } = situation;
+    const lookup = {
+      sessionId: situation.id,
+      userId: situation.ownerId,
+      refunded: counters.refunded,
+      wanted: reply,
+    };
     let wake = (): void => {};
-    const stop = this.hub.listen(id, { changed: () => wake() });
+    const stop = this.hub.listen(situation.id, { changed: () => wake() });
     const timer = setInterval(() => wake(), TURN_CHECK_MS);
     try {
       for (;;) {
         signal.throwIfAborted();
         const woken = new Promise<void>((resolve) => (wake = resolve));
-        const current = await readSituation(this.platform.db, id, ownerId, counters.refunded, reply);
+        const current = await readSituation(this.platform.db, lookup);
         if (!current?.openTries.some((opened) => opened < reply.revision))
           return current ?? notFound('session');
         await woken;

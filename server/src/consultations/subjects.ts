@@ -7,7 +7,7 @@ import { fortuneOn } from '../fortune/fortune';
 import { type Caller, requireMember } from '../platform/api';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/problem';
-import { birthReader } from '../profiles/births';
+import { readBirth } from '../profiles/births';
 import { takeCards } from '../tarot/decks';
 import type { Subject } from './opening';
 
@@ -87,7 +87,6 @@ export async function subjectOf(
     return { profileIds: [], names: [], facts, care: care ? { question, reply: care } : undefined };
   }
   if (request.type !== 'saju') requireMember(caller);
-  const readBirth = birthReader(platform.db);
-  const births = await Promise.all(request.profileIds.map((id) => readBirth(id, caller.id)));
+  const births = await Promise.all(request.profileIds.map((id) => readBirth(platform.db, id, caller.id)));
   return chartSubject(request, births, koreaDay(platform.now()));
 }

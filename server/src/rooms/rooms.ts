@@ -8,7 +8,7 @@ import { coupleSubject, personOf } from '../consultations/subjects';
 import { refuseIfShort } from '../consultations/terms';
 import type { Sql } from '../platform/database';
 import { notFound, Refusal } from '../platform/problem';
-import { birthReader } from '../profiles/births';
+import { readBirth } from '../profiles/births';
 import { addEntry } from '../rights/ledger';
 import { type Invite, lookUpInvite, newInviteToken } from './invites';
 
@@ -25,7 +25,7 @@ export function createRoom(
       if (await tx.one(`select from ${VISIBLE_SESSION}`, [id, userId])) return;
       const at = now();
       const [chargeId, cost] = [randomUUID(), COSTS.compatRoom];
-      const inviter = personOf(await birthReader(tx)(profileId, userId), koreaDay(at));
+      const inviter = personOf(await readBirth(tx, profileId, userId), koreaDay(at));
       const subject = { profileIds: [profileId], names: [inviter.name], facts: null };
       await insertSession(tx, userId, { id, tellerId, type: 'compatRoom' }, subject, at);
       if ((await desk.visit(tx, id, asker, 'opening'))?.situation.refundLimitReached)
@@ -56,7 +56,7 @@ async function beginReading(
   profileId: string,
 ): Promise<Stored | null> {
   if (!invite.chargeId) return null;
-  const person = personOf(await birthReader(tx)(profileId, partner.id), koreaDay(desk.platform.now()));
+  const person = personOf(await readBirth(tx, profileId, partner.id), koreaDay(desk.platform.now()));
   const { profileIds, names, facts } = coupleSubject(
     [...invite.profileIds, profileId],
     [invite.inviter, person],

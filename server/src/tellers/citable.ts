@@ -22,15 +22,14 @@ function onAskedTopics(chart: Chart, brief: ReplyBrief): FindingGroup[] {
   const each = Math.ceil(ON_TOPICS / topics.length);
   return topics.map((topic) => ({
     about: topic,
-    findings: findingsFor(chart, topic, brief.today).slice(0, each),
+    findings: findingsFor(chart, topic, brief.today, each),
   }));
 }
 
 function forSajuQuestion(chart: Chart, brief: ReplyBrief): FindingGroup[] {
   const topics = onAskedTopics(chart, brief);
-  const told = new Set(topics.flatMap(({ findings }) => findings.map(({ id }) => id)));
-  const basics = findingsFor(chart, 'basic', brief.today).filter(({ id }) => !told.has(id));
-  const findings = basics.slice(0, topics.length > 0 ? ON_THE_PERSON.besideATopic : ON_THE_PERSON.alone);
+  const most = topics.length > 0 ? ON_THE_PERSON.besideATopic : ON_THE_PERSON.alone;
+  const findings = findingsFor(chart, 'basic', brief.today, most);
   return [...topics, { about: 'the person', findings }, presentTime(chart, brief.today)];
 }
 

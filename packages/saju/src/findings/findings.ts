@@ -4,14 +4,12 @@ import { RULES } from './rules/topics';
 import { surveyOf } from './survey';
 import { timingOf } from './timing';
 
-const MOST_FINDINGS = 7;
-
-/** Five to seven findings, weightiest first. */
-export function findingsFor(chart: Chart, topic: Topic | 'basic', today: string): Finding[] {
+/** The weightiest findings first. A chart has at least five on each topic. */
+export function findingsFor(chart: Chart, topic: Topic | 'basic', today: string, most = 7): Finding[] {
   return RULES[topic](surveyOf(chart), splitDate(today).year)
     .filter((draft) => draft !== null)
     .sort((a, b) => b.weight - a.weight)
-    .slice(0, MOST_FINDINGS)
+    .slice(0, most)
     .map((draft) => {
       const { label, text } = draft.word();
       return {
