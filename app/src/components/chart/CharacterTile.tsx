@@ -36,7 +36,12 @@ export function CharacterTile({ character, size = 'large', emphasis }: Character
       >
         {character}
       </Text>
-      <Text variant="small" align="center" style={[{ color: text }, emphasis !== 'dim' && styles.reading]}>
+      <Text
+        variant="small"
+        maxFontSizeMultiplier={1.2}
+        align="center"
+        style={[{ color: text }, emphasis !== 'dim' && styles.reading]}
+      >
         {t(
           character in BRANCH_NAMES ? 'saju.chart.branch' : 'saju.chart.stem',
           characterWords(character, locale),

@@ -1,6 +1,7 @@
 import { POSITIONS, type Position } from '@dalmasil/saju/types';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TextGrowth } from '../ui';
 
 /** Hour, day, month and year from the left, as a printed manseryeok has them. */
 export const COLUMNS = [...POSITIONS].reverse();
@@ -10,7 +11,7 @@ export function PillarRow({ children }: { children: (position: Position) => Reac
     <View style={styles.row}>
       {COLUMNS.map((position) => (
         <View key={position} style={styles.column}>
-          {children(position)}
+          <TextGrowth value={1.3}>{children(position)}</TextGrowth>
         </View>
       ))}
     </View>

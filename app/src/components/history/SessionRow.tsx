@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
   },
   words: { flex: 1, gap: 2 },
-  head: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  title: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexBasis: 104 },
 });

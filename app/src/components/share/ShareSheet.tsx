@@ -16,7 +16,13 @@ function Preview({ outcome }: { outcome: Outcome | null }): ReactElement {
   if (outcome && outcome !== 'failed') {
     const { uri } = outcome;
     return (
-      <Image accessible alt={t('share.preview')} source={{ uri }} cachePolicy="none" style={styles.fill} />
+      <Image
+        accessible
+        accessibilityLabel={t('share.preview')}
+        source={{ uri }}
+        cachePolicy="none"
+        style={styles.fill}
+      />
     );
   }
   return (

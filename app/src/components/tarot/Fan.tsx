@@ -102,6 +102,7 @@ export function Fan({ taken, lifted, disabled, onPick }: FanProps): ReactElement
       horizontal
       role="group"
       aria-label={t('tarot.deck')}
+      tabIndex={disabled ? 0 : undefined}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       onScroll={followScroll}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GOLD, spacing } from '../../constants/theme';
-import { Text } from '../ui';
+import { Text, TextGrowth } from '../ui';
 import { CARD_SHAPE, CardPicture } from './CardPicture';
 import { AfterFlip, FlippingCard } from './FlippingCard';
 import { useSpreadWords } from './useSpreadWords';
@@ -49,23 +49,25 @@ export function Spread({ draw, drawing }: SpreadProps): ReactElement {
                 </Text>
               </View>
             )}
-            <View style={styles.words}>
-              <Text variant="caption" color="quiet" align="center">
-                {name}
-              </Text>
-              {card && (
-                <Caption>
-                  <Text variant="label" align="center">
-                    {card.name}
-                  </Text>
-                  {card.reversed && (
-                    <Text variant="small" color="primary" align="center">
-                      {card.direction}
+            <TextGrowth value={1.3}>
+              <View style={styles.words}>
+                <Text variant="caption" color="quiet" align="center">
+                  {name}
+                </Text>
+                {card && (
+                  <Caption>
+                    <Text variant="label" align="center">
+                      {card.name}
                     </Text>
-                  )}
-                </Caption>
-              )}
-            </View>
+                    {card.reversed && (
+                      <Text variant="small" color="primary" align="center">
+                        {card.direction}
+                      </Text>
+                    )}
+                  </Caption>
+                )}
+              </View>
+            </TextGrowth>
           </View>
         ))}
       </View>
@@ -86,5 +88,5 @@ const styles = StyleSheet.create({
     borderColor: `${GOLD}80`,
   },
   next: { borderColor: GOLD, backgroundColor: `${GOLD}14` },
-  words: { minHeight: 54 },
+  words: { minHeight: 54, marginHorizontal: -spacing.gap / 2 },
 });

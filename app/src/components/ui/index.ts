@@ -1,7 +1,7 @@
 export { Icon, IconTile, type IconName } from './basics/Icon';
 export { Rise } from './basics/Rise';
 export { AllTellers, TellerAvatar } from './basics/TellerAvatar';
-export { Text } from './basics/Text';
+export { Text, TextGrowth } from './basics/Text';
 export { Button, type ButtonProps } from './buttons/Button';
 export { Chip } from './buttons/Chip';
 export { IconButton } from './buttons/IconButton';

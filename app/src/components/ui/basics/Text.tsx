@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, createContext, use, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
   Text as NativeText,
@@ -22,6 +22,16 @@ function keepWordsOnAndroid(children: ReactNode): ReactNode {
   return Children.map(children, (child) => (typeof child === 'string' ? joinSyllables(child) : child));
 }
 
+const MOST_POINTS_ADDED = 15;
+
+/** How far the phone's text size may enlarge text. Columns that cannot widen set less. */
+export const TextGrowth = createContext(2);
+
+/** Headings grow less, as the systems' own do, so that a long word still fits a line. */
+function mostGrowth(fontSize: number, limit: number): number {
+  return Math.min(limit, 1 + MOST_POINTS_ADDED / fontSize);
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -31,6 +41,7 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors, fonts, type } = useTheme();
+  const growth = use(TextGrowth);
   // A heading with a rare syllable changes font as a whole, which looks better than one odd letter.
   const lacksGlyph =
     type[variant].fontFamily === fonts.heading && typeof children === 'string' && !fitsHeadingFont(children);
@@ -38,7 +49,11 @@ export function Text({
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      // React Native reads aria-live on a View only.
+      accessibilityLiveRegion={
+        Platform.OS === 'android' && props['aria-live'] === 'polite' ? 'polite' : undefined
+      }
+      maxFontSizeMultiplier={mostGrowth(type[variant].fontSize, growth)}
       style={[
         type[variant],
         KEEP_WORDS,

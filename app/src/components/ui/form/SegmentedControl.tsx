@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '../../../constants/theme';
 import { Text } from '../basics/Text';
 import { Touchable } from '../buttons/Touchable';
@@ -22,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   inForm,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useWindowDimensions().fontScale > 1.3;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, inForm && styles.inForm]}>
       {options.map((option) => {
@@ -33,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasLargeText ? styles.asWideAsItsWords : styles.equal]}
           >
             {/* Android loses the corners of a view that it first left out for having nothing to draw. */}
             <View collapsable={false} style={[styles.segment, chosen && styles.chosen]}>
@@ -56,12 +57,15 @@ export function SegmentedControl<Value extends string>({
 const useStyles = makeStyles(({ colors, scheme, spacing, radius, sizes }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
     borderRadius: radius.field,
     backgroundColor: colors.track,
   },
   inForm: { backgroundColor: colors.input },
-  target: { flex: 1, minHeight: sizes.field, paddingVertical: spacing.xs },
+  equal: { flex: 1 },
+  asWideAsItsWords: { flexGrow: 1, maxWidth: '100%' },
+  target: { minHeight: sizes.field, paddingVertical: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.sm },
   chosen:
     scheme === 'light'

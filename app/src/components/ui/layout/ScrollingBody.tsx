@@ -9,7 +9,7 @@ import {
   type Ref,
   type RefObject,
 } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../../constants/theme';
 
@@ -40,6 +40,8 @@ export function ScrollingBody({ scrollRef, refreshControl, children }: Scrolling
   return (
     <ScrollView
       ref={scrollerRef}
+      // A keyboard can scroll a body that holds no control only if the body takes focus.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
