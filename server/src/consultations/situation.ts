@@ -1,6 +1,5 @@
 import type { Facts, Message, SessionSummary } from '@dalmasil/contract';
 import { batched } from '../platform/batched';
-import type { Sql } from '../platform/database';
 import type { AllowanceUse } from './allowances';
 import type { Counter } from './freeCalls';
 import { MESSAGE } from './messages';
