@@ -88,4 +88,6 @@ export const settings: Tour = async ({ stack, locale, open }) => {
     await app.show(`Legal, ${page}`, app.find('heading', `legal.titles.${page}`));
     await app.tap('common.back');
   }
+  await app.page.goto('/widget');
+  await app.show('Widget guide', 'widget.guide.heading', { whole: true });
 };

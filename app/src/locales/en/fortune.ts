@@ -28,7 +28,7 @@ export const fortune: Translation<typeof ko> = {
   },
   date: {
     label: 'Date',
-    placeholder: 'Like {{example}}',
+    placeholder: 'e.g. {{example}}',
     hint: 'Year, month, day. Any date from {{first}} to {{last}}.',
     pick: 'Choose from a calendar',
     emptyTitle: 'Which day is on your mind?',
