@@ -1,8 +1,9 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { routes } from '@dalmasil/contract';
 import getPort from 'get-port';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFailed, onTestFinished, test } from 'vitest';
 import { createThrowawayDatabase } from '../support/database';
 import { DEFAULT_REPLY } from '../support/modelServer';
 import { SERVER_BUNDLE, startServerProcess } from '../support/serverProcess';
@@ -36,6 +37,29 @@ test('two instances that start together on an empty database both migrate and se
     expect((await fetch(`${instance.url}/health`)).status).toBe(200);
     expect(await instance.stop('SIGTERM')).toBe(0);
   }
+});
+
+test('`npm start` passes SIGTERM on, and ends only after the reply under way', async () => {
+  const PORT = String(await getPort());
+  const url = `http://127.0.0.1:${PORT}`;
+  const npm = spawn('npm', ['start', '--no-update-notifier'], {
+    env: { PATH: process.env.PATH, ...stack.env, PORT },
+    detached: true,
+  });
+  const exited = once(npm, 'exit');
+  onTestFailed(() => void process.kill(-npm.pid!, 'SIGKILL'));
+  const isUp = () => fetch(`${url}/health`).then(Boolean, () => false);
+  await expect.poll(isUp, { timeout: 30_000 }).toBe(true);
+  const guest = await stack.guest();
+  const reply = stack.model.hold();
+  const { id } = await guest.on({ url }).open();
+  await reply.say(DEFAULT_REPLY);
+
+  npm.kill('SIGTERM');
+  await expect.poll(isUp, { timeout: 10_000 }).toBe(false);
+  await reply.finish();
+  expect(await exited).toEqual([0, null]);
+  expect(await guest.messages(id)).toMatchObject([{ status: 'done', text: DEFAULT_REPLY }]);
 });
 
 test("an operator's key and extra fields reach the model, and metrics and reports can be read", async () => {
