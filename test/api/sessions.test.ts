@@ -204,6 +204,20 @@ test('tarot reads the cards that were picked, and a retry keeps them', async () 
   expect(await refusal(another)).toMatchObject({ code: 'insufficient_rights', cost: 2 });
 });
 
+test("tarot answers its deck's question when the request names none", async () => {
+  const member = await stack.member({ rights: 2 });
+  const body = { id: randomUUID(), question: '전 애인과 다시 만날 수 있을까요?' };
+  const { question, spreadId } = await member.call(routes.shuffleDeck, { body });
+  expect((await member.consult({ id: body.id, type: 'tarot' })).facts).toMatchObject({ question, spreadId });
+});
+
+test('deleting a tarot reading leaves its question in no table', async () => {
+  const member = await stack.member({ rights: 2 });
+  const question = 'Should I tell Haneul the truth?';
+  await member.call(routes.deleteSession, { params: await member.consult({ type: 'tarot', question }) });
+  expect((await everythingStored(stack.db)).includes(question)).toBe(false);
+});
+
 describe('a face reading', async () => {
   const create = { width: 64, height: 64, channels: 3, background: 'tan' } as const;
   const photo = await sharp({ create }).jpeg().toBuffer();

@@ -18,6 +18,7 @@ export async function deleteSession(
     if (owns) {
       await closeWaitingRoom(tx, sessionId, platform.now());
       await tx.query('delete from sessions where id = $1', [sessionId]);
+      await tx.query('delete from decks where id = $1 and user_id = $2', [sessionId, userId]);
       await tx.query(`delete from allowance_uses where subject_id = $1 and kind = 'partnerQuestion'`, [
         sessionId,
       ]);

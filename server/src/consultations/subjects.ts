@@ -2,7 +2,7 @@ import { koreaDay, type NamedBirth, type Person, type SessionRequest } from '@da
 import { computeChart, computePillars, explainTime } from '@dalmasil/saju';
 import { compatibilityOf } from '@dalmasil/saju/compatibility';
 import { findingsFor, headlineFor } from '@dalmasil/saju/findings';
-import type { Localized, Topic } from '@dalmasil/saju/types';
+import type { Topic } from '@dalmasil/saju/types';
 import { fortuneOn } from '../fortune/fortune';
 import { type Caller, requireMember } from '../platform/api';
 import type { Platform } from '../platform/platform';
@@ -10,11 +10,6 @@ import { Refusal } from '../platform/problem';
 import { readBirth } from '../profiles/births';
 import { takeCards } from '../tarot/decks';
 import type { Subject } from './opening';
-
-const OPEN_QUESTION: Localized = {
-  ko: '지금 제가 알아야 할 것은 무엇일까요?',
-  en: 'What do I need to know right now?',
-};
 
 /** A name and pillars, with no birth date. */
 export function personOf(birth: NamedBirth, today: string): Person {
@@ -80,8 +75,7 @@ export async function subjectOf(
   request: SessionRequest,
 ): Promise<Subject> {
   if (request.type === 'tarot') {
-    const { id, question = OPEN_QUESTION[caller.locale] } = request;
-    const { spreadId, cards, care } = await takeCards(platform, caller, { id, question });
+    const { question, spreadId, cards, care } = await takeCards(platform, caller, request);
     // Facts go into every prompt, and signs of self-harm never reach the model.
     const facts = { kind: 'tarot', question: care ? '' : question, spreadId, cards } as const;
     return { profileIds: [], names: [], facts, care: care ? { question, reply: care } : undefined };

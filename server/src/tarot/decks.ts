@@ -1,11 +1,17 @@
 import { randomInt } from 'node:crypto';
 import type { Deck } from '@dalmasil/contract';
+import type { Localized } from '@dalmasil/saju/types';
 import { type DrawnCard, shuffleDeck, SPREAD_SIZE, spreadFor } from '@dalmasil/tarot';
 import { type Caller, requireMember } from '../platform/api';
 import type { Sql } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import { notFound } from '../platform/problem';
 import { careReplyFor } from '../tellers';
+
+const OPEN_QUESTION: Localized = {
+  ko: '지금 제가 알아야 할 것은 무엇일까요?',
+  en: 'What do I need to know right now?',
+};
 
 interface DeckRow {
   question: string;
@@ -48,10 +54,19 @@ export async function pickCard(sql: Sql, userId: string, id: string, slot: numbe
 }
 
 /** The cards for a reading. Any that the user has not picked come from the top of the deck. */
-export async function takeCards(platform: Platform, caller: Caller, asked: Asked): Promise<Deck> {
-  let deck = await layDeck(platform, caller, asked);
+export async function takeCards(
+  platform: Platform,
+  caller: Caller,
+  { id, question }: { id: string; question?: string },
+): Promise<Deck> {
+  const laid = await platform.db.one<Pick<DeckRow, 'question'>>(
+    'select question from decks where user_id = $1 and id = $2',
+    [caller.id, id],
+  );
+  question ??= laid?.question ?? OPEN_QUESTION[caller.locale];
+  let deck = await layDeck(platform, caller, { id, question });
   for (let slot = 0; !deck.care && deck.cards.length < SPREAD_SIZE; slot += 1) {
-    deck = await pickCard(platform.db, caller.id, asked.id, slot);
+    deck = await pickCard(platform.db, caller.id, id, slot);
   }
   return deck;
 }
