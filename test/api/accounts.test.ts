@@ -72,6 +72,7 @@ describe('a code', () => {
   it.each([
     (code: string) => ` ${code.slice(0, 3)} ${code.slice(3)}\n`,
     (code: string) => `${code.slice(0, 3)}-${code.slice(3)}\u200B`,
+    (code: string) => `\u2066${code.slice(0, 3)}\u2060\u2013${code.slice(3)}\u2069`,
     (code: string) => code.replace(/\d/g, (digit) => '０１２３４５６７８９'[Number(digit)]),
   ])('works as it is pasted, with the address in any case (%#)', async (paste) => {
     const email = newAddress();

@@ -25,8 +25,10 @@ export type Tokens = z.output<typeof tokensSchema>;
 const pasted = z
   .string()
   .max(320, { abort: true })
-  .overwrite((text) => text.normalize('NFKC').replace(/[\u200B-\u200F\u202A-\u202E\uFEFF]/g, ''));
-const pastedCode = pasted.overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase());
+  .overwrite((text) =>
+    text.normalize('NFKC').replace(/[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, ''),
+  );
+const pastedCode = pasted.overwrite((text) => text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase());
 
 export const emailSchema = pasted.trim().toLowerCase().check(z.email());
 export const signInCodeSchema = pastedCode.regex(/^\d{6}$/, 'must be six digits');
