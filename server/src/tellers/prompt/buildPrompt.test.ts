@@ -138,6 +138,17 @@ describe("users' text", () => {
     ['He is May 15th, 1990 at 2:30 pm', 'He is (date hidden)'],
     ['I was born at 2:30 pm on 15/05/1990', 'I was born at (time hidden) on (date hidden)'],
     ['아기 생일은 2027년 1월 2일이에요', '아기 생일은 (date hidden)이에요'],
+    ['90년생 5월 15일이에요', '(date hidden)이에요'],
+    ['1990년 5월 15, 1990 05 15, 15-May-1990', '(date hidden), (date hidden), (date hidden)'],
+    ['Me 25/12/90, him 28.11.88', 'Me (date hidden), him (date hidden)'],
+    [
+      '생일은 1990-05-15인데 2027년 12월 4일에 이사해도 돼요?',
+      '생일은 (date hidden)인데 2027년 12월 4일에 이사해도 돼요?',
+    ],
+    [
+      'DOB Jan 2, 2027. Is Dec 4, 2027 or 20271205 good?',
+      'DOB (date hidden). Is Dec 4, 2027 or 20271205 good?',
+    ],
   ])('masks %s', (typed, sent) => {
     expect(asSent(typed)).toBe(sent);
   });
@@ -146,6 +157,7 @@ describe("users' text", () => {
     '2027년 5월 15일 오후 2시 면접은 어떨까요?',
     'We broke up on 2026-11-02',
     '월세 500101원',
+    '2019년 3월 50만 원을 빌렸어요',
     'Is [this] (fine)?',
   ])('leaves %s', (typed) => {
     expect(asSent(typed)).toBe(typed);

@@ -2,14 +2,16 @@ import escapeStringRegexp from 'escape-string-regexp';
 
 const EMAIL = /(?:[\w.%+'-]{1,64}|[가-힣]{1,20}) ?@ ?[\p{L}\d-]{1,63}(?:\.(?:[a-z\d-]{1,63}|한국))+/giu;
 
-const MONTH_NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\\.?';
+const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const MONTH_NAME = String.raw`(?:${MONTHS.join('|')})[a-z]{0,6}\.?`;
 const DAY = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
 const DATE = [
-  String.raw`\d{2,4} ?년 ?(?:[음양]력 ?)?윤?\d{1,2} ?월 ?\d{1,2} ?일`,
+  String.raw`\d{2,4} ?년생?,? ?(?:[음양]력 ?)?윤?\d{1,2} ?월 ?\d{1,2}(?: ?일|(?=생|[^가-힣]|$))`,
+  String.raw`(?:19|20)\d\d \d{1,2} \d{1,2}`,
   String.raw`(?:\d{4}|\d{1,2})[./-] ?\d{1,2}[./-] ?(?:\d{4}|\d{1,2})`,
   String.raw`(?:19|20)?\d\d(?:0[1-9]|1[0-2])(?:0[1-9]|[12]\d|3[01])(?:-\d{7})?(?! ?원| won)`,
   String.raw`${MONTH_NAME} ${DAY},? \d{4}`,
-  String.raw`${DAY} (?:of )?${MONTH_NAME},? \d{4}`,
+  String.raw`${DAY}[ -](?:of )?${MONTH_NAME},?[ -]\d{4}`,
 ].join('|');
 const TIME = String.raw`(?:(?:오전|오후|새벽|아침|낮|저녁|밤) ?)?\d{1,2}(?::\d\d(?: ?[ap]m)?| ?[ap]m| ?시(?: ?\d{1,2} ?분| ?반)?)`;
 const DATE_AND_TIME = new RegExp(String.raw`(?<!\d)(${DATE})(?!\d)(?:생?,? (?:at )?${TIME})?`, 'gi');
@@ -17,7 +19,7 @@ const BIRTH_TIME = new RegExp(
   String.raw`(?<=born (?:at|around) |birth time is |(?:태어난|출생) ?시[간각]?[은는이]? )${TIME}|${TIME}(?=(?:쯤|경)?에? ?(?:태어|출생|생(?!각)))`,
   'gi',
 );
-const BIRTH_WORD = /born|birth|생일|생년|태어|출생|\d ?일? ?생(?!각)/i;
+const BIRTH_WORD = /born|birth|\bdob\b|생일|생년|태어|출생|\d ?일? ?생(?!각)/i;
 
 /** Nobody asks about the luck of a day this long ago, so such a date is taken for a birthday. */
 const RECENT_YEARS = 5;
@@ -25,19 +27,26 @@ const RECENT_YEARS = 5;
 const FULL_WIDTH = /[！-～]+/g;
 const MARKER_OPENING = /[[(【][[(【^ ]*(?=F ?\d|Q ?\d?[\]】:])/gi;
 
-function yearOf(date: string, thisYear: number): number {
-  const full = /^\d{6}(?!\d)/.test(date) ? null : /(?:19|20)\d\d/.exec(date);
-  if (full) return Number(full[0]);
-  const year = 2000 + Number.parseInt(date.slice(0, 2));
-  return year > thisYear + RECENT_YEARS ? year - 100 : year;
+/** The day that a typed date names. Its year is the number too large for a day, or else the first. */
+function dayOf(date: string, thisYear: number): number {
+  const digits = /^(\d{4}|\d\d)(\d\d)(\d\d)(?!\d)/.exec(date)?.slice(1) ?? date.split(/\D+/).filter(Boolean);
+  const numbers = digits.map(Number);
+  const yearAt = numbers.findIndex((number) => number > 31);
+  const [typedYear] = numbers.splice(Math.max(yearAt, 0), 1);
+  const century = 2000 + typedYear > thisYear + RECENT_YEARS ? 1900 : 2000;
+  const namedMonth = MONTHS.findIndex((name) => date.toLowerCase().includes(name)) + 1;
+  // Before a year, either number can be the month. The earlier reading hides more.
+  if (yearAt > 0) numbers.sort((a, b) => a - b);
+  const [month, day] = namedMonth ? [namedMonth, ...numbers] : numbers;
+  return Date.UTC(typedYear < 100 ? century + typedYear : typedYear, month - 1, day);
 }
 
 function withoutBirths(text: string, today: string): string {
   const thisYear = Number(today.slice(0, 4));
-  const lastBirthYear = BIRTH_WORD.test(text) ? thisYear : thisYear - RECENT_YEARS;
+  const lastBirthday = BIRTH_WORD.test(text) ? Date.parse(today) : Date.UTC(thisYear - RECENT_YEARS, 11, 31);
   return text
     .replace(DATE_AND_TIME, (whole, date: string) =>
-      yearOf(date, thisYear) <= lastBirthYear ? '(date hidden)' : whole,
+      dayOf(date, thisYear) <= lastBirthday ? '(date hidden)' : whole,
     )
     .replace(BIRTH_TIME, '(time hidden)');
 }
