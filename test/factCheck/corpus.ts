@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { JUNHO, MINJI } from '../../server/src/eval/people';
 import { sampleBrief } from '../../server/src/eval/briefs';
 import { prepareReply } from '../../server/src/tellers';
+import { sectionsOf } from '../support/labelledSets';
 
 const CONSULTATIONS = {
   one: (locale) => sampleBrief('saju', { locale }, MINJI),
@@ -12,14 +12,10 @@ const CONSULTATIONS = {
 
 /** Sends each sentence of a file through a reply's draft, and tells which came out changed. */
 export function judge(file: string) {
-  const sections = readFileSync(new URL(file, import.meta.url), 'utf8')
-    .split(/^## /m)
-    .slice(1);
-  const results = sections.flatMap((section) => {
-    const [heading, ...sentences] = section.trim().split('\n');
-    const [consultation, label] = heading.split(' ');
+  const results = sectionsOf(new URL(file, import.meta.url)).flatMap(({ labels, lines }) => {
+    const [consultation, label] = labels;
     const [korean, english] = ['ko', 'en'].map(CONSULTATIONS[consultation]);
-    return sentences.map((sentence) => {
+    return lines.map((sentence) => {
       const { draft } = prepareReply(/[a-z]/.test(sentence) ? english : korean);
       draft.push(sentence);
       return { sentence, isTrue: label === 'true', touched: draft.finish().text !== sentence };

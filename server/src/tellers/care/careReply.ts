@@ -1,5 +1,6 @@
 import type { Locale, Localized } from '@dalmasil/saju/types';
-import { showsSignsOfSelfHarm } from './signs';
+import { showsEnglishSigns } from './english';
+import { showsKoreanSigns } from './korean';
 
 const CARE_REPLY: Localized = {
   ko: [
@@ -16,15 +17,13 @@ const CARE_REPLY: Localized = {
   ].join('\n\n'),
 };
 
-/** The language of the words that raised the concern. Where both did, the app's own. */
-function languageOfSigns(text: string, locale: Locale): Locale {
-  const inKorean = showsSignsOfSelfHarm(text.replace(/\p{Script=Latin}/gu, ''));
-  const inEnglish = showsSignsOfSelfHarm(text.replace(/\p{Script=Hangul}/gu, ' '));
-  if (inKorean === inEnglish) return locale;
-  return inKorean ? 'ko' : 'en';
-}
-
-/** Our own reply to signs of self-harm, or null when the text shows none. */
+/**
+ * Our own reply to signs of self-harm, or null when the text shows none. It is in the language of the words
+ * that raised the concern, or the app's own where both did.
+ */
 export function careReplyFor(text: string, locale: Locale): string | null {
-  return showsSignsOfSelfHarm(text) ? CARE_REPLY[languageOfSigns(text, locale)] : null;
+  const inKorean = showsKoreanSigns(text);
+  const inEnglish = showsEnglishSigns(text);
+  if (inKorean === inEnglish) return inKorean ? CARE_REPLY[locale] : null;
+  return CARE_REPLY[inKorean ? 'ko' : 'en'];
 }
