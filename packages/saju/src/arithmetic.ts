@@ -11,6 +11,12 @@ export function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+export function sumOf<T>(items: readonly T[], valueOf: (item: T) => number): number {
+  let total = 0;
+  for (let index = 0; index < items.length; index++) total += valueOf(items[index]);
+  return total;
+}
+
 /** Bends any number into a score from 0 to 100, so that extremes crowd together and never overflow. 0 gives 50. */
 export function toScore(value: number): number {
   return Math.round(100 / (1 + Math.exp(-value)));

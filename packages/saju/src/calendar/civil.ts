@@ -61,8 +61,12 @@ function twoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;
 }
 
+export function formatMonth(year: number, month: number): string {
+  return `${String(year).padStart(4, '0')}-${twoDigits(month)}`;
+}
+
 export function formatDate(year: number, month: number, day: number): string {
-  return `${String(year).padStart(4, '0')}-${twoDigits(month)}-${twoDigits(day)}`;
+  return `${formatMonth(year, month)}-${twoDigits(day)}`;
 }
 
 export function formatTime(hour: number, minute: number): string {

@@ -7,6 +7,8 @@ import { parseSolarDate } from '../input/parseDate';
 import { SIXTY, dayOrder, monthOrder, yearPillar } from '../rules/sixty';
 import type { LunarDate, Pillar } from '../types';
 
+type DatePillars = Record<'year' | 'month' | 'day', Pillar>;
+
 export function toLunar(solarDate: string): LunarDate {
   return lunarOfDay(dayOfDate(parseSolarDate(solarDate)));
 }
@@ -22,8 +24,12 @@ export function dayPillar(date: string): Pillar {
 }
 
 /** The pillars in force at noon in Korea. */
-export function pillarsOn(date: string): { year: Pillar; month: Pillar; day: Pillar } {
-  const day = dayOfDate(parseSolarDate(date));
+export function pillarsOn(date: string): DatePillars {
+  return pillarsOfDay(dayOfDate(parseSolarDate(date)));
+}
+
+/** The same for a day's number, which is not checked. */
+export function pillarsOfDay(day: number): DatePillars {
   const noon = day * DAY + 12 * HOUR;
   const sajuMonth = sajuMonthAt(noon - offsetOfWallTime(KOREA, noon));
   return {

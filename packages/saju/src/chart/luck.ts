@@ -1,10 +1,20 @@
-import { clamp, sum } from '../arithmetic';
-import { elementOf, godsOf, lifeStageOf } from '../rules/characters';
+import { clamp, sumOf } from '../arithmetic';
+import { elementOf, elementOrderOf, godsOf, lifeStageOf } from '../rules/characters';
 import { elementSteps } from '../rules/elements';
 import { placedPillars } from '../rules/positions';
 import { type PlacedRelation, relationsWith } from '../rules/relations';
 import { starsOf } from '../rules/stars';
-import type { Chart, Element, LifeStage, Pillar, Position, RelationKind, Star, TenGod } from '../types';
+import {
+  type Chart,
+  ELEMENTS,
+  type Element,
+  type LifeStage,
+  type Pillar,
+  type Position,
+  type RelationKind,
+  type Star,
+  type TenGod,
+} from '../types';
 
 /** How the pillar of a luck cycle, year, month, day or hour meets a chart. */
 export interface Luck {
@@ -13,7 +23,7 @@ export interface Luck {
   /** The day master's stage in the pillar's branch. */
   lifeStage: LifeStage;
   relations: PlacedRelation[];
-  stars: Star[];
+  stars: readonly Star[];
   isVoid: boolean;
   /** From -1 (hard) to 1 (good). */
   favour: number;
@@ -46,7 +56,7 @@ export const RELATION_FAVOUR: Record<RelationKind, number> = {
   break: -0.2,
 };
 const POSITION_WEIGHTS: Record<Position, number> = { year: 0.08, month: 0.14, day: 0.24, hour: 0.08 };
-export const STAR_FAVOUR: Partial<Record<Star, number>> = { noble: 0.14, scholar: 0.06, blade: -0.06 };
+const STAR_FAVOUR: Partial<Record<Star, number>> = { noble: 0.14, scholar: 0.06, blade: -0.06 };
 export const VOID_FAVOUR = -0.1;
 /** The share of a pillar's favour that each of its two elements decides. */
 export const ELEMENT_WEIGHT = 0.35;
@@ -66,24 +76,39 @@ export function relationFavour({ kind, position }: PlacedRelation): number {
   return RELATION_FAVOUR[kind] * POSITION_WEIGHTS[position];
 }
 
-export function luckOf(chart: Chart, { stem, branch }: Pillar): Luck {
-  const pillar = { stem, branch };
+export function starFavour(star: Star): number {
+  return STAR_FAVOUR[star] ?? 0;
+}
+
+export type LuckReader = (pillar: Pillar) => Luck;
+
+/** Reads any number of pillars against one chart, which it lays out once. */
+export function luckReader(chart: Chart): LuckReader {
   const dayMaster = chart.day.stem;
-  const relations = relationsWith(placedPillars(chart), pillar);
-  const stars = [...starsOf(chart, pillar)];
-  const isVoid = chart.voidBranches.includes(branch);
-  const favour =
-    ELEMENT_WEIGHT * (elementFavour(chart, elementOf(stem)) + elementFavour(chart, elementOf(branch))) +
-    sum(relations.map(relationFavour)) +
-    sum(stars.map((star) => STAR_FAVOUR[star] ?? 0)) +
-    (isVoid ? VOID_FAVOUR : 0);
-  return {
-    pillar,
-    tenGods: godsOf(dayMaster, pillar),
-    lifeStage: lifeStageOf(dayMaster, branch),
-    relations,
-    stars,
-    isVoid,
-    favour: clamp(favour, -1, 1),
+  const pillars = placedPillars(chart);
+  const welcome = ELEMENTS.map((element) => elementFavour(chart, element));
+  return ({ stem, branch }) => {
+    const pillar = { stem, branch };
+    const relations = relationsWith(pillars, pillar);
+    const stars = starsOf(chart, pillar);
+    const isVoid = chart.voidBranches.includes(branch);
+    const favour =
+      ELEMENT_WEIGHT * (welcome[elementOrderOf(stem)] + welcome[elementOrderOf(branch)]) +
+      sumOf(relations, relationFavour) +
+      sumOf(stars, starFavour) +
+      (isVoid ? VOID_FAVOUR : 0);
+    return {
+      pillar,
+      tenGods: godsOf(dayMaster, pillar),
+      lifeStage: lifeStageOf(dayMaster, branch),
+      relations,
+      stars,
+      isVoid,
+      favour: clamp(favour, -1, 1),
+    };
   };
+}
+
+export function luckOf(chart: Chart, pillar: Pillar): Luck {
+  return luckReader(chart)(pillar);
 }

@@ -7,11 +7,12 @@ import { type Couple, PLENTY, type Partner } from './couple';
 import { EXCESSES, GIFTS } from './words/people';
 
 function charactersOf({ person, pillars }: Partner, element: Element): CharacterRef[] {
-  return placedPillars(pillars).flatMap((pillar) =>
-    (['stem', 'branch'] as const)
-      .filter((part) => elementOf(pillar[part]) === element)
-      .map((part) => ({ position: pillar.position, part, person })),
-  );
+  const characters: CharacterRef[] = [];
+  for (const { stem, branch, position } of placedPillars(pillars)) {
+    if (elementOf(stem) === element) characters.push({ position, part: 'stem', person });
+    if (elementOf(branch) === element) characters.push({ position, part: 'branch', person });
+  }
+  return characters;
 }
 
 /** The helpful element, or else a missing one, that the second has plenty of for the first. */

@@ -28,8 +28,10 @@ function findingsOf(couple: Couple, links: Link[]): Finding[] {
 export function compatibilityOf(a: Person, b: Person): Compatibility {
   const couple = coupleOf(a, b);
   const links = linksBetween(a.pillars, b.pillars);
+  const { score, parts } = scoresOf(couple, links);
   return {
-    ...scoresOf(couple, links),
+    score,
+    parts,
     headline: headlineOf(a.pillars.day.stem, b.pillars.day.stem),
     links: links.map((link) => ({
       kind: link.kind,

@@ -7,9 +7,12 @@ import { type Link, touchesDay } from './links';
 import { LINK_WORDS, MEANINGS } from './words/links';
 
 export function linkLabel({ kind, part, from, to }: Link): Localized {
-  const positions = [...new Set([from.position, to.position])];
-  const places = positions.map((position) => placeName({ position, part }).ko).join('·');
-  const meanings = positions.map((position) => MEANINGS[position][part].en).join(' and ');
+  let places = placeName({ position: from.position, part }).ko;
+  let meanings = MEANINGS[from.position][part].en;
+  if (to.position !== from.position) {
+    places += `·${placeName({ position: to.position, part }).ko}`;
+    meanings += ` and ${MEANINGS[to.position][part].en}`;
+  }
   return {
     ko: `${places} ${relationTitle(kind, from, to)}`,
     en: `Your ${meanings} ${LINK_WORDS[kind].verb.en}`,

@@ -1,4 +1,3 @@
-import { sum } from '../arithmetic';
 import { RELATION_FAVOUR } from '../chart/luck';
 import { heaviestFirst } from '../evidence/weighed';
 import { type PlacedPillar, placedPillars } from '../rules/positions';
@@ -29,22 +28,28 @@ function reachOf(from: Position, to: Position): number {
   return from === 'day' || to === 'day' ? DAY_TO_OTHER_REACH : 0;
 }
 
-function linksOfPair(from: PlacedPillar, to: PlacedPillar): Link[] {
-  const reach = reachOf(from.position, to.position);
-  return (['stem', 'branch'] as const).flatMap((part) => {
-    const relations = relationsBetween(from, to).filter(({ kind }) => partOf(kind) === part);
-    if (reach === 0 || relations.length === 0) return [];
-    const favour = sum(relations.map(({ kind }) => RELATION_FAVOUR[kind]));
-    const weight = reach === 1 && part === 'stem' ? DAY_MASTERS_WEIGHT : reach * (1 + Math.abs(favour));
-    return [{ kind: relations[0].kind, part, from, to, favour, reach, weight }];
-  });
+function linkOf(from: PlacedPillar, to: PlacedPillar, part: Link['part'], reach: number): Link | null {
+  let kind: RelationKind | null = null;
+  let favour = 0;
+  for (const relation of relationsBetween(from, to)) {
+    if (partOf(relation.kind) !== part) continue;
+    kind ??= relation.kind;
+    favour += RELATION_FAVOUR[relation.kind];
+  }
+  const weight = reach === 1 && part === 'stem' ? DAY_MASTERS_WEIGHT : reach * (1 + Math.abs(favour));
+  return kind && { kind, part, from, to, favour, reach, weight };
 }
 
 export function linksBetween(a: FourPillars, b: FourPillars): Link[] {
   const others = placedPillars(b);
-  return heaviestFirst(
-    placedPillars(a).flatMap((mine) => others.flatMap((theirs) => linksOfPair(mine, theirs))),
-  );
+  const links: (Link | null)[] = [];
+  for (const from of placedPillars(a)) {
+    for (const to of others) {
+      const reach = reachOf(from.position, to.position);
+      if (reach > 0) links.push(linkOf(from, to, 'stem', reach), linkOf(from, to, 'branch', reach));
+    }
+  }
+  return heaviestFirst(links.filter((link) => link !== null));
 }
 
 export function linkAt(links: Link[], position: Position, part: Link['part']): Link | undefined {

@@ -1,7 +1,7 @@
 import { partOf } from '../rules/relations';
 import { RELATIONS } from '../rules/tables';
 import { READINGS } from '../terms';
-import type { Branch, Pillar, RelationKind, Stem } from '../types';
+import { type Branch, type Pillar, RELATION_KINDS, type RelationKind, type Stem } from '../types';
 
 const ENDINGS: Record<RelationKind, string> = {
   stemCombination: '합',
@@ -16,12 +16,25 @@ const ENDINGS: Record<RelationKind, string> = {
   break: '파',
 };
 
-/** What a Korean reader calls two pillars' relation, in the customary order: 을경합, 진유합, 인오술 삼합. */
+/** For each kind, the sets of characters that make it and how each set is read. */
+const SETS = new Map(
+  RELATION_KINDS.map((kind) => [
+    kind,
+    Object.keys(RELATIONS[kind]).map((set) => {
+      const characters = set.split('') as (Stem | Branch)[];
+      return { characters, reading: characters.map((character) => READINGS[character].ko).join('') };
+    }),
+  ]),
+);
+
+/** A relation's characters in Hangul, all of them and in their customary order: 자오, 사오미. */
+export function relationReading(kind: RelationKind, members: (Stem | Branch)[]): string {
+  const set = SETS.get(kind)?.find(({ characters }) => members.every((each) => characters.includes(each)));
+  return set?.reading ?? '';
+}
+
+/** What a Korean reader calls two pillars' relation: 을경합, 진유합, 인오술 삼합. */
 export function relationTitle(kind: RelationKind, a: Pillar, b: Pillar): string {
   const part = partOf(kind);
-  const members = Object.keys(RELATIONS[kind]).filter(
-    (key) => key.includes(a[part]) && key.includes(b[part]),
-  );
-  const characters = members[0].split('') as (Stem | Branch)[];
-  return characters.map((character) => READINGS[character].ko).join('') + ENDINGS[kind];
+  return relationReading(kind, [a[part], b[part]]) + ENDINGS[kind];
 }

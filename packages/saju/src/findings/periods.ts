@@ -1,6 +1,6 @@
 import { splitDate } from '../calendar/civil';
 import { monthPillar, pillarsOn } from '../chart/almanac';
-import { type Luck, luckOf } from '../chart/luck';
+import { type Luck, type LuckReader, luckReader } from '../chart/luck';
 import { luckCycleIn } from '../chart/luckCycles';
 import { partOf } from '../rules/relations';
 import { yearPillar } from '../rules/sixty';
@@ -21,38 +21,38 @@ export interface LuckPeriod {
 }
 
 function periodOf(
-  chart: Chart,
+  luckOf: LuckReader,
   span: Span,
   start: string,
   pillar: Pillar,
   word: (luck: Luck, tone: Tone) => Wording,
 ): LuckPeriod {
-  const luck = luckOf(chart, pillar);
+  const luck = luckOf(pillar);
   const tone = toneOfLuck(luck);
-  const met = new Set(
-    luck.relations.filter(({ kind }) => partOf(kind) === 'branch').map(({ position }) => position),
-  );
-  const finding = {
-    id: `${span}-${start}`,
-    ...word(luck, tone),
-    tone,
-    evidence: [DAY_STEM, ...Array.from(met, (position) => ({ position, part: 'branch' as const }))],
-    terms: [span, ...new Set([luck.tenGods.stem, luck.tenGods.branch])],
-    timing: null,
-  };
+  const evidence = [DAY_STEM];
+  for (const { kind, position } of luck.relations) {
+    const isListed = evidence.some((ref) => ref.position === position && ref.part === 'branch');
+    if (partOf(kind) === 'branch' && !isListed) evidence.push({ position, part: 'branch' });
+  }
+  const { stem, branch } = luck.tenGods;
+  const terms = stem === branch ? [span, stem] : [span, stem, branch];
+  const { label, text } = word(luck, tone);
+  const finding = { id: `${span}-${start}`, label, text, tone, evidence, terms, timing: null };
   return { start, luck, finding };
 }
 
-function cycleOf(chart: Chart, cycle: LuckCycle, word = wordCycle): LuckPeriod {
-  return periodOf(chart, 'luckCycle', `${cycle.startYear}`, cycle, (luck, tone) => word(cycle, luck, tone));
+function cycleOf(luckOf: LuckReader, cycle: LuckCycle, word = wordCycle): LuckPeriod {
+  return periodOf(luckOf, 'luckCycle', `${cycle.startYear}`, cycle, (luck, tone) => word(cycle, luck, tone));
 }
 
-function yearOf(chart: Chart, year: number): LuckPeriod {
-  return periodOf(chart, 'yearLuck', `${year}`, yearPillar(year), (luck, tone) => wordYear(year, luck, tone));
+function yearOf(luckOf: LuckReader, year: number): LuckPeriod {
+  return periodOf(luckOf, 'yearLuck', `${year}`, yearPillar(year), (luck, tone) =>
+    wordYear(year, luck, tone),
+  );
 }
 
-function monthOf(chart: Chart, month: string): LuckPeriod {
-  return periodOf(chart, 'monthLuck', month, monthPillar(month), (luck, tone) =>
+function monthOf(luckOf: LuckReader, month: string): LuckPeriod {
+  return periodOf(luckOf, 'monthLuck', month, monthPillar(month), (luck, tone) =>
     wordMonth(Number(month.slice(5)), luck, tone),
   );
 }
@@ -69,26 +69,28 @@ function inForce(today: string): { year: number; monthsBehind: number } {
 
 /** The current luck cycle (or a child's first), this Saju year and the next, and this month. */
 export function periodFindings(chart: Chart, today: string): Finding[] {
+  const luckOf = luckReader(chart);
   const { year, monthsBehind } = inForce(today);
   const calendarYear = splitDate(today).year;
   const [first] = chart.luck.cycles;
   const cycle = luckCycleIn(chart, calendarYear);
   return [
-    ...(cycle ? [cycleOf(chart, cycle)] : []),
-    ...(calendarYear < first.startYear ? [cycleOf(chart, first, wordFirstCycle)] : []),
-    yearOf(chart, year),
-    yearOf(chart, year + 1),
-    monthOf(chart, monthFrom(today, -monthsBehind)),
+    ...(cycle ? [cycleOf(luckOf, cycle)] : []),
+    ...(calendarYear < first.startYear ? [cycleOf(luckOf, first, wordFirstCycle)] : []),
+    yearOf(luckOf, year),
+    yearOf(luckOf, year + 1),
+    monthOf(luckOf, monthFrom(today, -monthsBehind)),
   ].map(({ finding }) => finding);
 }
 
 /** All the luck cycles, or the years or months from now on. `now` is an index, -1 outside the cycles. */
 export function timelineOf(chart: Chart, span: Span, today: string): { periods: LuckPeriod[]; now: number } {
+  const luckOf = luckReader(chart);
   if (span === 'luckCycle') {
     const { cycles } = chart.luck;
     const current = luckCycleIn(chart, splitDate(today).year);
     return {
-      periods: cycles.map((cycle) => cycleOf(chart, cycle)),
+      periods: cycles.map((cycle) => cycleOf(luckOf, cycle)),
       now: cycles.findIndex((cycle) => cycle === current),
     };
   }
@@ -96,10 +98,10 @@ export function timelineOf(chart: Chart, span: Span, today: string): { periods: 
   const periods =
     span === 'yearLuck'
       ? Array.from({ length: splitDate(today).year + YEARS_AHEAD - year }, (_, offset) =>
-          yearOf(chart, year + offset),
+          yearOf(luckOf, year + offset),
         )
       : Array.from({ length: MONTHS_AHEAD + monthsBehind }, (_, offset) =>
-          monthOf(chart, monthFrom(today, offset - monthsBehind)),
+          monthOf(luckOf, monthFrom(today, offset - monthsBehind)),
         );
   return { periods, now: 0 };
 }

@@ -1,14 +1,15 @@
-import { formatDate, splitDate } from '../calendar/civil';
-import { monthPillar } from '../chart/almanac';
-import { type Luck, luckOf } from '../chart/luck';
+import { formatMonth, splitDate } from '../calendar/civil';
+import { sajuMonthBeginningIn } from '../calendar/solarTerms';
+import { type Luck, luckReader } from '../chart/luck';
 import { elementOf } from '../rules/characters';
 import { partOf } from '../rules/relations';
-import { yearPillar } from '../rules/sixty';
+import { SIXTY, monthOrder, yearPillar } from '../rules/sixty';
 import {
   type CharacterRef,
   type Chart,
   type Element,
   POSITIONS,
+  type Position,
   type Star,
   type Timing,
   type Tone,
@@ -22,17 +23,18 @@ const CLEAR_FAVOUR = 0.2;
 
 interface Period<Key> {
   key: Key;
-  tone: Tone;
   force: number;
   brings: (Element | Star)[];
   /** One bit for each character that a good period joins, or a hard one upsets. */
   meets: number;
 }
 
+type Verdicts<Key> = Record<keyof typeof PICKS, Period<Key>[]>;
+
 interface Outlook {
   today: string;
-  months: Period<string>[];
-  years: Period<number>[];
+  months: Verdicts<string>;
+  years: Verdicts<number>;
 }
 
 /** The one verdict on a period, so that no finding calls good what another calls hard. */
@@ -45,24 +47,23 @@ export function toneOfLuck({ favour }: Luck): Tone {
 export function monthFrom(date: string, offset: number): string {
   const { year, month } = splitDate(date);
   const index = year * 12 + month - 1 + offset;
-  return formatDate(Math.floor(index / 12), (index % 12) + 1, 1).slice(0, 7);
+  return formatMonth(Math.floor(index / 12), (index % 12) + 1);
 }
 
-function bitOf({ position, part }: CharacterRef): number {
+function bitOf(position: Position, part: CharacterRef['part']): number {
   return 1 << (POSITIONS.indexOf(position) + (part === 'stem' ? 0 : POSITIONS.length));
 }
 
-function periodOf<Key>(key: Key, luck: Luck): Period<Key> {
+function judge<Key>(verdicts: Verdicts<Key>, key: Key, luck: Luck): void {
+  const tone = toneOfLuck(luck);
+  if (tone === 'mixed') return;
   const { pillar, stars, relations, favour } = luck;
-  return {
-    key,
-    tone: toneOfLuck(luck),
-    force: Math.abs(favour),
-    brings: [elementOf(pillar.stem), elementOf(pillar.branch), ...stars],
-    meets: relations
-      .filter(({ element }) => (element !== null) === favour > 0)
-      .reduce((bits, { kind, position }) => bits | bitOf({ position, part: partOf(kind) }), 0),
-  };
+  let meets = 0;
+  for (const { kind, position, element } of relations) {
+    if ((element !== null) === (tone === 'good')) meets |= bitOf(position, partOf(kind));
+  }
+  const brings = [elementOf(pillar.stem), elementOf(pillar.branch), ...stars];
+  verdicts[tone].push({ key, force: Math.abs(favour), brings, meets });
 }
 
 /** One question asks for several topics of a chart, and they all look at the same months and years. */
@@ -71,43 +72,48 @@ const outlooks = new WeakMap<Chart, Outlook>();
 function outlookOf(chart: Chart, today: string): Outlook {
   const known = outlooks.get(chart);
   if (known?.today === today) return known;
-  const { year } = splitDate(today);
-  const months = Array.from({ length: MONTHS_AHEAD }, (_, offset) => monthFrom(today, offset));
-  const years = Array.from({ length: YEARS_AHEAD }, (_, offset) => year + offset);
-  const outlook = {
-    today,
-    months: months.map((key) => periodOf(key, luckOf(chart, monthPillar(key)))),
-    years: years.map((key) => periodOf(key, luckOf(chart, yearPillar(key)))),
-  };
+  const { year, month } = splitDate(today);
+  const luckOf = luckReader(chart);
+  const firstMonth = sajuMonthBeginningIn(year, month);
+  const outlook: Outlook = { today, months: { good: [], hard: [] }, years: { good: [], hard: [] } };
+  for (let offset = 0; offset < MONTHS_AHEAD; offset++) {
+    judge(outlook.months, monthFrom(today, offset), luckOf(SIXTY[monthOrder(firstMonth + offset)]));
+  }
+  for (let offset = 0; offset < YEARS_AHEAD; offset++) {
+    judge(outlook.years, year + offset, luckOf(yearPillar(year + offset)));
+  }
   outlooks.set(chart, outlook);
   return outlook;
+}
+
+/** The periods that bear most on a finding, in their own order. Of two equals, the later is dropped. */
+function pick<Key>(periods: Period<Key>[], most: number, bearing: (period: Period<Key>) => number): Key[] {
+  if (periods.length <= most) return periods.map(({ key }) => key);
+  const bearings = periods.map(bearing);
+  const keys: Key[] = [];
+  for (let index = 0; keys.length < most; index++) {
+    let ahead = 0;
+    for (let other = 0; other < bearings.length; other++) {
+      if (other < index ? bearings[other] >= bearings[index] : bearings[other] > bearings[index]) ahead++;
+    }
+    if (ahead < most) keys.push(periods[index].key);
+  }
+  return keys;
 }
 
 /** Of the good and the hard periods, those that bring the finding's element or star or meet its characters. */
 export function timingOf(chart: Chart, today: string, { stirredBy, evidence }: Draft): Timing {
   const { months, years } = outlookOf(chart, today);
-  const characters = evidence.reduce((bits, ref) => bits | bitOf(ref), 0);
+  const characters = evidence.reduce((bits, { position, part }) => bits | bitOf(position, part), 0);
 
   function bearing({ force, brings, meets }: Period<unknown>): number {
     return force + (stirredBy && brings.includes(stirredBy) ? 0.5 : 0) + (meets & characters ? 0.4 : 0);
   }
 
-  function pick<Key>(periods: Period<Key>[], tone: keyof typeof PICKS): Key[] {
-    const kept = periods.filter((period) => period.tone === tone);
-    const bearings = kept.map(bearing);
-    const rankOf = (index: number): number =>
-      bearings.reduce(
-        (ahead, other, at) =>
-          ahead + Number(other > bearings[index] || (other === bearings[index] && at < index)),
-        0,
-      );
-    return kept.filter((_, index) => rankOf(index) < PICKS[tone]).map(({ key }) => key);
-  }
-
   return {
-    goodMonths: pick(months, 'good'),
-    hardMonths: pick(months, 'hard'),
-    goodYears: pick(years, 'good'),
-    hardYears: pick(years, 'hard'),
+    goodMonths: pick(months.good, PICKS.good, bearing),
+    hardMonths: pick(months.hard, PICKS.hard, bearing),
+    goodYears: pick(years.good, PICKS.good, bearing),
+    hardYears: pick(years.hard, PICKS.hard, bearing),
   };
 }

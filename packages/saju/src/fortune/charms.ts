@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '../calendar/civil';
-import { elementFavour, luckOf } from '../chart/luck';
+import { elementFavour, luckReader } from '../chart/luck';
 import { elementOf, isYang } from '../rules/characters';
 import { controlledBy, generates } from '../rules/elements';
 import { SIXTY, hourOrder } from '../rules/sixty';
@@ -28,7 +28,8 @@ export function charmsOf(chart: Chart, { stem }: Pillar): Pick<Fortune, 'luckyCo
 }
 
 export function goodHoursOf(chart: Chart, day: number): Branch[] {
-  return WAKING_HOURS.map((hour) => luckOf(chart, SIXTY[hourOrder(day * DAY + hour * HOUR)]))
+  const luckOf = luckReader(chart);
+  return WAKING_HOURS.map((hour) => luckOf(SIXTY[hourOrder(day * DAY + hour * HOUR)]))
     .sort((a, b) => b.favour - a.favour)
     .slice(0, GOOD_HOURS)
     .map(({ pillar }) => pillar.branch);

@@ -2,11 +2,11 @@ import {
   ELEMENT_WEIGHT,
   type Luck,
   RELATION_FAVOUR,
-  STAR_FAVOUR,
   VOID_FAVOUR,
   elementFavour,
   luckOf,
   relationFavour,
+  starFavour,
 } from '../chart/luck';
 import { relationTitle } from '../evidence/relationTitle';
 import { type Weighed, oneOfEachKind, rank, toneOf } from '../evidence/weighed';
@@ -24,7 +24,14 @@ import {
   placeName,
   withParticle,
 } from '../terms';
-import type { CharacterRef, Chart, Finding, FortuneScope, Pillar } from '../types';
+import {
+  type CharacterRef,
+  type Chart,
+  type Finding,
+  type FortuneScope,
+  POSITIONS,
+  type Pillar,
+} from '../types';
 import {
   BACKDROP_EFFECTS,
   ELEMENT_EFFECTS,
@@ -100,11 +107,12 @@ function elements({ chart, scope, luck }: Period): Weighed[] {
 
 /** One reason for each kind of relation, told at the position where it counts most. */
 function relations({ chart, scope, luck }: Period): Weighed[] {
-  const weighed = placedPillars(chart).flatMap((pillar) =>
-    luck.relations
-      .filter(({ position }) => position === pillar.position)
-      .map((met) => ({ kind: met.kind, pillar, weight: Math.abs(relationFavour(met)) })),
-  );
+  const pillars = placedPillars(chart);
+  const weighed = luck.relations.map((met) => ({
+    kind: met.kind,
+    pillar: pillars[POSITIONS.indexOf(met.position)],
+    weight: Math.abs(relationFavour(met)),
+  }));
   return oneOfEachKind(weighed).map(({ kind, pillar, weight }) => {
     const { position } = pillar;
     const part = partOf(kind);
@@ -135,7 +143,7 @@ function stars({ scope, luck }: Period): Weighed[] {
   return luck.stars.flatMap((star): Weighed[] => {
     const [period, name, effect] = [PERIODS[scope], STAR_NAMES[star], STAR_EFFECTS[star]];
     if (!effect) return [];
-    const favour = STAR_FAVOUR[star] ?? 0;
+    const favour = starFavour(star);
     const text = {
       ko: `${period.ko}에는 ${withParticle(name.ko, '이/가')} 들어요. ${effect.ko}`,
       en: `This ${period.en} carries your ${name.en}. ${effect.en}`,

@@ -1,7 +1,7 @@
 import { toScore } from '../arithmetic';
-import { daysInMonth, formatDate, splitDate } from '../calendar/civil';
-import { pillarsOn } from '../chart/almanac';
-import { luckOf } from '../chart/luck';
+import { dayNumber, daysInMonth, formatDate, splitDate } from '../calendar/civil';
+import { pillarsOfDay, pillarsOn } from '../chart/almanac';
+import { luckReader } from '../chart/luck';
 import { luckCycleIn } from '../chart/luckCycles';
 import type { Chart, Fortune, Pillar, Tone } from '../types';
 
@@ -24,8 +24,9 @@ export function toneOfScore(score: number): Tone {
 export function monthFavour(chart: Chart, date: string): number {
   const { year, month } = pillarsOn(date);
   const cycle = luckCycleIn(chart, splitDate(date).year);
-  const cycleFavour = cycle ? luckOf(chart, cycle).favour : 0;
-  return 0.6 * luckOf(chart, month).favour + 0.15 * luckOf(chart, year).favour + 0.1 * cycleFavour;
+  const luckOf = luckReader(chart);
+  const cycleFavour = cycle ? luckOf(cycle).favour : 0;
+  return 0.6 * luckOf(month).favour + 0.15 * luckOf(year).favour + 0.1 * cycleFavour;
 }
 
 export function dayScore(favourOfDay: number, favourOfMonth: number): number {
@@ -33,12 +34,15 @@ export function dayScore(favourOfDay: number, favourOfMonth: number): number {
 }
 
 export function scoredDays(chart: Chart, year: number, month: number): Fortune['days'] {
+  const luckOf = luckReader(chart);
   const monthFavours = new Map<Pillar, number>();
-  return Array.from({ length: daysInMonth(year, month) }, (_, index) => {
-    const date = formatDate(year, month, index + 1);
-    const pillars = pillarsOn(date);
+  const days: Fortune['days'] = [];
+  for (let day = 1, last = daysInMonth(year, month); day <= last; day++) {
+    const date = formatDate(year, month, day);
+    const pillars = pillarsOfDay(dayNumber(year, month, day));
     const favour = monthFavours.get(pillars.month) ?? monthFavour(chart, date);
     monthFavours.set(pillars.month, favour);
-    return { date, score: dayScore(luckOf(chart, pillars.day).favour, favour) };
-  });
+    days.push({ date, score: dayScore(luckOf(pillars.day).favour, favour) });
+  }
+  return days;
 }

@@ -1,4 +1,13 @@
-import { type Branch, type Chart, type Element, type Pillar, type RelationKind, type Stem } from '../types';
+import {
+  BRANCHES,
+  type Branch,
+  type Chart,
+  type Element,
+  type Pillar,
+  RELATION_KINDS,
+  type RelationKind,
+  type Stem,
+} from '../types';
 import { orderOf } from './characters';
 import type { PlacedPillar } from './positions';
 import { RELATIONS } from './tables';
@@ -33,7 +42,7 @@ function pairGrid(kinds: RelationKind[]): Relation[][] {
   return grid;
 }
 
-const STEM_KINDS: RelationKind[] = ['stemCombination', 'stemClash'];
+const STEM_KINDS = RELATION_KINDS.filter((kind) => partOf(kind) === 'stem');
 const BRANCH_PAIRS = pairGrid(['sixCombination', 'halfTrine', 'clash', 'punishment', 'harm', 'break']);
 /** Each pair of stems has its own grid of branches, so that a look-up joins no lists. Unrelated stems share one. */
 const BY_STEM_PAIR = pairGrid(STEM_KINDS).map((stems) =>
@@ -44,10 +53,14 @@ const TRIADS = entriesOf(['trine', 'seasonal']).map(({ relation, orders }): Tria
   element: relation.element,
   branches: orders.reduce((bits, order) => bits | (1 << order), 0),
 }));
+const TRIADS_BY_BRANCH = BRANCHES.map((_, order) => {
+  const [trine, season] = TRIADS.filter(({ branches }) => (branches >> order) & 1);
+  return { trine, season };
+});
 
 /** Which character of a pillar a relation joins. */
 export function partOf(kind: RelationKind): 'stem' | 'branch' {
-  return STEM_KINDS.includes(kind) ? 'stem' : 'branch';
+  return kind === 'stemCombination' || kind === 'stemClash' ? 'stem' : 'branch';
 }
 
 /** The stems' relation, then the branches', weightiest first. A trine or a season takes three, so is never here. */
@@ -60,9 +73,8 @@ function branchBit({ branch }: Pillar): number {
   return 1 << orderOf(branch);
 }
 
-function triadsAmong(pillars: Pillar[]): Triad[] {
-  const present = pillars.reduce((bits, pillar) => bits | branchBit(pillar), 0);
-  return TRIADS.filter(({ branches }) => (present & branches) === branches);
+function branchesOf(pillars: Pillar[]): number {
+  return pillars.reduce((bits, pillar) => bits | branchBit(pillar), 0);
 }
 
 function isIn(triad: Triad, pillar: Pillar): boolean {
@@ -70,21 +82,23 @@ function isIn(triad: Triad, pillar: Pillar): boolean {
 }
 
 /** A whole trine is reported once, not with its halves as well. */
-function isHalfOf(triads: Triad[], { kind, element }: Relation): boolean {
-  return kind === 'halfTrine' && triads.some((triad) => triad.kind === 'trine' && triad.element === element);
+function isHalfOf(triad: Triad | undefined, { kind, element }: Relation): boolean {
+  return kind === 'halfTrine' && triad?.kind === 'trine' && triad.element === element;
 }
 
 export function relationsWithin(pillars: PlacedPillar[]): Chart['relations'] {
-  const triads = triadsAmong(pillars);
+  const present = branchesOf(pillars);
+  // Two triads share one branch at most, so four branches never hold two.
+  const triad = TRIADS.find(({ branches }) => (present & branches) === branches);
   const relations: Chart['relations'] = [];
-  for (const triad of triads) {
+  if (triad) {
     const positions = pillars.filter((pillar) => isIn(triad, pillar)).map(({ position }) => position);
     relations.push({ kind: triad.kind, positions, element: triad.element });
   }
   for (let first = 0; first < pillars.length; first++) {
     for (let second = first + 1; second < pillars.length; second++) {
       for (const relation of relationsBetween(pillars[first], pillars[second])) {
-        if (isHalfOf(triads, relation)) continue;
+        if (isHalfOf(triad, relation)) continue;
         const positions = [pillars[first].position, pillars[second].position];
         relations.push({ kind: relation.kind, positions, element: relation.element });
       }
@@ -97,17 +111,22 @@ export interface PlacedRelation extends Relation {
   position: PlacedPillar['position'];
 }
 
+function withTriad(relations: readonly Relation[], triad: Triad): Relation[] {
+  return [triad, ...relations.filter((relation) => !isHalfOf(triad, relation))];
+}
+
 /** How a pillar from outside meets a chart's. A trine or season that it completes is listed at each member. */
 export function relationsWith(pillars: PlacedPillar[], visitor: Pillar): PlacedRelation[] {
-  const standing = triadsAmong(pillars);
-  const completed = triadsAmong([...pillars, visitor]).filter((triad) => !standing.includes(triad));
+  const absent = ~branchesOf(pillars);
+  const { trine, season } = TRIADS_BY_BRANCH[orderOf(visitor.branch)];
+  const completesTrine = (trine.branches & absent) === branchBit(visitor);
+  const completesSeason = (season.branches & absent) === branchBit(visitor);
   const relations: PlacedRelation[] = [];
   for (const pillar of pillars) {
-    const met = [...completed.filter((triad) => isIn(triad, pillar)), ...relationsBetween(pillar, visitor)];
-    for (const relation of met) {
-      if (isHalfOf(completed, relation)) continue;
-      relations.push({ kind: relation.kind, position: pillar.position, element: relation.element });
-    }
+    let met = relationsBetween(pillar, visitor);
+    if (completesSeason && isIn(season, pillar)) met = withTriad(met, season);
+    if (completesTrine && isIn(trine, pillar)) met = withTriad(met, trine);
+    for (const { kind, element } of met) relations.push({ kind, position: pillar.position, element });
   }
   return relations;
 }

@@ -5,11 +5,12 @@ import {
   type Chart,
   type Localized,
   type Pillar,
+  type Position,
   type Stem,
   TEN_GODS,
   type TenGod,
 } from '../types';
-import { ELEMENT_NAMES, GOD_GROUPS, type GodGroup, POSITION_NAMES, STRUCTURE_NAMES } from './names';
+import { ELEMENT_NAMES, GOD_GROUPS, type GodGroup, STRUCTURE_NAMES } from './names';
 
 export const STEM_NAMES: Record<Stem, Localized> = {
   甲: { ko: '갑', en: 'Gap' },
@@ -80,10 +81,15 @@ export function pillarName({ stem, branch }: Pillar): Localized {
   };
 }
 
-/** 일간 or day stem; 월지 or month branch. */
+const PLACE_NAMES: Record<Position, Record<CharacterRef['part'], Localized>> = {
+  year: { stem: { ko: '년간', en: 'year stem' }, branch: { ko: '년지', en: 'year branch' } },
+  month: { stem: { ko: '월간', en: 'month stem' }, branch: { ko: '월지', en: 'month branch' } },
+  day: { stem: { ko: '일간', en: 'day stem' }, branch: { ko: '일지', en: 'day branch' } },
+  hour: { stem: { ko: '시간', en: 'hour stem' }, branch: { ko: '시지', en: 'hour branch' } },
+};
+
 export function placeName({ position, part }: CharacterRef): Localized {
-  const { ko, en } = POSITION_NAMES[position];
-  return { ko: ko[0] + (part === 'stem' ? '간' : '지'), en: `${en.toLowerCase()} ${part}` };
+  return PLACE_NAMES[position][part];
 }
 
 /** The rival's structure is 양인격 for a yang day master born in its blade's month, and otherwise 월겁격. */

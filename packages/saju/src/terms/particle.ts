@@ -16,7 +16,6 @@ const HANJA_SOUNDS = new Map([
 ]);
 const DIGIT_SOUNDS = '영일이삼사오육칠팔구';
 
-const SYLLABLE_AT_END = /[가-힣]$/;
 const ASIDE = /[([（][^()[\]（）]*[)\]）]/g;
 const SILENT = /[^\p{L}\p{Nd}]+/u;
 
@@ -36,7 +35,8 @@ function lastWordOf(text: string): string | undefined {
 
 /** A Hangul syllable that ends as the text does when read aloud. Brackets, emoji and punctuation are not read. */
 function lastSound(text: string): string {
-  if (SYLLABLE_AT_END.test(text)) return text;
+  const end = text[text.length - 1];
+  if (end >= '가' && end <= '힣') return end;
   const plain = text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

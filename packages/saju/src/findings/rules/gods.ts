@@ -40,24 +40,27 @@ function unseenGroup(
   meanings: GroupMeanings,
 ): Draft {
   const element = elementAfter(elementOf(chart.day.stem), GOD_GROUPS.indexOf(group));
-  const common = { weight, tone: 'mixed', stirredBy: element } as const;
   for (const seat of seats) {
     const stem =
       seat.part === 'branch' && chart.hiddenStems[seat.position]?.find((each) => elementOf(each) === element);
     if (!stem) continue;
     return {
-      ...common,
       id: `hidden-${group}-${seat.position}`,
+      weight,
+      tone: 'mixed',
       evidence: [seat],
       terms: [group, 'hiddenStems'],
+      stirredBy: element,
       word: () => facts.explained(facts.hiddenGroupFact(group, seat, stem), meanings.hidden),
     };
   }
   return {
-    ...common,
     id: `no-${group}`,
+    weight,
+    tone: 'mixed',
     evidence: [],
     terms: [group, 'yearLuck'],
+    stirredBy: element,
     word: () => facts.explained(facts.absentGroupFact(group, chart), meanings.absent),
   };
 }

@@ -1,7 +1,15 @@
 /** Rules about stars and about relations between characters. */
 import { partOf } from '../../rules/relations';
 import { STARS_BY_PILLAR } from '../../rules/tables';
-import type { CharacterRef, Chart, Localized, Position, RelationKind, Star } from '../../types';
+import {
+  type CharacterRef,
+  type Chart,
+  type Localized,
+  POSITIONS,
+  type Position,
+  type RelationKind,
+  type Star,
+} from '../../types';
 import type { Draft } from '../draft';
 import type { Survey } from '../survey';
 import { explained, relationFact, starFact } from '../words/facts';
@@ -54,7 +62,7 @@ export function stars(
 /** A relation weakens across a gap. */
 function bonusOf({ kind, positions }: Chart['relations'][number]): number {
   const isApart =
-    positions.length === 2 && !['year,month', 'month,day', 'day,hour'].includes(positions.join());
+    positions.length === 2 && POSITIONS.indexOf(positions[1]) - POSITIONS.indexOf(positions[0]) > 1;
   return RELATION_BONUS[kind] - (isApart ? 12 : 0);
 }
 

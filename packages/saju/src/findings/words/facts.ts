@@ -1,14 +1,13 @@
 /** A finding's label and first sentence: what stands in the chart. Its second sentence says what that means. */
+import { relationReading } from '../../evidence/relationTitle';
 import { elementOf } from '../../rules/characters';
 import { partOf } from '../../rules/relations';
-import { RELATIONS } from '../../rules/tables';
 import {
   ELEMENT_NAMES,
   GOD_GROUP_NAMES,
   type GodGroup,
   LIFE_STAGE_NAMES,
   POSITION_NAMES,
-  READINGS,
   RELATION_NAMES,
   STAR_NAMES,
   STRENGTH_NAMES,
@@ -199,10 +198,7 @@ export function voidFact(seat: Seat): Wording {
 
 /** Korean names a relation by its characters in their customary order: 자오충, 사오미 방합. */
 function koreanRelationName(kind: RelationKind, characters: (Stem | Branch)[]): string {
-  const customary = Object.keys(RELATIONS[kind]).find((set) =>
-    characters.every((each) => set.includes(each)),
-  );
-  const reading = Array.from(customary ?? '', (each) => READINGS[each as Stem | Branch].ko).join('');
+  const reading = relationReading(kind, characters);
   const { ko } = RELATION_NAMES[kind];
   if (kind === 'punishment' && characters[0] === characters[1]) return `${reading} 자형`;
   if (kind === 'harm') return `${reading} 육해`;
@@ -211,7 +207,9 @@ function koreanRelationName(kind: RelationKind, characters: (Stem | Branch)[]): 
 
 export function relationFact(chart: Chart, { kind, positions }: Chart['relations'][number]): Wording {
   const part = partOf(kind);
-  const characters = positions.flatMap((position) => chart[position]?.[part] ?? []);
+  const characters = positions
+    .map((position) => chart[position]?.[part])
+    .filter((each) => each !== undefined);
   const ko = koreanRelationName(kind, characters);
   const names = characters.map((each) => characterName(each).en);
   const places = positions.map((position) => placeName({ position, part }).ko).join('·');
