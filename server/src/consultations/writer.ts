@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS, type Message } from '@dalmasil/contract';
 import { isOutage } from '../platform/database';
-import { type Model, ModelError } from '../platform/model';
+import type { Model } from '../platform/model';
+import { ModelError } from '../platform/modelAnswer';
 import type { Platform } from '../platform/platform';
 import { prepareReply, type ReplyBrief } from '../tellers';
 import type { Hub, LiveText } from './live/hub';

@@ -1,4 +1,5 @@
-import { type Model, ModelError } from '../platform/model';
+import type { Model } from '../platform/model';
+import { ModelError } from '../platform/modelAnswer';
 import { prepareReply } from '../tellers';
 import { CASES, type EvalCase } from './cases';
 import { CRITERIA, type Grades, grade } from './graders';
