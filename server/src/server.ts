@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import cors from 'cors';
 import express, { type Express } from 'express';
@@ -14,6 +13,7 @@ import { serveFace } from './face/routes';
 import { serveFortune } from './fortune/routes';
 import { migrate } from './migrate';
 import { createApi } from './platform/api';
+import { httpServerFor } from './platform/http';
 import type { Mailer } from './platform/mail';
 import type { Model } from './platform/model';
 import { createPlatform, type Platform } from './platform/platform';
@@ -30,8 +30,6 @@ import type { WebBuild } from './web/webBuild';
 
 /** Inside the 30 seconds that orchestrators commonly give between SIGTERM and SIGKILL. */
 const GRACE_MS = 25_000;
-/** Longer than load balancers keep an idle connection, so that they close it first. */
-const KEEP_ALIVE_MS = 65_000;
 const LAST_BYTES_MS = 1_000;
 
 /** Production, development and tests differ only in these. */
@@ -49,7 +47,7 @@ export interface RunningServer {
   close(graceMs?: number): Promise<void>;
 }
 
-function createApp({ mailer, commerce, web }: Services, desk: Desk, streams: Streams): Express {
+function addRoutes(app: Express, { mailer, commerce, web }: Services, desk: Desk, streams: Streams): Express {
   const { platform } = desk;
   const api = createApi(platform, authenticator(platform));
   serveConsultations(api, desk, streams);
@@ -63,10 +61,7 @@ function createApp({ mailer, commerce, web }: Services, desk: Desk, streams: Str
   serveService(api, platform, commerce);
   serveAppLinks(api, platform.settings);
 
-  const app = express()
-    .disable('x-powered-by')
-    .disable('etag')
-    .set('trust proxy', platform.settings.TRUSTED_PROXIES);
+  app.disable('x-powered-by').disable('etag').set('trust proxy', platform.settings.TRUSTED_PROXIES);
   // Calls carry a bearer token and no cookie, so any origin may make them.
   app.use(cors({ maxAge: 86_400 }), api.router);
   if (web) app.use(webPages(platform, web));
@@ -76,7 +71,8 @@ function createApp({ mailer, commerce, web }: Services, desk: Desk, streams: Str
 export async function startServer(services: Services): Promise<RunningServer> {
   const { settings, log, now, model } = services;
   await migrate(settings.DATABASE_URL, log);
-  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
+  const app = express();
+  const http = httpServerFor(app);
   await once(http.listen({ port: settings.PORT, host: settings.HOST, backlog: 4_096 }), 'listening');
   const { port } = http.address() as AddressInfo;
 
@@ -89,7 +85,7 @@ export async function startServer(services: Services): Promise<RunningServer> {
   const hub = new Hub(platform);
   const writer = new ReplyWriter(platform, model, hub);
   const streams = new Streams(platform, hub);
-  http.on('request', createApp(services, new Desk(platform, hub, writer), streams));
+  http.on('request', addRoutes(app, services, new Desk(platform, hub, writer), streams));
   await hub.connect();
 
   async function close(graceMs = GRACE_MS): Promise<void> {
