@@ -7,6 +7,7 @@ import { EventStream } from './eventStream';
 import { Feed, type Subscription } from './feed';
 import type { Hub } from './hub';
 import { Presence, type Seat } from './presence';
+import { Rush } from './rush';
 
 const WATCHES_PER_USER = 20;
 const STREAMS_PER_USER = 200;
@@ -14,6 +15,7 @@ const STREAMS_PER_USER = 200;
 /** This instance's open event streams. */
 export class Streams {
   private readonly byUser = new Map<string, Set<Feed>>();
+  private readonly rush = new Rush();
   private readonly presence: Presence;
 
   constructor(
@@ -25,9 +27,12 @@ export class Streams {
 
   /** Streams a session for as long as the client stays. */
   async watch(res: Response, seat: Subscription, after: number | null): Promise<void> {
+    const refuseTooMany = (): void => this.refusePast(WATCHES_PER_USER, this.watchesOf(seat.userId).length);
+    refuseTooMany();
     await this.missingNothing(seat, async () => {
       const { session, messages, revision } = await this.poll(seat, after);
-      this.refusePast(WATCHES_PER_USER, this.watchesOf(seat.userId).length);
+      // Others may have opened during the read.
+      refuseTooMany();
       const feed = this.open(res, seat);
       // A client that resumes must first hear whether what it holds was erased.
       if (after !== null) feed?.tellSession(session);
@@ -42,7 +47,7 @@ export class Streams {
   async answer(res: Response, seat: Subscription, store: () => Promise<Message[]>): Promise<void> {
     this.refusePast(STREAMS_PER_USER, this.byUser.get(seat.userId)?.size ?? 0);
     await this.missingNothing(seat, async () => {
-      const messages = await store();
+      const messages = await this.rush.hurry(store);
       const feed = this.open(res, { ...seat, only: messages.map(({ id }) => id) });
       feed?.tell(messages, Math.max(...messages.map(({ revision }) => revision)));
       return feed;
@@ -59,6 +64,7 @@ export class Streams {
   /** Sends each stream a heartbeat, or ends it if its device has signed out. */
   async keepAlive(): Promise<void> {
     const feeds = this.feeds();
+    if (feeds.length === 0) return;
     for (const feed of feeds) feed.stream.heartbeat();
     const rows = await this.platform.db.query<{ id: string }>(
       'select sign_in_id as id from tokens where user_id = any($1)',
@@ -119,7 +125,8 @@ export class Streams {
     if (res.destroyed) return null;
     const { sessionId, userId } = subscription;
     const { metrics, log } = this.platform;
-    const feed = new Feed(this.platform, this.hub, new EventStream(res), subscription);
+    const stream = new EventStream(res, subscription.only && ((begin) => this.rush.later(begin)));
+    const feed = new Feed(this.platform, this.hub, stream, subscription);
     const stop = this.hub.listen(sessionId, feed);
     const feeds = this.byUser.get(userId) ?? new Set();
     this.byUser.set(userId, feeds.add(feed));
