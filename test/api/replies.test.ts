@@ -156,6 +156,12 @@ test('reasoning, comments, usage and a character split across chunks leave the t
   );
 });
 
+test('an answer is whole at [DONE], though the model server keeps the response open', async () => {
+  const { member, id } = await consulting();
+  stack.model.next((res) => res.write(textFrame('Soon.') + endFrames()));
+  expect((await member.ask(id, 'When?')).at(-1)).toMatchObject({ data: { message: { text: 'Soon.' } } });
+});
+
 test('sending a failed question again, or retrying it, charges anew and keeps one question', async () => {
   const { member, id } = await consulting();
   const question = { id: randomUUID() };

@@ -6,12 +6,12 @@ import type { Platform } from '../platform/platform';
 import { notFound, Refusal } from '../platform/problem';
 import type { Limit } from '../platform/rateLimits';
 import type { ReplyBrief } from '../tellers';
+import { appendMessages, type NewMessage, type NewTry } from './append';
 import { briefFor } from './brief';
 import { type Asker, countedBy, type Counters, countersFor, dailyLimitReached } from './freeCalls';
 import type { Hub } from './live/hub';
-import { readSituation, type Situation, type Wanted } from './situation';
+import { firstSituation, type Heading, readSituation, type Situation, type Wanted } from './situation';
 import { refuseIfShort, termsFor } from './terms';
-import { appendMessages, type NewMessage } from './tries';
 import type { ReplyWriter } from './writer';
 
 /** The reply being written and the questions that wait behind it. */
@@ -40,7 +40,6 @@ export interface ReplyRequest {
 
 /** Messages that are stored, but perhaps not committed. */
 export interface Stored {
-  messages: Message[];
   /** Tells listeners and starts any reply. Call it after the commit. */
   release(): Message[];
 }
@@ -57,7 +56,7 @@ export class Desk {
     readonly writer: ReplyWriter,
   ) {
     this.limitFreeMessages = platform.limits.shared('messages', { times: 120, seconds: 60 });
-    this.inTurn = pLimit(2 * platform.settings.DATABASE_CONNECTIONS);
+    this.inTurn = pLimit(4 * platform.settings.DATABASE_CONNECTIONS);
   }
 
   /**
@@ -77,7 +76,7 @@ export class Desk {
     }
   }
 
-  async visit(sql: Sql, sessionId: string, asker: Asker, wanted: Wanted): Promise<Visit | null> {
+  async visit(sql: Sql, sessionId: string, asker: Asker, wanted: Wanted): Promise<Visit> {
     const counters = countersFor(this.platform, asker);
     const situation = await readSituation(sql, {
       sessionId,
@@ -85,13 +84,19 @@ export class Desk {
       refunded: counters.refunded,
       wanted,
     });
+    return situation ? { situation, asker, counters } : notFound('session');
+  }
+
+  /** A new session, which is stored with what is first noted or charged in it. Null if its id is taken. */
+  async firstVisit(sql: Sql, heading: Heading, asker: Asker): Promise<Visit | null> {
+    const counters = countersFor(this.platform, asker);
+    const situation = await firstSituation(sql, heading, asker.id, counters.refunded);
     return situation ? { situation, asker, counters } : null;
   }
 
   /** Stores messages that need no model. */
   async note(sql: Sql, { situation }: Visit, drafts: Omit<NewMessage, 'seq'>[]): Promise<Stored> {
-    const messages = await appendMessages(sql, situation, numbered(situation, drafts), this.platform.now());
-    return this.stored(messages);
+    return this.stored(await this.append(sql, situation, numbered(situation, drafts)));
   }
 
   /** Charges for a reply and opens it. */
@@ -110,7 +115,7 @@ export class Desk {
       counters: countedBy(counters, terms.cost),
       prepaid: Boolean(prepaid),
     };
-    const messages = await appendMessages(sql, situation, drafts, now, attempt).catch((error: unknown) => {
+    const messages = await this.append(sql, situation, drafts, attempt).catch((error: unknown) => {
       if (brokenConstraint(error) === 'free_calls_within_cap') throw dailyLimitReached(now);
       return refuseIfShort(error, terms.cost);
     });
@@ -129,15 +134,26 @@ export class Desk {
     await this.writer.keepLeases();
   }
 
+  private async append(
+    sql: Sql,
+    session: Situation,
+    messages: NewMessage[],
+    attempt?: NewTry,
+  ): Promise<Message[]> {
+    const added = await appendMessages(sql, { session, messages, at: this.platform.now(), attempt });
+    if (!added) throw new Stale();
+    return added.messages;
+  }
+
   private stored(messages: Message[], start?: (reply: Message) => void): Stored {
-    const last = messages.at(-1);
-    if (!last) throw new Stale();
-    const release = (): Message[] => {
-      start?.(last);
-      this.hub.announce(last.sessionId, messages);
-      return messages;
+    const last = messages[messages.length - 1];
+    return {
+      release: () => {
+        start?.(last);
+        this.hub.announce(last.sessionId, messages);
+        return messages;
+      },
     };
-    return { messages, release };
   }
 
   /** Waits until the replies opened before this one have ended, and gives the session with their text. */

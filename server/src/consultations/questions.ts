@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { Message, RouteRequest, routes } from '@dalmasil/contract';
 import { notFound } from '../platform/problem';
 import { careReplyFor } from '../tellers';
+import type { NewMessage } from './append';
 import { type Desk, refuseIfClosed, type ReplyRequest, type Visit } from './desk';
 import type { Asker } from './freeCalls';
 import type { Wanted } from './situation';
-import type { NewMessage } from './tries';
 
 type Question = RouteRequest<typeof routes.ask>['body'];
 
@@ -36,9 +36,7 @@ function inSession(
   wanted: Wanted,
   act: (visit: Visit) => Promise<Message[]>,
 ): Promise<Message[]> {
-  return desk.settle(async () =>
-    act((await desk.visit(desk.platform.db, sessionId, asker, wanted)) ?? notFound('session')),
-  );
+  return desk.settle(async () => act(await desk.visit(desk.platform.db, sessionId, asker, wanted)));
 }
 
 export async function ask(

@@ -1,23 +1,29 @@
 import type { Facts, Message, SessionSummary } from '@dalmasil/contract';
-import { batched } from '../platform/batched';
+import { batched, SMALL_BATCH } from '../platform/batched';
+import type { Sql } from '../platform/database';
 import type { AllowanceUse } from './allowances';
 import type { Counter } from './freeCalls';
 import { MESSAGE } from './messages';
-import { SUMMARY } from './sessions';
+import { CONSULTATION, GIVEN_SESSION } from './sessions';
 
 /** The prompt holds the last 20 messages: ten questions with their answers. */
 const EXCHANGES_IN_PROMPT = 10;
 
+/** What the asker has used up. */
+interface Standing {
+  allowancesUsed: AllowanceUse[];
+  refundLimitReached: boolean;
+}
+
 /** All that deciding on a reply and prompting it need, read at one revision of the session. */
-export interface Situation extends SessionSummary {
+export interface Situation extends Omit<SessionSummary, 'preview' | 'createdAt' | 'updatedAt'>, Standing {
   facts: Facts | null;
-  revision: number;
+  /** Null until the session is stored. */
+  revision: number | null;
   lastSeq: number;
   /** The revisions at which the replies under way were opened. */
   openTries: number[];
-  allowancesUsed: AllowanceUse[];
   partnerQuestionLimit: number | null;
-  refundLimitReached: boolean;
   opening: string | null;
   exchanges: { askerId: string; question: string; answer: string }[];
   /** The message that was asked for, with its reply or its question, in order. */
@@ -34,9 +40,12 @@ interface Lookup {
   wanted: Wanted;
 }
 
-const ALLOWANCES_USED = `(
-  select coalesce(json_agg(json_build_object('kind', kind, 'subjectId', subject_id, 'slot', slot)), '[]')
-  from allowance_uses where subject_id = any(array[given.user_id, s.id, s.profile_ids[1]]))`;
+/** `subjectIds` is the SQL for an array of those whose allowances count. */
+const standingOf = (subjectIds: string): string => `
+  (select coalesce(json_agg(json_build_object('kind', kind, 'subjectId', subject_id, 'slot', slot)), '[]')
+    from allowance_uses where subject_id = any(${subjectIds})) as "allowancesUsed",
+  coalesce((select calls >= given.cap from free_calls where day = given.day and key = given.key), false)
+    as "refundLimitReached"`;
 
 const EXCHANGES = `(
   select coalesce(json_agg(exchange order by seq), '[]') from (
@@ -58,28 +67,73 @@ const FOUND = `(
   join messages m on m.session_id = s.id and m.seq between wanted.seq - 1 and wanted.seq + 1
     and (m.id in (wanted.id, wanted.reply_to) or m.reply_to = wanted.id))`;
 
-const SITUATIONS = `
-  select n, ${SUMMARY}, s.facts, s.revision, s.last_seq as "lastSeq",
-    ${ALLOWANCES_USED} as "allowancesUsed", ${EXCHANGES} as exchanges, ${FOUND} as found,
-    array(select revision from open_tries where session_id = s.id) as "openTries",
-    (select partner_question_limit from rooms where session_id = s.id) as "partnerQuestionLimit",
-    coalesce((select calls >= given.cap from free_calls where day = given.day and key = given.key), false)
-      as "refundLimitReached",
-    (select text from messages where session_id = s.id and seq = 1 and kind = 'opening' and status = 'done') as opening
-  from rows from (json_to_recordset($1) as (session_id uuid, user_id uuid, wanted text, day date, key text, cap bigint))
-    with ordinality given (session_id, user_id, wanted, day, key, cap, n),
-    lateral (select * from sessions where id = given.session_id and given.user_id in (owner_id, partner_id) limit 1) s`;
+/** Once a Saju reading is written its findings stay behind, as a question gets fresh ones. */
+const FACTS = `case when opening.text is null then s.facts else (
+  select json_object_agg(key, case key when 'findings' then '[]' else value end) from json_each(s.facts)) end`;
 
-/** Small batches let PostgreSQL read several at once while the first is being acted on. */
-const BATCH_SIZE = 8;
+const SITUATIONS = `
+  select n, ${CONSULTATION}, ${FACTS} as facts, s.revision, s.last_seq as "lastSeq",
+    ${standingOf('array[given.user_id, s.id, s.profile_ids[1]]')},
+    opening.text as opening, ${EXCHANGES} as exchanges, ${FOUND} as found,
+    array(select revision from open_tries where session_id = s.id) as "openTries",
+    (select partner_question_limit from rooms where session_id = s.id) as "partnerQuestionLimit"
+  from rows from (json_to_recordset($1) as (id uuid, user_id uuid, wanted text, day date, key text, cap bigint))
+    with ordinality given (id, user_id, wanted, day, key, cap, n), ${GIVEN_SESSION}
+    left join lateral (select text from messages
+      where session_id = s.id and seq = 1 and kind = 'opening' and status = 'done' limit 1) opening on true`;
 
 /** Null if the user has no such session. */
 export const readSituation = batched<Lookup, Situation>((sql, lookups) => {
   const given = lookups.map(({ sessionId, userId, refunded, wanted }) => ({
-    session_id: sessionId,
+    id: sessionId,
     user_id: userId,
     wanted: typeof wanted === 'string' ? wanted : wanted.id,
     ...refunded,
   }));
   return sql.query(SITUATIONS, [JSON.stringify(given)]);
-}, BATCH_SIZE);
+}, SMALL_BATCH);
+
+/** What a request says of the session that it opens. */
+export type Heading = Pick<SessionSummary, 'id' | 'type' | 'tellerId'> &
+  Partial<Pick<SessionSummary, 'topic' | 'profileIds'>>;
+
+const STANDINGS = `
+  select n, ${standingOf('given.subject_ids')}
+  from rows from (json_to_recordset($1) as (id uuid, subject_ids uuid[], day date, key text, cap bigint))
+    with ordinality given (id, subject_ids, day, key, cap, n)
+  where (select id from sessions where id = given.id) is null`;
+
+const readStanding = batched<Counter & { id: string; subject_ids: string[] }, Standing>((sql, given) =>
+  sql.query(STANDINGS, [JSON.stringify(given)]),
+);
+
+/** A session that is not stored yet, and has no subject. Null if its id is taken. */
+export async function firstSituation(
+  sql: Sql,
+  { id, type, tellerId, topic = null, profileIds = [] }: Heading,
+  ownerId: string,
+  refunded: Counter,
+): Promise<Situation | null> {
+  const standing = await readStanding(sql, { id, subject_ids: [ownerId, ...profileIds], ...refunded });
+  return (
+    standing && {
+      id,
+      ownerId,
+      type,
+      topic,
+      tellerId,
+      profileIds,
+      status: type === 'compatRoom' ? 'waiting' : 'open',
+      names: [],
+      facts: null,
+      revision: null,
+      lastSeq: 0,
+      openTries: [],
+      partnerQuestionLimit: null,
+      opening: null,
+      exchanges: [],
+      found: [],
+      ...standing,
+    }
+  );
+}

@@ -1,85 +1,10 @@
 import type { Message, ReplyFailure } from '@dalmasil/contract';
 import type { Sql } from '../platform/database';
-import type { Counter } from './freeCalls';
 import { MESSAGE } from './messages';
-import type { Terms } from './terms';
 
 /** A try whose instance has not renewed it for this long is taken for dead. */
-const LEASE = `now() + interval '15 seconds'`;
+export const LEASE = `now() + interval '15 seconds'`;
 const PREVIEW_CHARACTERS = 120;
-
-export type NewMessage = Pick<Message, 'id' | 'seq' | 'kind' | 'replyTo' | 'text'> & {
-  senderId: string | null;
-};
-
-export interface NewTry extends Terms {
-  id: string;
-  messageId: string;
-  /** A free try counts toward these as it opens, and a paid one only if it is refunded. */
-  counters: Counter[];
-  /** The spend is in the ledger already, under this try's id. */
-  prepaid: boolean;
-}
-
-const APPEND = `
-  with turn as (
-    update sessions set revision = revision + 1, last_seq = greatest(last_seq, $3), updated_at = $4
-    where id = $1 and revision = $2 returning id, revision, owner_id
-  ), opened as (
-    insert into open_tries (id, session_id, message_id, revision, payer_id, cost, item, counters, lease_until)
-    select $6::uuid, turn.id, $7, turn.revision, turn.owner_id, $8, $9, $10, ${LEASE}
-    from turn where $6::uuid is not null returning *
-  ), spent as (
-    insert into ledger (user_id, delta, reason, ref_id, item, created_at)
-    select payer_id, -cost, 'spend', id, item, $4 from opened where cost > 0 and not $11
-  ), allowed as (
-    insert into allowance_uses (kind, subject_id, slot, try_id, payer_id)
-    select u.kind, u."subjectId", u.slot, opened.id, opened.payer_id
-    from opened, json_to_recordset($12) u (kind text, "subjectId" uuid, slot integer)
-  ), counted as (
-    insert into free_calls (day, key, calls, cap)
-    select c.day, c.key, 1, c.cap
-    from opened, jsonb_to_recordset(counters) c (day date, key text, cap bigint) where cost = 0
-    on conflict (day, key) do update set calls = free_calls.calls + 1, cap = excluded.cap
-  )
-  insert into messages as m
-    (session_id, id, seq, revision, sender_id, kind, reply_to, text, status, rights_charged, try_id, created_at)
-  select turn.id, n.id, n.seq, turn.revision, n."senderId", n.kind, n."replyTo", n.text,
-    case when opened.id is null then 'done' else 'streaming' end, coalesce(opened.cost, 0), opened.id, $4
-  from turn,
-    json_to_recordset($5) n (id uuid, seq integer, "senderId" uuid, kind text, "replyTo" uuid, text text)
-    left join opened on opened.message_id = n.id
-  on conflict (session_id, id) do update set revision = excluded.revision, status = excluded.status,
-    failure = null, rights_charged = excluded.rights_charged, try_id = excluded.try_id
-  returning ${MESSAGE} as message`;
-
-/**
- * Stores messages and, with a try, takes its charge and opens its reply, all in one statement.
- * Stores nothing, and gives no messages, if the session is no longer at the revision that was read.
- */
-export async function appendMessages(
-  sql: Sql,
-  session: { id: string; revision: number },
-  messages: NewMessage[],
-  at: Date,
-  attempt?: NewTry,
-): Promise<Message[]> {
-  const rows = await sql.query<{ message: Message }>(APPEND, [
-    session.id,
-    session.revision,
-    Math.max(...messages.map((message) => message.seq)),
-    at,
-    JSON.stringify(messages),
-    attempt?.id,
-    attempt?.messageId,
-    attempt?.cost,
-    attempt?.item,
-    JSON.stringify(attempt?.counters),
-    attempt?.prepaid,
-    JSON.stringify(attempt?.uses),
-  ]);
-  return rows.map((row) => row.message).sort((a, b) => a.seq - b.seq);
-}
 
 export type Outcome = Pick<Message, 'text' | 'citations' | 'suggestions' | 'failure'>;
 
@@ -117,7 +42,7 @@ const END = `
   ), counted as (
     insert into free_calls (day, key, calls, cap)
     select c.day, c.key, 1, c.cap
-    from lost, jsonb_to_recordset(counters) c (day date, key text, cap bigint) where cost > 0
+    from lost, jsonb_to_recordset(counters) c (day date, key text, cap bigint) where cost > 0 order by c.key
     on conflict (day, key) do update set calls = least(free_calls.calls + 1, excluded.cap), cap = excluded.cap
   )
   select (select message from written), coalesce((select cost from lost), 0) as refunded from ended`;

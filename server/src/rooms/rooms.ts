@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { COSTS, koreaDay, LIMITS, type RouteRequest, type routes } from '@dalmasil/contract';
 import { type Desk, Stale, type Stored } from '../consultations/desk';
 import { type Asker, countersFor, dailyLimitReached } from '../consultations/freeCalls';
-import { insertSession } from '../consultations/opening';
-import { VISIBLE_SESSION } from '../consultations/sessions';
 import { coupleSubject, personOf } from '../consultations/subjects';
 import { refuseIfShort } from '../consultations/terms';
 import type { Sql } from '../platform/database';
@@ -22,14 +20,18 @@ export function createRoom(
   const userId = asker.id;
   return desk.settle(() =>
     db.transaction(async (tx) => {
-      if (await tx.one(`select from ${VISIBLE_SESSION}`, [id, userId])) return;
+      const visit = await desk.firstVisit(
+        tx,
+        { id, tellerId, type: 'compatRoom', profileIds: [profileId] },
+        asker,
+      );
+      if (!visit) return;
       const at = now();
       const [chargeId, cost] = [randomUUID(), COSTS.compatRoom];
       const inviter = personOf(await readBirth(tx, profileId, userId), koreaDay(at));
-      const subject = { profileIds: [profileId], names: [inviter.name], facts: null };
-      await insertSession(tx, userId, { id, tellerId, type: 'compatRoom' }, subject, at);
-      if ((await desk.visit(tx, id, asker, 'opening'))?.situation.refundLimitReached)
-        throw dailyLimitReached(at);
+      visit.situation.names = [inviter.name];
+      if (visit.situation.refundLimitReached) throw dailyLimitReached(at);
+      await desk.note(tx, visit, []);
       await tx.query(
         `insert into rooms (session_id, invite_token, expires_at, inviter, charge_id, charge, partner_question_limit)
          values ($1, $2, $3::timestamptz + make_interval(hours => $4), $5, $6, $7, $8)`,
@@ -66,7 +68,7 @@ async function beginReading(
      update sessions set status = 'open', profile_ids = $3, names = $4, facts = $5 where id = $1`,
     [invite.id, partner.id, profileIds, names, facts],
   );
-  const visit = (await desk.visit(tx, invite.id, partner, 'opening')) ?? notFound('room');
+  const visit = await desk.visit(tx, invite.id, partner, 'opening');
   // The inviter gets any refund, so it counts against the inviter.
   const counters = countersFor(desk.platform, { ...partner, id: invite.ownerId });
   return desk.charge(tx, { ...visit, counters }, { prepaid: { id: invite.chargeId, cost: invite.charge } });

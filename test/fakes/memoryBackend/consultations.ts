@@ -10,7 +10,8 @@ import {
 import { shuffleDeck, SPREAD_SIZE, spreadFor } from '@dalmasil/tarot';
 import type { Response } from 'express';
 import { EventStream } from '../../../server/src/consultations/live/eventStream';
-import type { Heading, Subject } from '../../../server/src/consultations/opening';
+import type { Subject } from '../../../server/src/consultations/opening';
+import type { Heading } from '../../../server/src/consultations/situation';
 import { chartSubject, coupleSubject, personOf } from '../../../server/src/consultations/subjects';
 import { notFound, Refusal } from '../../../server/src/platform/problem';
 import { charge, eventsOf, post } from './replies';
