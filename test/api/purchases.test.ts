@@ -169,6 +169,16 @@ describe('an App Store notice', () => {
     expect(await deltas(member)).toEqual([10, -3, -7, 7, -7]);
   });
 
+  it('of a prorated refund takes back only that share', async () => {
+    const member = await stack.member();
+    const receipt = appStore.sell(member.id, 'rights_10', { quantity: 3 });
+    await redeem(member, 'appStore', receipt);
+    const oneOfThree = { revocationType: 'REFUND_PRORATED', revocationPercentage: 33_333 };
+    await notify(appStore.notice('REFUND', receipt, Date.now(), oneOfThree));
+    await notify(appStore.notice('REFUND_REVERSED', receipt));
+    expect(await deltas(member)).toEqual([30, -10, 10]);
+  });
+
   it('that comes after a later one changes nothing', async () => {
     const { member, receipt } = await buyer();
     await notify(appStore.notice('REFUND_REVERSED', receipt, Date.now() + 120_000));

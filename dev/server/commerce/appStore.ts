@@ -19,7 +19,12 @@ export interface LocalAppStore {
   /** A signed transaction. */
   sell(userId: string, packId: Pack['id'], fields?: Fields): string;
   /** The body of a version 2 server notification about a signed transaction. */
-  notice(notificationType: string, receipt: string, signedDate?: number): { signedPayload: string };
+  notice(
+    notificationType: string,
+    receipt: string,
+    signedDate?: number,
+    fields?: Fields,
+  ): { signedPayload: string };
 }
 
 export function createLocalAppStore(origin: string): LocalAppStore {
@@ -68,7 +73,7 @@ export function createLocalAppStore(origin: string): LocalAppStore {
         signedDate: Date.now(),
         ...fields,
       } satisfies Fields),
-    notice(notificationType, receipt, signedDate = Date.now()) {
+    notice(notificationType, receipt, signedDate = Date.now(), fields) {
       const transaction = jwt.decode(receipt) as Fields;
       const { bundleId, environment } = transaction;
       const revocationDate = notificationType === 'REFUND' ? signedDate : undefined;
@@ -76,7 +81,7 @@ export function createLocalAppStore(origin: string): LocalAppStore {
         bundleId,
         environment,
         appAppleId: environment === 'Production' ? APPLE_ID : undefined,
-        signedTransactionInfo: sign({ ...transaction, signedDate, revocationDate }),
+        signedTransactionInfo: sign({ ...transaction, signedDate, revocationDate, ...fields }),
       };
       const notificationUUID = randomUUID();
       return {

@@ -22,6 +22,9 @@ const STATUS_AFTER_NOTICE: Partial<Record<string, Sale['status']>> = {
   [NotificationTypeV2.REFUND_REVERSED]: 'paid',
 };
 
+/** Apple gives percentages in thousandths. */
+const WHOLE = 100_000;
+
 const noticeSchema = z.object({ signedPayload: z.string() });
 
 function failedWith(error: unknown, ...statuses: VerificationStatus[]): boolean {
@@ -29,7 +32,7 @@ function failedWith(error: unknown, ...statuses: VerificationStatus[]): boolean 
 }
 
 function saleOf(transaction: JWSTransactionDecodedPayload): Sale | null {
-  const { transactionId, signedDate, currency, price } = transaction;
+  const { transactionId, signedDate, currency, price, revocationPercentage = WHOLE } = transaction;
   const pack = PACKS.find(({ id }) => id === transaction.productId);
   if (!pack || !transactionId || !signedDate) return null;
   return {
@@ -41,6 +44,7 @@ function saleOf(transaction: JWSTransactionDecodedPayload): Sale | null {
     buyerId: idSchema.safeParse(transaction.appAccountToken).data ?? null,
     isTest: transaction.environment !== Environment.PRODUCTION,
     status: transaction.revocationDate ? 'refunded' : 'paid',
+    refundedShare: revocationPercentage / WHOLE,
     signedAt: new Date(signedDate),
     unfinished: false,
   };

@@ -13,6 +13,8 @@ export interface Sale {
   buyerId: string | null;
   isTest: boolean;
   status: Purchase['status'];
+  /** From 0 to 1, if the store refunded only a part. */
+  refundedShare?: number;
   /** Only a signed word has one. A store that was asked gives its latest. */
   signedAt?: Date;
   /** The store waits for `finish`. */

@@ -75,7 +75,7 @@ export class Cashier {
       for (const { storeId, userId } of news) {
         await db.transaction(async (tx) => {
           await lockBalance(tx, userId);
-          await changeStatus(tx, await lockRecord(tx, store, storeId), 'refunded', now());
+          await changeStatus(tx, await lockRecord(tx, store, storeId), { status: 'refunded' }, now());
         });
       }
     }
@@ -97,7 +97,7 @@ export class Cashier {
       const found = await openRecord(tx, sale, now());
       if (isOutdated(sale, source, found)) return { record: found, granted: 0, rights: before };
 
-      const record = await changeStatus(tx, found, sale.status, now());
+      const record = await changeStatus(tx, found, sale, now());
       await tx.query('update purchases set signed_at = $2, unfinished = $3 where id = $1', [
         record.id,
         sale.signedAt,

@@ -56,7 +56,7 @@ async function enter(tx: Sql, record: PurchaseRecord, delta: number, at: Date): 
 export async function changeStatus(
   tx: Sql,
   record: PurchaseRecord,
-  status: Purchase['status'],
+  { status, refundedShare = 1 }: Pick<Sale, 'status' | 'refundedShare'>,
   at: Date,
 ): Promise<PurchaseRecord> {
   if (status === record.status || status === 'pending') return record;
@@ -67,7 +67,8 @@ export async function changeStatus(
     await enter(tx, next, record.withheld, at);
   } else if (record.status === 'paid') {
     next.status = 'refunded';
-    next.withheld = Math.min(record.rights, (await lockBalance(tx, record.userId)) ?? 0);
+    const refunded = Math.round(record.rights * refundedShare);
+    next.withheld = Math.min(refunded, (await lockBalance(tx, record.userId)) ?? 0);
     await enter(tx, next, -next.withheld, at);
   }
   await tx.query('update purchases set status = $2, withheld = $3, grants = $4 where id = $1', [
