@@ -61,11 +61,12 @@ export interface Changes {
 
 const CHANGES = `
   select n, ${SESSION},
-    (select json_agg(${MESSAGE} order by m.seq) from messages m
-     where m.session_id = s.id and m.id = any(array(
-       select message_id from open_tries where session_id = s.id and (revision <= after or after is null)
-       union all select id from messages
-       where session_id = s.id and revision > after and revision <= after + ${LIMITS.maxPageSize}))) as messages
+    (select json_agg(${MESSAGE} order by m.seq) from (
+       select reply.* from open_tries t,
+         lateral (select * from messages where session_id = s.id and id = t.message_id limit 1) reply
+       where t.session_id = s.id and (t.revision <= after or after is null)
+       union all select * from messages
+       where session_id = s.id and revision > after and revision <= after + ${LIMITS.maxPageSize}) m) as messages
   from rows from (json_to_recordset($1) as (id uuid, "userId" uuid, after bigint))
     with ordinality given (id, user_id, after, n), ${GIVEN_SESSION}`;
 

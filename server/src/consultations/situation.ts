@@ -67,20 +67,15 @@ const FOUND = `(
   join messages m on m.session_id = s.id and m.seq between wanted.seq - 1 and wanted.seq + 1
     and (m.id in (wanted.id, wanted.reply_to) or m.reply_to = wanted.id))`;
 
-/** Once a Saju reading is written its findings stay behind, as a question gets fresh ones. */
-const FACTS = `case when opening.text is null then s.facts else (
-  select json_object_agg(key, case key when 'findings' then '[]' else value end) from json_each(s.facts)) end`;
-
 const SITUATIONS = `
-  select n, ${CONSULTATION}, ${FACTS} as facts, s.revision, s.last_seq as "lastSeq",
+  select n, ${CONSULTATION}, s.facts, s.revision, s.last_seq as "lastSeq",
     ${standingOf('array[given.user_id, s.id, s.profile_ids[1]]')},
-    opening.text as opening, ${EXCHANGES} as exchanges, ${FOUND} as found,
+    (select text from messages where session_id = s.id and seq = 1 and kind = 'opening' and status = 'done') as opening,
+    ${EXCHANGES} as exchanges, ${FOUND} as found,
     array(select revision from open_tries where session_id = s.id) as "openTries",
     (select partner_question_limit from rooms where session_id = s.id) as "partnerQuestionLimit"
   from rows from (json_to_recordset($1) as (id uuid, user_id uuid, wanted text, day date, key text, cap bigint))
-    with ordinality given (id, user_id, wanted, day, key, cap, n), ${GIVEN_SESSION}
-    left join lateral (select text from messages
-      where session_id = s.id and seq = 1 and kind = 'opening' and status = 'done' limit 1) opening on true`;
+    with ordinality given (id, user_id, wanted, day, key, cap, n), ${GIVEN_SESSION}`;
 
 /** Null if the user has no such session. */
 export const readSituation = batched<Lookup, Situation>((sql, lookups) => {
