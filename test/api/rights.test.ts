@@ -48,6 +48,13 @@ describe('the database', () => {
     expect(await member.rights()).toBe(2);
   });
 
+  it('refuses an overdraft with no address in the error, which goes to its log', async () => {
+    const email = newAddress();
+    const error = await stack.grant(await stack.member({ email }), -1).catch((refused) => refused);
+    expect(error).toMatchObject({ constraint: 'rights_never_negative' });
+    expect(error.message + JSON.stringify(error)).not.toContain(email);
+  });
+
   it('itself refuses to empty the ledger', async () => {
     await expect(db.query('truncate ledger')).rejects.toMatchObject({
       constraint: 'the_ledger_is_never_emptied',
