@@ -29,6 +29,35 @@ it.for(['heldOut.txt', 'blind.txt'])(
   },
 );
 
+it.for([
+  { file: 'randomHalf.txt', mayMiss: 5, mayTouch: 1 },
+  { file: 'varied.txt', mayMiss: 5, mayTouch: 2 },
+])('scores no worse on $file than the docs say', async ({ file, mayMiss, mayTouch }, { annotate }) => {
+  const { missed, falseCount, touched, trueCount } = judge(file);
+  await annotate(
+    `caught ${falseCount - missed.length} of ${falseCount}, touched ${touched.length} of ${trueCount}`,
+  );
+  expect(missed.length).toBeLessThanOrEqual(mayMiss);
+  expect(touched.length).toBeLessThanOrEqual(mayTouch);
+});
+
+it.for([
+  ['ko', '다음 대운은 갑술이에요.', '다음 대운은 병자(丙子)예요.'],
+  ['ko', '2033년부터 시작되는 정축 대운을 기다리세요.', '2033년의 대운은 병자(丙子)예요.'],
+  ['ko', '지금은 2023년에 시작된 병자 대운이에요.', '지금 대운은 정축(丁丑)이에요.'],
+  ['ko', '시주의 천간은 병화예요.', '시주의 천간은 계수(癸)예요.'],
+  ['en', 'You entered the Fire Rat cycle in 2023.', 'Your luck cycle in 2023 is Fire Ox (丁丑).'],
+  ['en', 'Your day branch is the Tiger.', 'Your day branch is the Dragon (辰).'],
+])('in %s, answers "%s" with the fact that it got wrong', ([locale, sentence, correction]) => {
+  expect(factCheckFor(sampleBrief('saju', { locale })).faultIn(sentence)?.corrections).toEqual([correction]);
+});
+
+it('corrects a claim at the end of a sentence too long to watch word by word', () => {
+  const { draft } = prepareReply(sampleBrief('saju'));
+  for (const word of `${'아주 '.repeat(80)}좋게도 일간은 갑목이에요.`.split(' ')) draft.push(`${word} `);
+  expect(draft.finish().text).toBe('일간은 경금(庚)이에요.');
+});
+
 const charts = fc
   .record({
     born: fc.date({ min: new Date('1930-01-01'), max: new Date('2026-12-31'), noInvalidDate: true }),

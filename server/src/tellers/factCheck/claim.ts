@@ -6,6 +6,9 @@ export interface Span {
   end: number;
 }
 
+/** Which luck cycle is meant. A number is one of its years. */
+export type When = 'now' | 'next' | 'ever' | number;
+
 /** Something that a stretch of a sentence says about a chart. */
 export type Claim = Span &
   (
@@ -13,8 +16,8 @@ export type Claim = Span &
     | { kind: 'allPillars'; values: Mention[] }
     | { kind: 'hasStem'; value: Mention }
     | { kind: 'hasHour' }
-    | { kind: 'luck'; isCurrent: boolean; value: Mention }
-    | { kind: 'count'; element: Element; min: number; max: number }
+    | { kind: 'luck'; when: When; value: Mention }
+    | { kind: 'count'; element: Element; range: number[] }
     | { kind: 'most' | 'half'; element: Element }
   );
 

@@ -1,10 +1,11 @@
 import type { TellerId } from '@dalmasil/contract';
-import { luckCycleIn, placedPillars, withHonorific } from '@dalmasil/saju';
+import { placedPillars, withHonorific } from '@dalmasil/saju';
 import { placeName, withParticle } from '@dalmasil/saju/terms';
 import type { Localized, Position } from '@dalmasil/saju/types';
 import type { ReplyBrief } from '../brief';
 import { characterWords, countWords, pillarTitle, pillarWords } from '../chartWords';
-import type { Claim } from './claim';
+import type { Claim, When } from './claim';
+import { cycleMeant } from './luckClaims';
 import type { Part } from './mentions';
 import type { Subject } from './misstatements';
 
@@ -25,7 +26,17 @@ const NO_LUCK_CYCLE: Localized = { ko: '아직 시작 전', en: 'yet to begin' }
 function nameOf(position: Position, part: Part): Localized {
   if (part === null) return pillarTitle(position);
   const name = placeName({ position, part });
-  return position === 'day' && part === 'stem' ? { ...name, en: 'day master' } : name;
+  if (part === 'branch') return name;
+  // 시간 would read as "the time".
+  if (position === 'hour') return { ...name, ko: '시주의 천간' };
+  return position === 'day' ? { ...name, en: 'day master' } : name;
+}
+
+function cycleName(when: When): Localized {
+  if (typeof when === 'number') return { ko: `${when}년의 대운`, en: `luck cycle in ${when}` };
+  return when === 'next'
+    ? { ko: '다음 대운', en: 'next luck cycle' }
+    : { ko: '지금 대운', en: 'current luck cycle' };
 }
 
 function truthAbout(
@@ -38,10 +49,8 @@ function truthAbout(
       const { position, part } = claim;
       const pillar = pillars[position];
       if (!pillar) return [nameOf('hour', null), HOUR_UNKNOWN[locale]];
-      return [
-        nameOf(position, part),
-        part ? characterWords(pillar[part], locale) : pillarWords(pillar, locale),
-      ];
+      const words = part ? characterWords(pillar[part], locale) : pillarWords(pillar, locale);
+      return [nameOf(position, part), part === 'branch' && locale === 'en' ? `the ${words}` : words];
     }
     case 'hasStem':
       return [nameOf('day', 'stem'), characterWords(pillars.day.stem, locale)];
@@ -55,11 +64,8 @@ function truthAbout(
           .join(', '),
       ];
     case 'luck': {
-      const cycle = 'luck' in pillars ? luckCycleIn(pillars, Number.parseInt(today)) : null;
-      return [
-        { ko: '지금 대운', en: 'current luck cycle' },
-        cycle ? pillarWords(cycle, locale) : NO_LUCK_CYCLE[locale],
-      ];
+      const cycle = 'luck' in pillars ? cycleMeant(claim.when, pillars, Number.parseInt(today)) : null;
+      return [cycleName(claim.when), cycle ? pillarWords(cycle, locale) : NO_LUCK_CYCLE[locale]];
     }
     case 'count':
     case 'most':

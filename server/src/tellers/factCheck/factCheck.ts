@@ -1,22 +1,16 @@
 import type { ReplyBrief } from '../brief';
 import type { SentenceCheck } from '../draft/checkedText';
 import { correctionOf } from './corrections';
-import { mentionsIn } from './mentions';
-import { misstatementFinder, plain, subjectsOf } from './misstatements';
-
-/** A sentence with none of these, and no sign, says nothing of a chart. */
-const HOUR_OR_ELEMENTS =
-  /시[주지]|時|태어난 시|hour|time (?:pillar|stem|branch)|오행|다섯|elements|[목화토금수]기|무[목화토금수]|(?:wood|fire|earth|metal|water)s/i;
+import { hasSign } from './mentions';
+import { misstatementFinder, subjectsOf } from './misstatements';
 
 /** The words that most often finish a claim. One that they miss is still caught at the sentence's end. */
 const MAY_FINISH_A_CLAIM =
   /[년연월일시][주간지]|대운|개|없|[둘셋넷]|하나|pillar|master|stem|branch|cycle|absent|missing|\d/i;
 /** A claim's last word may have begun in an earlier chunk. */
 const WORD_REACH = 12;
-
-function hasSign(text: string): boolean {
-  return mentionsIn(text.toLowerCase()).length > 0;
-}
+/** Past this, a sentence is checked only at its end: each check reads it from the start. */
+const LONGEST_WATCHED = 160;
 
 export function factCheckFor(brief: ReplyBrief): SentenceCheck {
   const people = subjectsOf(brief.facts);
@@ -25,11 +19,11 @@ export function factCheckFor(brief: ReplyBrief): SentenceCheck {
 
   return {
     mayClaim(sentence, from) {
+      if (from > LONGEST_WATCHED) return false;
       const words = sentence.slice(Math.max(from - WORD_REACH, sentence.lastIndexOf(' ', from), 0));
-      return MAY_FINISH_A_CLAIM.test(words) || hasSign(words);
+      return MAY_FINISH_A_CLAIM.test(words) || hasSign(words.toLowerCase());
     },
     faultIn(sentence) {
-      if (!HOUR_OR_ELEMENTS.test(sentence) && !hasSign(plain(sentence))) return null;
       const misstatements = misstatementsIn(sentence);
       if (misstatements.length === 0) return null;
       const start = Math.min(

@@ -1,7 +1,8 @@
 /** Claims about a pillar that name no place in the chart. */
+import type { Position } from '@dalmasil/saju/types';
 import { type Claim, matchesOf } from './claim';
 import { KO_COPULA, KO_FILLER } from './links';
-import { isEveryday, isPair, type Mention } from './mentions';
+import { isEveryday, isPair, type Mention, type Part } from './mentions';
 import { isPlainStatement, KO_HAS, KO_IS, suits } from './nearby';
 import { type Place, positionNamed } from './places';
 
@@ -13,17 +14,22 @@ const IS_OF_BIRTH_KO = /^(?:[년월일시]생|띠)(?=[이예입야네라인일�
 const BIRTH_IS_KO = /(?:난|나신|나온|출생한?) (?:해|달|날|시각?|시간)[은는이가] $/;
 const BORN_EN =
   /(?:born|you (?:arrived|came|began life)|(?:came into|entered|arrived in) (?:the|this) world) (?:on|in|under|during|at) (?:an?|the) (?:(year|month|day|hour) of (?:the )?)?$/;
+const TYPED_BY_EN =
+  /^ by (?:birth|year|zodiac|sign)|^[ -]year (?:native|child|baby|person)|^ (day)(?:[,.!]| native| person)/;
 const YOU_ARE_EN =
-  /(?:you are|you're|[①②] is|yours is|you were born(?: as)?|makes you|(?:stands for|represents) you is|(?:heart|core|centre|center) of (?:your \w+|who you are|it all) (?:is|lies|sits|stands)|your (?:core|essential|inner|true) (?:nature|self|energy) is(?: that of)?|your essence is) (?:an? )?$/;
+  /(?:you are|you're|[①②] is|yours is|you were born(?: as)?|you came into the world as|makes you|(?:stands for|represents) you is|(?:heart|core|centre|center) of (?:your \w+|who you are|it all) (?:is|lies|sits|stands)|your chart (?:is anchored by|cent(?:er|re)s on)|your (?:core|essential|inner|true) (?:nature|self|energy) is(?: that of)?|your essence is) (?:an? )?$/;
 const YOU_ARE_KO = new RegExp(
-  `(?:(?:당신|자네|너|[①②]|바탕|본질|(?:사주|원국|명식)의 (?:중심|주체)|주인공?|(?:중심|바탕|근본|핵심|대표|본래|나타내는|뜻하는|타고난) (?:글자|기운))[은는]|넌) (?:\\S+에 태어난 )?${KO_FILLER}$`,
+  `(?:(?:당신|자네|너|[①②]|바탕|본질|(?:사주|원국|명식)의 (?:중심|주체)|주인공?|(?:중심|바탕|근본|핵심|대표|본래|타고난) (?:글자|기운))[은는]|넌) (?:\\S+에 태어난 )?${KO_FILLER}$`,
 );
 /** The person, or what stands for the person, as the subject of a clause. */
 const SELF_KO =
-  /(?:당신|자네|너|[①②]|자신|본인)(?:[은는이가]|이?(?:라는|란) 사람은|[을를] \S+는 \S+[은는]|의 (?:타고난 )?(?:본질|본성|바탕|정체|중심)[은는]) |(?<![가-힣])(?:넌|네가) /g;
+  /(?:당신|자네|너|[①②]|자신|본인)(?:[은는이가]|이?(?:라는|란) 사람은|[을를] (?:뜻하|나타내|상징하|의미하|대표하|가리키|말해 ?주|설명하|표현하|이루)는 \S+[은는]|의 (?:타고난 )?(?:본질|본성|바탕|정체|중심)[은는]) |(?<![가-힣])(?:넌|네가|너(?= \S+이?(?:잖아|야|구나))|걔는|그 사람은|그분은) /g;
 const ANOTHER_SUBJECT_KO = /(?:[간지주운자것]|오행)[은는이가] |[건게] |(?<![하되같닮르])[은는이가] $/;
 const SELF_EN =
-  /(?:\byou(?:,[^,]+,)? (?:are|embody|\w+ as)|you're|[①②] is|^\W*being)(?:,[^,]+,)? (?:(?:what \w+ (?:would )?calls?|an?|the|pure|true|classic|all|[a-z]+ly) )*$/;
+  /(?:\byou(?:,[^,]+,)? (?:are|embody|\w+ as)|you're|(?:[①②]|(?<!to you,? )\bs?he) is|^\W*(?:being|you,(?= an? )))(?:,[^,]+,)? (?:(?:what \w+ (?:would )?calls?|an?|the|pure|true|classic|all|[a-z]+ly) )*$/;
+const SELF_ENDS_EN =
+  /^(?: person| type| soul| chart| native| woman| man| at heart| at your core| by nature| (?:and|while) (?:[①②]|s?he\b)| through| ?[,.!:;—–]|$)/;
+const NOT_YET_SAID_KO = /^(?:의? 기운)?(?:으?로|이?라는|, (?![①②걔]|(?:[곧즉]|바로) (?!.*[이가을를] )))/;
 const AS_A_EN = /^\W*(?:[①②], )?(?:(?:born )?as|being|like (?:all|most|many|other)) (?:an? )?$/;
 const OWN_ONE = /(?:(?:[①②]|당신|자네|너)(?:[은는]|의 경우에?는?)|(?:yours|[①②]'s) is(?: the| an?)?) $/;
 const NATURE_EN = /^ (?:nature|self|core|soul|heart|spirit|personality|temperament|essence|identity)\b/;
@@ -42,46 +48,67 @@ const ALL_PILLARS = /사주|원국|명식|팔자|기둥|pillars|chart|saju/;
 const CHART_AS_DATE =
   /(?:사주|원국|명식|팔자)(?:[은는]|:) \S+년\S* \S+월\S* \S+일\S*(?: \S+시)?|.?\S+년,? \S+월,? \S+일(?:,? \S+시)?생/;
 
+function claimOf(value: Mention, position: Position, part: Part, start = value.start): Claim {
+  return { kind: 'pillar', start, end: value.end, position, part, value };
+}
+
 function isInChartAsDate(text: string, { start }: Mention): boolean {
   const date = CHART_AS_DATE.exec(text);
   return date !== null && date.index < start && start < date.index + date[0].length;
 }
 
-/** 갑자일에 태어난, 뱀띠, "born in the year of the Snake". 오월 may be only May. */
-function birthClaim(text: string, value: Mention): Claim[] {
+/** 갑자일에 태어난, 뱀띠. 오월 may be only May. */
+function koreanBirthUnit(text: string, value: Mention): string | undefined {
   const before = text.slice(0, value.start);
   const after = text.slice(value.end);
-  if (/^(?:[사오유]월|[가-힣]일)/.test(text.slice(value.start))) return [];
-  const isKorean =
+  if (/^(?:[사오유]월|[가-힣]일)/.test(text.slice(value.start))) return undefined;
+  const isOfBirth =
     BORN_KO.test(after) ||
-    (YOU_ARE_KO.test(before) && /^월의? \S[목화토금수]/.test(after)) ||
+    ((/^월의? \S[목화토금수]/.test(after) || IS_OF_BIRTH_KO.test(after)) && YOU_ARE_KO.test(before)) ||
     (TOLD_OF_BIRTH_KO.test(after) && isPlainStatement(text.slice(0, value.end), value)) ||
     (BIRTH_IS_KO.test(before) && /^[년월일시](?!세)/.test(after)) ||
-    (YOU_ARE_KO.test(before) && IS_OF_BIRTH_KO.test(after)) ||
     (/^[년월일시]/.test(after) && isInChartAsDate(text, value));
-  const english = BORN_EN.exec(before);
-  const byBirth =
-    (YOU_ARE_EN.test(before) || AS_A_EN.test(before)) &&
-    /^ by (?:birth|year|zodiac|sign)|^[ -]year (?:native|child|baby|person)/.test(after)
-      ? 'year'
-      : null;
-  const unit = isKorean
-    ? after[0].replace('띠', '년')
-    : (byBirth ?? (english && (english[1] ?? /^ (year|month|day|hour)\b/.exec(after)?.[1])));
+  return isOfBirth ? after[0].replace('띠', '년') : undefined;
+}
+
+/** "Born in the year of the Snake", "you are a Fire Horse day". */
+function englishBirthUnit(text: string, value: Mention): string | undefined {
+  const before = text.slice(0, value.start);
+  const after = text.slice(value.end);
+  const typed = TYPED_BY_EN.exec(after);
+  if (typed && (YOU_ARE_EN.test(before) || AS_A_EN.test(before))) return typed[1] ?? 'year';
+  const born = BORN_EN.exec(before);
+  return born ? (born[1] ?? /^ (year|month|day|hour)\b/.exec(after)?.[1]) : undefined;
+}
+
+function birthClaim(text: string, value: Mention): Claim[] {
+  const unitOf = /[년월일시띠年月日時]/.test(text.charAt(value.end)) ? koreanBirthUnit : englishBirthUnit;
+  const unit = unitOf(text, value);
   const position = unit ? positionNamed(unit) : 'luck';
-  return position === 'luck'
-    ? []
-    : [{ kind: 'pillar', start: value.start, end: value.end, position, part: null, value }];
+  return position === 'luck' ? [] : [claimOf(value, position, null)];
 }
 
 /** 민지님은 …… 갑목이에요, whatever describes it on the way. */
 function isSaidOfSelf(text: string, { start, end }: Mention): boolean {
-  const self = matchesOf(SELF_KO, text.slice(0, start)).at(-1);
   const after = text.slice(end);
-  if (!self || !(KO_IS.test(after) || KO_HAS.test(after))) return false;
+  if (!KO_IS.test(after) && !KO_HAS.test(after)) return false;
+  const self = matchesOf(SELF_KO, text).findLast(({ 0: words, index }) => index + words.length <= start);
+  if (!self) return false;
   const between = text.slice(self.index + self[0].length, start);
   return !ANOTHER_SUBJECT_KO.test(between) && isPlainStatement(text, { start: self.index, end });
 }
+
+/** What stands before and after a stem that is said to be the person. */
+const SELF_FRAMES: { before?: RegExp; after: RegExp }[] = [
+  { before: YOU_ARE_EN, after: SELF_ENDS_EN },
+  { before: SELF_EN, after: SELF_ENDS_EN },
+  { before: AS_A_EN, after: /^(?: [a-z]+){0,2}(?: born [^,]+)?, you/ },
+  { before: OWNER, after: NATURE_EN },
+  { after: /^ is who you are/ },
+  { after: BORN_AS_KO },
+  { before: /(?:사주|원국|명식)의 (?:중심|한가운데)에는 $/, after: /^[이가] (?:있|자리|서 |앉)/ },
+  { before: /^[①②] ?\($/, after: /^\)/ },
+];
 
 /** "You are Yang Wood" and "당신은 갑목이에요" name the day master without the word. */
 function selfClaim(text: string, value: Mention): Claim[] {
@@ -89,22 +116,11 @@ function selfClaim(text: string, value: Mention): Claim[] {
   const before = text.slice(0, value.start);
   const after = text.slice(value.end);
   const isSelf =
-    ((YOU_ARE_EN.test(before) || SELF_EN.test(before)) &&
-      /^(?: person| type| soul| chart| native| woman| man| at heart| at your core| by nature| (?:and|while) [①②]| through| ?[,.!:;—–]|$)/.test(
-        after,
-      )) ||
-    (AS_A_EN.test(before) && /^(?: [a-z]+){0,2}(?: born [^,]+)?, you/.test(after)) ||
-    (OWNER.test(before) && NATURE_EN.test(after)) ||
-    (BOTH_DAY_MASTERS.test(before) && /각각|masters/.test(before)) ||
+    SELF_FRAMES.some((frame) => frame.after.test(after) && (frame.before?.test(before) ?? true)) ||
+    (/각각|masters/.test(before) && BOTH_DAY_MASTERS.test(before)) ||
     isSaidOfSelf(text, value) ||
-    BORN_AS_KO.test(after) ||
-    (/^[①②] ?\($/.test(before) && after.startsWith(')')) ||
-    (YOU_ARE_KO.test(before) &&
-      KO_COPULA.test(after) &&
-      !/^(?:의? 기운)?(?:으?로|이?라는|, (?![①②]|(?:[곧즉]|바로) (?!.*[이가을를] )))/.test(after));
-  return isSelf
-    ? [{ kind: 'pillar', start: value.start, end: value.end, position: 'day', part: 'stem', value }]
-    : [];
+    (KO_COPULA.test(after) && !NOT_YET_SAID_KO.test(after) && YOU_ARE_KO.test(before));
+  return isSelf ? [claimOf(value, 'day', 'stem')] : [];
 }
 
 /** "Junho's Yang Water" is most often his day master, and at least one of his stems. */
@@ -126,24 +142,13 @@ function sameAgainClaim(text: string, value: Mention, places: Place[]): Claim[] 
   if (!place || place.position === 'luck' || !suits(place, value)) return [];
   const isSaid =
     OWN_ONE.test(text.slice(0, start)) && (KO_IS.test(text.slice(end)) || /^[,.!]/.test(text.slice(end)));
-  return isSaid ? [{ kind: 'pillar', start, end, position: place.position, part: place.part, value }] : [];
+  return isSaid ? [claimOf(value, place.position, place.part)] : [];
 }
 
 /** What the day master "sits on" is the day branch. */
-function seatClaim(text: string, value: Mention): Claim[] {
-  const seat = SEAT_OF_SELF.exec(text.slice(0, value.start));
-  return seat || SAT_ON_KO.test(text.slice(value.end))
-    ? [
-        {
-          kind: 'pillar',
-          start: seat?.index ?? value.start,
-          end: value.end,
-          position: 'day',
-          part: 'branch',
-          value,
-        },
-      ]
-    : [];
+function seatClaim(text: string, value: Mention, places: Place[]): Claim[] {
+  const seat = places.length > 0 ? SEAT_OF_SELF.exec(text.slice(0, value.start)) : null;
+  return seat || SAT_ON_KO.test(text.slice(value.end)) ? [claimOf(value, 'day', 'branch', seat?.index)] : [];
 }
 
 /** Three or four pairs in a row, after a word for the whole chart. */
@@ -153,7 +158,7 @@ function allPillarsClaim(text: string, mentions: Mention[]): Claim[] {
     values.length < 3 ||
     values.length > 4 ||
     !ALL_PILLARS.test(text) ||
-    /운|luck|cycle|years|months/.test(text)
+    /운|luck|cycle|years|months|day pillars/.test(text)
   )
     return [];
   const inARow = values

@@ -11,12 +11,17 @@ export interface Mention {
 export type Part = 'stem' | 'branch' | null;
 
 /** One syllable starts many other words: 수입, 기운, 자네. */
+const WORD_GOES_ON = '[다고요지며거구군여니랍란래답]|(?<=기)운|입(?!니)|시(?![생에])';
+/** 할 수 있다 is "can". Knowing that spares most sentences the whole check. */
+const CAN = '(?<=[할될볼을일낼갈올질줄릴울들길킬날칠] 수)[도는가]? (?:있|없)';
+
 function limitOn(word: string): string {
   // With no gloss, these are far more often ordinary words.
   if (/^(?:yin|you|in|o)$/.test(word)) return '(?=(?: \\(|, the )(?:[寅酉午]|tiger|rooster|horse))';
+  if (word === '수') return `(?!${CAN}|${WORD_GOES_ON})`;
   if (/^[말양개범]$/.test(word)) return '(?=띠)';
   if (/^[인해자오]$/.test(word)) return '(?=[월시][생에]|(?<!오)월[의이])';
-  return /^[가-힣]$/.test(word) ? '(?![다고요지며거구군여니랍란래답]|(?<=기)운|입(?!니)|시(?![생에]))' : '';
+  return /^[가-힣]$/.test(word) ? `(?!${WORD_GOES_ON})` : '';
 }
 
 /** In 경금(庚金)을 and 庚金인, the last syllable is grammar. */
@@ -33,7 +38,7 @@ function anyOf(script: RegExp): string {
 const AFTER_KOREAN_NOUN =
   '[^가-힣]|$|[이가은는을를와과의도만로으에예야입인일라랍란래지죠네요다였여랑고며년연월시생띠]|대운|더[라군구]|겠|올시|부터|까지|마저|조차|기운|운|거든|잖|구[나먼]|군|처럼|니|답';
 const SIGN = new RegExp(
-  `(?<![가-힣])(?:${anyOf(/[가-힣]/)})(?=${AFTER_KOREAN_NOUN})|(?=[一-鿿])(?:${anyOf(/[一-鿿]/)})|(?<![a-z])(?:${anyOf(/[a-z]/)})(?![a-z])`,
+  `(?=[가-힣])(?<![가-힣])(?:${anyOf(/[가-힣]/)})(?=${AFTER_KOREAN_NOUN})|(?=[一-鿿])(?:${anyOf(/[一-鿿]/)})|(?=[a-z])(?<![a-z])(?:${anyOf(/[a-z]/)})(?![a-z])`,
   'g',
 );
 
@@ -54,6 +59,12 @@ function continues(mention: Mention, next: Sign, gap: string): boolean {
   const isNextPillar =
     next.kind === 'pair' && mention.signs.some(({ kind }) => kind === 'pair') && !gap.includes('(');
   return SAME_THING.test(gap) && !isNextPillar;
+}
+
+/** Takes lower-case text, as `mentionsIn` does. */
+export function hasSign(text: string): boolean {
+  SIGN.lastIndex = 0;
+  return SIGN.test(text);
 }
 
 /** Takes lower-case text. */

@@ -1,12 +1,13 @@
 import type { Facts, SessionType } from '@dalmasil/contract';
-import { luckCycleIn, placedPillars } from '@dalmasil/saju';
+import { placedPillars } from '@dalmasil/saju';
 import type { Chart, FourPillars } from '@dalmasil/saju/types';
 import escapeStringRegexp from 'escape-string-regexp';
 import type { ReplyBrief } from '../brief';
 import type { Claim } from './claim';
 import { countClaims } from './countClaims';
+import { cycleMeant } from './luckClaims';
 import { pillarClaims } from './pillarClaims';
-import { fits, isPair, mentionsIn } from './mentions';
+import { fits, hasSign, isPair } from './mentions';
 import { type Setting, subjectOf } from './stance';
 
 /** A room's members have only their pillars here, so their luck cycles go unchecked. */
@@ -46,12 +47,14 @@ function isTrueOf(claim: Claim, pillars: Subject['pillars'], year: number): bool
     case 'hasHour':
       return pillars.hour !== null;
     case 'luck': {
-      if (!('luck' in pillars) || !(claim.isCurrent || isPair(claim.value))) return true;
-      const cycles = claim.isCurrent ? [luckCycleIn(pillars, year)] : pillars.luck.cycles;
+      if (!('luck' in pillars) || (claim.when === 'ever' && !isPair(claim.value))) return true;
+      const cycles = claim.when === 'ever' ? pillars.luck.cycles : [cycleMeant(claim.when, pillars, year)];
       return cycles.some((cycle) => cycle && fits(claim.value, cycle, null));
     }
-    case 'count':
-      return pillars.elements[claim.element] >= claim.min && pillars.elements[claim.element] <= claim.max;
+    case 'count': {
+      const [min, max] = claim.range;
+      return pillars.elements[claim.element] >= min && pillars.elements[claim.element] <= max;
+    }
     case 'half':
       return pillars.elements[claim.element] === placedPillars(pillars).length;
     case 'most':
@@ -60,9 +63,11 @@ function isTrueOf(claim: Claim, pillars: Subject['pillars'], year: number): bool
 }
 
 const EMOJI = /(?:[\u2600-\u27bf]|[\ud83c-\ud83e][\udc00-\udfff])\ufe0f? ?/g;
+const NOT_YET_PLAIN = /[^가-힣a-zA-Z\d\n .,!?]/;
 
 /** Lower case, without Markdown, quotes, emoji or pinyin's tone marks. */
 export function plain(text: string): string {
+  if (!NOT_YET_PLAIN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKC')
     .replace(/[à-ǜ]/g, (letter) => letter.normalize('NFD')[0])
@@ -78,7 +83,7 @@ function namePattern(name: string): RegExp {
   const given = /^[가-힣]{3}$/.test(whole) ? whole.slice(1) : whole.split(' ')[0];
   const names = [whole, given].map(escapeStringRegexp).join('|');
   // 경진 is a name and a pillar, and one letter is anything.
-  const isAmbiguous = given.length < 2 || mentionsIn(given).length > 0;
+  const isAmbiguous = given.length < 2 || hasSign(given);
   return new RegExp(
     `(?<![a-z가-힣])(?:${names})(?: ?[님씨]|${isAmbiguous ? "(?='s)" : '(?:이(?=[는가의랑]))?(?![a-z])'})`,
     'g',
@@ -86,7 +91,12 @@ function namePattern(name: string): RegExp {
 }
 
 /** "경진이 아니라 갑자" and "not 庚辰 but 甲子" assert only their second half. */
-const DENIED_HALF = /(?<=[은는] )\S+[이가] 아니[라고],? |(?<= is )not [^,.]{1,20},? but /g;
+const DENIED_HALF =
+  /(?<=[은는이가] )\S+[이가] (?:아니[라고],?|아닌) |(?<= is)(?: not|n't) [^,.;]{1,20}(?:,? but|[,;] it(?:'s| is))/g;
+
+/** A sentence with none of these, and no sign, says nothing of a chart. */
+const HOUR_OR_ELEMENTS =
+  /시[주지]|時|태어난 시|hour|time (?:pillar|stem|branch)|오행|다섯|elements|[목화토금수]기|무[목화토금수]|(?:wood|fire|earth|metal|water)s/;
 
 /** Answers a function that finds what a sentence gets wrong about these people's charts. */
 export function misstatementFinder(
@@ -100,10 +110,13 @@ export function misstatementFinder(
     people.length === 2 && people.some(({ name }, index) => plain(name).search(names[1 - index]) >= 0);
 
   return (sentence) => {
+    const words = plain(sentence);
+    if (!HOUR_OR_ELEMENTS.test(words) && !hasSign(words)) return [];
     const text = names
-      .reduce((named, name, index) => named.replace(name, '①②'[index]), plain(sentence))
+      .reduce((named, name, index) => named.replace(name, '①②'[index]), words)
       .replace(DENIED_HALF, '');
     return [...pillarClaims(text), ...countClaims(text, sentence)].flatMap((claim) => {
+      if (people.every(({ pillars }) => isTrueOf(claim, pillars, year))) return [];
       const subject = subjectOf(text, claim, setting);
       if (subject === 'nobody') return [];
       const meant = typeof subject === 'number' && !shareAName ? [people[subject]] : people;

@@ -55,7 +55,7 @@ export function suits({ part, position }: Place, value: Mention): boolean {
 /** After the place: 일간과, 일간이 꺼리는 것은, "is the axe that splits". The clause is about something else. */
 const ANOTHER_SUBJECT = either(
   '^(?:에게|한테|[과와]|이?[랑란]|하고|보다| 입장| and (?:the )?$|의? (?:반대|맞은|뒤|끝|다음|이후))',
-  '^(?:[이가을를의]|을? 기준으로) (?!이루|구성|차지|맡|보[면니]|(?:두 )?(?:글자|이름|간지|오행|기운|경우|정체)).*(?:(?<![①②]|당신|자네|너|[하되같닮])[은는]|[건게]|[이가]) $',
+  '^(?:[이가을를의]|을? 기준으로) (?!이루|구성|차지|맡|지키는 글자|보[면니]|(?:두 )?(?:글자|이름|간지|오행|기운|경우|정체)).*(?:(?<![①②]|당신|자네|너|[하되같닮])[은는]|[건게]|[이가]) $',
   '\\b(?:would|could|might)\\b|\\b(?:that|which|who) (?!is)[a-z]+s $|\\b(?:is|at|of) [a-z]+ing (?:the )?$|^, (?!it|which|that|yours)[a-z]+ is $| has (?:an?|one) ',
 );
 const PLACE_IS_OBJECT = either(
@@ -77,7 +77,7 @@ const EN_EQUATES =
   /(?:\b(?:is|was|as|be|it's|that's|been|written|called|named|spelled|makes you|embodies|(?:form|shape|guise|image|name|sign) of|(?:corresponds|translates) to|see|find|have|namely)|[:—–→=-])(?: (?!(?:by|with|from|for|to|near|on|in|under|around|against|without|like|than|not|and|or) )[a-z-]+,?)* ?$/;
 /** What a character does in its own place. */
 const STAYS = either(
-  '(?<![수고] )있|웅크|받[치쳐]|이[루룬뤄]|자리|놓|앉|깔|[떠뜬두둔들든] ?[어고었은으셨네]|위치|박[혀힌]|버티|차지|지[키킨켜]|잡[고은았]|맡|품|얻|투[출간]|보[여입이]',
+  '(?<![수고] )있|웅크|흐[르릅]|받[치쳐]|이[루룬뤄]|자리|놓|앉|깔|[떠뜬두둔들든] ?[어고었은으셨네]|위치|박[혀힌]|버티|차지|지[키킨켜]|잡[고은았]|맡|품|얻|투[출간]|보[여입이]',
   '\\b(?:sit|seat|stand|lie|live|rest|dwell|resid|hold|hous|host|home|contain|carr[yi]|featur|show|guard|govern|rule|occup|fill|anchor|perch|nestl|tuck|coil|curl|lodg|bear|keep|ha[sv]|reveal|form|makes? up|crown|mark|defin|head|open|clos|complet|appear|serv|take|spell|read|give|bring|belong|colou?r|run)',
 );
 

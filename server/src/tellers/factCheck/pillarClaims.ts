@@ -9,9 +9,9 @@ import { type Place, placesIn } from './places';
 
 /** Years, months, days and hours have pillars of their own, which are nobody's chart. */
 const PASSING_TIME: Record<Position, RegExp> = {
-  year: /올해|금년|내년|작년|새해|세운|\d년|(?:this|next|last|coming|new|current|that) year|annual|20\d\d/,
+  year: /올해|금년|내년|작년|새해|세운|\d년|[자축인묘진사오미신유술해]년의|(?:this|next|last|coming|new|current|that) year|annual|20\d\d/,
   month:
-    /(?:이번|다음|지난|이|그) ?달|월운|\d월|(?:this|next|last|coming|current|that) month|(?:january|february|march|april|may|june|july|august|september|october|november|december)\b/,
+    /(?:이번|다음|지난|이|그) ?달|월운|\d월|[자축인묘진사오미신유술해]월의 월|(?:this|next|last|coming|current|that) month|(?:january|february|march|april|may|june|july|august|september|october|november|december)\b/,
   day: /오늘|내일|어제|모레|그날|이날|일진|\d일|today|tomorrow|yesterday|that da[yt]|this date|the day's/,
   hour: /지금|오늘|\d시|this hour|right now|today/,
 };

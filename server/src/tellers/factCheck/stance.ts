@@ -1,5 +1,7 @@
 /** Whether a sentence really asserts a claim, and of whom. */
 import { type Claim, clauseAfter, clauseBefore, either, matchesOf } from './claim';
+import { mentionsIn } from './mentions';
+import { KO_IS } from './nearby';
 
 /** Whom the teller speaks to: one person with one chart, the first of two people, or both. */
 export type Setting = 'one' | 'firstOfTwo' | 'both';
@@ -12,7 +14,7 @@ type Whose = number | 'anyone' | 'each' | 'nobody';
 
 const UNASSERTED_BEFORE = either(
   "(?:\\bnot|n't|\\bno|never|than|instead of|unlike|without) (?:have |born \\w+ )?(?:an? |the |any )?(?:\\w+ of (?:the )?)?$",
-  '\\b(?:if|unless|suppose|imagine|whether|had your?|were you|would|when an?|hidden)\\b',
+  '\\b(?:if|unless|suppose|imagine|whether|had your?|were you|would|when an?|hidden)\\b|^\\W*(?:is your|are you|do you have)|you (?:may|might) (?:think|feel)',
   '만약|만일|가령|예를 들|[과와] 달리|지장간',
   // The chart of a good or a bad match.
   '맞는|어울리는|궁합이|(?:인연|귀인|짝)은|(?:[합충][을이]? ?\\S+는|부딪히는|피해야 할|조심할|다른) $|\\b(?:match|compatible|ideal)\\b',
@@ -21,7 +23,7 @@ const UNASSERTED_AFTER = either(
   '^(?:[년월일시띠]생?)?(?:[이가은는도]|인 ?[건게것]\\S*)? ?아[니닌닙냐닐]',
   '^\\S*(?<!보)면(?![가-힣])|^\\S* (?:있|되|오|태어)\\S*면(?![가-힣])|^\\S* (?:때(?!문)|경우)|^[이가은는] (?:없|있지 않)',
   '^\\S*[라냐다]고 (?:하셨|했|말씀|물|알|들|생각|적[으어었]|해서|꼭|반드시|무조건)|^\\S* 줄 |^으?로 (?:알|들|착각|바뀌|바뀔)',
-  '^\\S*(?: \\S*)?[었았였]어도',
+  '^\\S*(?: \\S*)?[었았였]어도|^\\S*냐고요?\\?|^, you ask',
   '^ would\\b(?! (?:rather|like|love|prefer|welcome|enjoy|hate|benefit|do|never|thrive))',
 );
 /** Another calculator's or another convention's chart, or the user's own belief. */
@@ -31,11 +33,11 @@ const HEARSAY = either(
 );
 
 const STRANGER_KO =
-  '상대방?|배우자(?! ?궁| 자리|[를운])|[남여]자 ?친구|[남여]친|애인|연인|남편|아내|친구|어머[니님]|아버[지님]|엄마|아빠|부모님?|아이|자녀|아들|딸|[선후]배|동생|언니|오빠|누나|형제|자매|동료|동업자|상사|파트너|그분|(?<!(?:라는|란) )사람들?|분들|이성';
+  '상대방?|배우자(?! ?궁| 자리|[를운])|[남여]자 ?친구|[남여]친|애인|연인|남편|아내|친구|어머[니님]|아버[지님]|엄마|아빠|부모님?|아이|자녀|아들|딸|[선후]배|동생|언니|오빠|누나|형제|자매|조카|사촌|손주|동료|동업자|상사|파트너|그분|그녀|걔|(?<![가-힣])(?!고객|회원|손|내담|질문|사용|의뢰)[가-힣]{2,3}님|(?<!(?:라는|란) )사람들?|분들|이성';
 const REFERENT = new RegExp(
   [
     '(?<person>[①②])',
-    `(?<stranger>(?:${STRANGER_KO})[분님]?(?!의? (?:자리|궁))(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|(?<!as |are |'re )someone|anyone|people|those|charts|a chart|(?<!as |are |'re )a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|son|daughter|brother|sister|colleague|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?<!as |are |'re )(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
+    `(?<stranger>(?:${STRANGER_KO})[분님]?(?!의? (?:자리|궁))(?=[의은는이가]? |에게|한테)|\\b(?:his|her|their|whose|he|she|they|(?<!as |are |'re )someone|anyone|people|those|charts|a chart|(?<!as |are |'re )a person|(?:your )?(?:partner|spouse(?! palace| seat)|\\w*friend|husband|wife|mother|father|child|son|daughter|brother|sister|niece|nephew|cousin|colleague|co-?worker|manager|teacher|roommate|mom|mum|dad|boss|ex|crush)s?(?='s| with| who| ha[sv]| is| was|, born)|(?<!as |are |'re )(?!were|was|you|being|and|are|is)[a-z]+(?= born))\\b)`,
     '(?<you>당신|자네|(?<![가-힣])(?:너|넌|네(?= (?!개|기둥|글자)))|\\byour?\\b)',
   ].join('|'),
   'g',
@@ -49,19 +51,29 @@ const STRANGER_AFTER = new RegExp(
 const PERSON_AFTER = new RegExp(`(?:${KO_DESCRIBES}|^(?: \\w+)? (?:in|for|of) )([①②])`);
 const ANYBODY = /사람|분들|one|people|those|whose|their|chart|person/;
 const EACH =
-  /(?:(?:두 (?:분|사람)은?|둘) (?:다|모두)|(?:you both|both of you|you are both|you're both)(?: are| have)?) $/;
+  /(?:(?:두 (?:분|사람)은?|둘) (?:다|모두)|(?:you both|both of you|you are both|you're both|neither of you)(?: are| have| has)?) $/;
 const AS_YOU_ARE = /^(?: \w+)?,? (?:like|such as|as) your?s?\b/;
 const BOTH = /[①②](?:[과와]|이?랑|하고| and)? [①②]/;
 
 /** 을목 일간과 잘 맞아요, 갑자 일주는 총명해요, "a Yang Wood day master stands tall": a type of person. */
 const TYPE_AFTER =
-  /^(?:[년월일시띠]생?)?(?:[과와]|이?랑|하고|들|끼리|보다|처럼|[은는도] (?!(?:[①②]|당신|자네|너)(?:께|에게|한테|의))|에게|한테|[이가을를의] .*(?:맞(?![춰추])|어울|궁합|만[나날]|인연|곁|추천|끌[리려]|귀인|찾))/;
+  /^(?:[년월일시띠]생?)?(?:[과와]|이?랑|이?나 |하고|들|끼리|보다|처럼|[은는도] (?!(?:[①②]|당신|자네|너)(?:께|에게|한테|의))|에게|한테|[이가을를의] .*(?:맞(?![춰추])|어울|궁합|만[나날]|인연|곁|추천|끌[리려]|귀인|찾))/;
 const A_TYPE = '(?:an?|every|any) (?:\\w+ )?$';
 const TYPE_BEFORE = either(
-  `(?:^\\W*|(?<!you)[,;:] |\\b(?:and|but|while|that|because|since|so|why|how|what|even|only) )${A_TYPE}`,
+  `(?:^[^\\w①②]*|(?<!you|[①②])[,;:] |\\b(?:and|but|while|that|because|since|so|why|how|what|even|only) )${A_TYPE}`,
   `\\b(?:for|than|like|unlike|beside|near|from|toward|(?<!belongs )to|(?<!(?:chart|saju|owner) )of|(?!being|having)\\w+ing|meet|find|date|marry|seek|need|suit|attract|choose|trust|avoid|love|admire|help|envy)(?:s|ing)? ${A_TYPE}`,
   `(?<!born[^,]*|blessed|gifted|endowed|came|comes|opens|begins|starts|closes|ends|as \\w+) with ${A_TYPE}`,
 );
+
+/** 경진, 경술, 무술 일주: nobody has several. */
+function endsAList(text: string, { start }: Claim): boolean {
+  const [first, second] = mentionsIn(text.slice(0, start)).slice(-2);
+  return (
+    second !== undefined &&
+    text.slice(first.end, second.start) === ', ' &&
+    /^(?:,|,? and|,? or) $/.test(text.slice(second.end, start))
+  );
+}
 
 function namesAType(text: string, claim: Claim): boolean {
   if (claim.kind !== 'pillar' || claim.value.start !== claim.start) return false;
@@ -77,7 +89,7 @@ function namesAType(text: string, claim: Claim): boolean {
     text.slice(0, claim.start),
   );
   if (isPlaced || isOwned || AS_YOU_ARE.test(after)) return false;
-  return TYPE_AFTER.test(after) || TYPE_BEFORE.test(text.slice(0, claim.start));
+  return endsAList(text, claim) || TYPE_AFTER.test(after) || TYPE_BEFORE.test(text.slice(0, claim.start));
 }
 
 function isAsserted(text: string, { start, end }: Claim): boolean {
@@ -92,13 +104,30 @@ function isAsserted(text: string, { start, end }: Claim): boolean {
 function isOwner(text: string, claim: Claim, nameIndex: number): boolean {
   if (nameIndex >= claim.start) return true;
   const between = text.slice(nameIndex + 1, claim.start);
+  if (between === ' ' && /\b(?:give|lend|bring|offer|hand)s? $/.test(text.slice(0, nameIndex))) return false;
   if (/^(?:의|'s)? $/.test(between)) return true;
   const isObject =
     claim.kind === 'pillar' &&
     /^(?:[의에을를이가] )(?!기운|타고|가[지졌진]|두고|있|자리|앉|놓)/.test(clauseAfter(text, claim.end));
   return (
-    !isObject && !/^(?:[을를과와]|이?랑)|[가-힣](?:고|며|지만|는데),? |, (?:and|while|but)|;/.test(between)
+    !isObject &&
+    !/^(?:[을를과와]|이?랑|의 \S[목화토금수][이가] )|[가-힣](?:고|며|지만|는데),? |, (?:and|while|but)|;/.test(
+      between,
+    )
   );
+}
+
+/** Whether a person is said outright to have, or to be, what is claimed. */
+function hasOrIs(text: string, { 0: person, index }: RegExpExecArray, claim: Claim): boolean {
+  const between = text.slice(index + person.length, claim.start);
+  if (/^(?:의|'s)? $/.test(between)) return true;
+  const after = clauseAfter(text, claim.end);
+  if (`${clauseBefore(text, index)} ${after}`.search(REFERENT) >= 0) return false;
+  if (/^[은는] $/.test(between))
+    return 'value' in claim ? after === '' || KO_IS.test(after) : !/^\S*[인의는은] /.test(after);
+  // "You have four Fire" may be said of the two together.
+  if (between === ' have ') return claim.kind === 'count' && claim.range[1] === 0;
+  return /^(?:(?:'re| are| is)(?: an?)?| has(?: only| just)?) $/.test(between);
 }
 
 function lastMentioned(text: string, claim: Claim, setting: Setting): Whose {
@@ -106,11 +135,11 @@ function lastMentioned(text: string, claim: Claim, setting: Setting): Whose {
     ({ index }) => index < claim.end,
   );
   const last = referents.findLast(({ index, groups }) => index < claim.start || !groups?.stranger);
-  const isPossessor = last && /^(?:의|'s)? $/.test(text.slice(last.index + last[0].length, claim.start));
-  if (setting === 'firstOfTwo' && isPossessor && !last.groups?.person && !ANYBODY.test(last[0]))
-    return last.groups?.you ? 0 : 1;
+  const isAnybody = last && ANYBODY.test(last[0]) && !text.endsWith('그 ', last.index);
+  const isOneOfTwo = setting === 'firstOfTwo' && last && !last.groups?.person && !isAnybody;
+  if (isOneOfTwo && hasOrIs(text, last, claim)) return last.groups?.you ? 0 : 1;
   if (last?.groups?.stranger && !AS_YOU_ARE.test(text.slice(claim.end)))
-    return setting === 'one' || ANYBODY.test(last[0]) ? 'nobody' : 'anyone';
+    return setting === 'one' || isAnybody ? 'nobody' : 'anyone';
   if (!last || BOTH.test(text)) return 'anyone';
 
   // "Junho, your day branch" speaks to Junho.
