@@ -54,7 +54,7 @@ it.for([
 
 it('corrects a claim at the end of a sentence too long to watch word by word', () => {
   const { draft } = prepareReply(sampleBrief('saju'));
-  for (const word of `${'아주 '.repeat(80)}좋게도 일간은 갑목이에요.`.split(' ')) draft.push(`${word} `);
+  for (const letter of `${'아주 '.repeat(80)}좋게도 일간은 갑목이에요.`) draft.push(letter);
   expect(draft.finish().text).toBe('일간은 경금(庚)이에요.');
 });
 
