@@ -12,10 +12,10 @@ import {
   type Pillar,
   type Stem,
   computeChart,
-  elementOf,
   placedPillars,
 } from '../src';
 import { dateOfDay, dayOfDate, formatTime } from '../src/calendar/civil';
+import { elementOf } from '../src/rules/characters';
 
 export const TODAY = '2027-01-07';
 export const SEED = 19900515;

@@ -1,4 +1,4 @@
-export { cardById, CARDS, readCard } from './cards';
+export { CARDS, readCard } from './cards';
 export { DECK_SIZE, shuffleDeck } from './shuffle';
 export { spreadFor } from './spreadFor';
 export { SPREAD_SIZE, spreadById } from './spreads';

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { getSolarTerm, solarToLunar } from 'manseryeok';
 import { describe, expect, it } from 'vitest';
-import { dayPillar, monthPillar, pillarsOn, toLunar, yearPillar } from '..';
+import { pillarsOn, toLunar, yearPillar } from '..';
 import { computedMonths, lunarMonths } from '../../scripts/lunarYears';
 import { SEED, datesBetween, pillar } from '../../test/births';
+import { monthPillar } from '../chart/almanac';
 import { DAY, dateOfDay, dayOfDate } from './civil';
 import { intlClock } from './intlClock';
 import { dayOfLunar, lunarOfDay } from './lunar';
@@ -79,7 +80,7 @@ describe('the pillars of a date', () => {
       yearPillar(2027),
       monthPillar('2027-01'),
       monthPillar('2027-02'),
-      dayPillar('2027-01-07'),
+      pillarsOn('2027-01-07').day,
     ]).toEqual(['丁未', '辛丑', '壬寅', '丙戌'].map(pillar));
   });
 

@@ -4,9 +4,22 @@ import { type Clock, intlClock } from './intlClock';
 import { periodAt } from './search';
 import { KOREA_CHANGES, KOREA_OFFSETS } from './tables.generated';
 
+const YEAR = 365 * DAY;
+const LAST_CHANGE = KOREA_CHANGES.length - 1;
+/** The change in force as each year of the table begins, so that a look-up needs a step or two and no search. */
+const CHANGE_BY_YEAR = Array.from(
+  { length: (KOREA_CHANGES[LAST_CHANGE] - KOREA_CHANGES[0]) / YEAR + 1 },
+  (_, years) => periodAt(KOREA_CHANGES, KOREA_CHANGES[0] + years * YEAR),
+);
+
 export const KOREA: Clock = {
   name: 'Asia/Seoul',
-  offsetAt: (instant) => KOREA_OFFSETS[periodAt(KOREA_CHANGES, instant)],
+  offsetAt(instant) {
+    if (instant >= KOREA_CHANGES[LAST_CHANGE]) return KOREA_OFFSETS[LAST_CHANGE];
+    let change = CHANGE_BY_YEAR[Math.floor((instant - KOREA_CHANGES[0]) / YEAR)] ?? 0;
+    while (KOREA_CHANGES[change + 1] <= instant) change++;
+    return KOREA_OFFSETS[change];
+  },
 };
 
 /** Runtimes accept these, and guess: BST is Bangladesh to them, and CST is never China. */

@@ -19,10 +19,6 @@ export function monthPillar(yearMonth: string): Pillar {
   return SIXTY[monthOrder(sajuMonthBeginningIn(year, month))];
 }
 
-export function dayPillar(date: string): Pillar {
-  return SIXTY[dayOrder(dayOfDate(parseSolarDate(date)))];
-}
-
 /** The pillars in force at noon in Korea. */
 export function pillarsOn(date: string): DatePillars {
   return pillarsOfDay(dayOfDate(parseSolarDate(date)));

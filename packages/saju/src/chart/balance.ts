@@ -1,9 +1,12 @@
-import { elementOf, elementOrderOf, orderOf } from '../rules/characters';
-import { elementAfter, elementSteps } from '../rules/elements';
+import { sum } from '../arithmetic';
+import { elementOf, elementOrderOf } from '../rules/characters';
 import type { PlacedPillar } from '../rules/positions';
 import { relationsWithin } from '../rules/relations';
 import { HIDDEN_STEMS } from '../rules/tables';
-import { BRANCHES, type Chart, ELEMENTS, type Element, STRENGTHS, type Stem, type Strength } from '../types';
+import { BRANCHES, type Chart, ELEMENTS, POSITIONS, STRENGTHS, type Strength } from '../types';
+
+const MONTH = POSITIONS.indexOf('month');
+const DAY = POSITIONS.indexOf('day');
 
 /** What an element is to the day master, as steps along the generating cycle. */
 const PEERS = 0;
@@ -21,34 +24,37 @@ const BRANCH_WEIGHTS = [10, 30, 15, 15];
 /** The first score past each of STRENGTHS. */
 const LEVEL_ENDS = [25, 42, 55, 72, Infinity];
 
-const HIDDEN_SHARES = BRANCHES.map((branch) => {
+/** For each branch, the days out of 30 that its hidden stems give to each element. */
+const HIDDEN_DAYS = BRANCHES.map((branch) => {
   const { stems, days } = HIDDEN_STEMS[branch];
-  return stems.map((stem, index) => ({ element: elementOrderOf(stem), share: days[index] }));
+  return ELEMENTS.map((element) => sum(days.filter((_, index) => elementOf(stems[index]) === element)));
 });
 
 /** 조후, by month branch: a winter chart wants warmth and a summer chart water. */
-const SEASONAL_NEEDS = BRANCHES.map((branch): Element | null => {
-  if ('亥子丑'.includes(branch)) return 'fire';
-  return '巳午未'.includes(branch) ? 'water' : null;
+const SEASONAL_NEEDS = BRANCHES.map((branch) => {
+  if ('亥子丑'.includes(branch)) return ELEMENTS.indexOf('fire');
+  return '巳午未'.includes(branch) ? ELEMENTS.indexOf('water') : null;
 });
 
+/** Of an element to the day master's, both given by their places in ELEMENTS. */
+function roleOf(element: number, own: number): number {
+  return (5 + element - own) % 5;
+}
+
 /** Half of a branch goes to its hidden stems. Half goes to its element, or to that of its whole trine or season. */
-function weighRoles(pillars: PlacedPillar[], relations: Chart['relations'], dayMaster: Stem): number[] {
-  const triad = relations.find(({ kind }) => kind === 'trine' || kind === 'seasonal');
-  const stepsToWood = 5 - elementOrderOf(dayMaster);
+function weighRoles(pillars: PlacedPillar[], relations: Chart['relations'], own: number): number[] {
+  const triad = relations.find(({ positions }) => positions.length > 2);
   const weights = [0, 0, 0, 0, 0];
   for (let index = 0; index < pillars.length; index++) {
-    const { stem, branch, position } = pillars[index];
+    const { stemOrder, branch, branchOrder, position } = pillars[index];
     const weight = BRANCH_WEIGHTS[index];
     const formed = triad?.positions.includes(position) ? triad.element : null;
-    weights[(stepsToWood + elementOrderOf(stem)) % 5] += STEM_WEIGHT * WHOLE;
-    weights[(stepsToWood + (formed ? ELEMENTS.indexOf(formed) : elementOrderOf(branch))) % 5] +=
-      weight * HALF;
-    for (const { element, share } of HIDDEN_SHARES[orderOf(branch)]) {
-      weights[(stepsToWood + element) % 5] += weight * share;
-    }
+    const days = HIDDEN_DAYS[branchOrder];
+    weights[stemOrder >> 1] += STEM_WEIGHT * WHOLE;
+    weights[formed ? ELEMENTS.indexOf(formed) : elementOrderOf(branch)] += weight * HALF;
+    for (let element = 0; element < 5; element++) weights[element] += weight * days[element];
   }
-  return weights;
+  return weights.map((_, role) => weights[(own + role) % 5]);
 }
 
 /** The season's need comes first, unless it would push a weak or strong day master further the same way. */
@@ -68,16 +74,15 @@ export function balanceOf(
   pillars: PlacedPillar[],
   relations = relationsWithin(pillars),
 ): Pick<Chart, 'strength' | 'helpfulElement'> {
-  const [, month, day] = pillars;
-  const weights = weighRoles(pillars, relations, day.stem);
+  const own = elementOrderOf(pillars[DAY].stem);
+  const weights = weighRoles(pillars, relations, own);
   const support = weights[PEERS] + weights[RESOURCE];
   const score = Math.round(
     (100 * support) / (support + weights[OUTPUT] + weights[WEALTH] + weights[OFFICER]),
   );
   const level = STRENGTHS[LEVEL_ENDS.findIndex((end) => score < end)];
 
-  const own = elementOf(day.stem);
-  const need = SEASONAL_NEEDS[orderOf(month.branch)];
-  const role = helpfulRole(level, weights, need && elementSteps(own, need));
-  return { strength: { level, score }, helpfulElement: elementAfter(own, role) };
+  const need = SEASONAL_NEEDS[pillars[MONTH].branchOrder];
+  const role = helpfulRole(level, weights, need === null ? null : roleOf(need, own));
+  return { strength: { level, score }, helpfulElement: ELEMENTS[(own + role) % 5] };
 }

@@ -1,19 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  ELEMENTS,
-  computeChart,
-  elementFavour,
-  elementOf,
-  generatedBy,
-  luckCycleIn,
-  luckOf,
-  placedPillars,
-} from '..';
+import { ELEMENTS, computeChart, luckCycleIn, placedPillars } from '..';
 import { SEED, TODAY, born, charts, fourPillars, pillar } from '../../test/births';
 import { sum } from '../arithmetic';
+import { elementOf } from '../rules/characters';
+import { generates } from '../rules/elements';
 import { SIXTY } from '../rules/sixty';
 import { balanceOf } from './balance';
+import { elementFavour, luckOf } from './luck';
 import { structureOf } from './structure';
 
 const chart = computeChart(born('1990-05-15', '14:30'), TODAY);
@@ -40,7 +34,7 @@ describe('strength and the helpful element', () => {
       fc.property(charts, (any) => {
         const own = elementOf(any.day.stem);
         const welcome = ELEMENTS.filter((element) => elementFavour(any, element) > 0);
-        const supporting = welcome.filter((element) => element === own || element === generatedBy(own));
+        const supporting = welcome.filter((element) => element === own || generates(element) === own);
         expect(welcome).toHaveLength(2);
         expect(elementFavour(any, any.helpfulElement)).toBe(1);
         expect(sum(ELEMENTS.map((element) => elementFavour(any, element)))).toBe(0);

@@ -1,22 +1,22 @@
 import { sajuMonthAt } from '../calendar/solarTerms';
-import { godsOf, hiddenStemsOf, lifeStageOf, tenGodOf } from '../rules/characters';
-import { type PlacedPillar, mapPillars, placedPillars } from '../rules/positions';
+import { hiddenStemsOf } from '../rules/characters';
+import { godsOf, stageOf } from '../rules/dayMaster';
+import { type PlacedPillar, placedPillars } from '../rules/positions';
 import { relationsWithin } from '../rules/relations';
 import { voidBranchesOf } from '../rules/sixty';
 import { starsOf } from '../rules/stars';
-import type { Birth, Chart, FourPillars } from '../types';
+import type { Birth, Chart } from '../types';
 import { balanceOf } from './balance';
 import { luckCyclesOf } from './luckCycles';
 import { momentOf } from './moment';
 import { pillarsAt } from './pillars';
 import { structureOf } from './structure';
 
-function starsWithin(pillars: FourPillars, placed: PlacedPillar[]): Chart['stars'] {
+function starsWithin(placed: PlacedPillar[]): Chart['stars'] {
   const stars: Chart['stars'] = [];
-  for (const pillar of placed) {
-    for (const star of starsOf(pillars, pillar, pillar.position))
-      stars.push({ star, position: pillar.position });
-  }
+  placed.forEach((pillar) => {
+    starsOf(placed, pillar).forEach((star) => stars.push({ star, position: pillar.position }));
+  });
   return stars;
 }
 
@@ -25,28 +25,39 @@ export function computeChart(birth: Birth, today: string): Chart {
   const moment = momentOf(birth, today);
   const sajuMonth = sajuMonthAt(moment.instant);
   const pillars = pillarsAt(moment, sajuMonth);
-  const { year, month, day, hour, elements } = pillars;
   const placed = placedPillars(pillars);
+  const [year, month, day] = placed;
+  const hour = pillars.hour && placed[3];
   const relations = relationsWithin(placed);
   const { strength, helpfulElement } = balanceOf(placed, relations);
   return {
-    year,
-    month,
-    day,
-    hour,
-    elements,
+    year: pillars.year,
+    month: pillars.month,
+    day: pillars.day,
+    hour: pillars.hour,
+    elements: pillars.elements,
     gender: birth.gender,
     tenGods: {
-      year: godsOf(day.stem, year),
-      month: godsOf(day.stem, month),
-      day: { stem: 'dayMaster', branch: tenGodOf(day.stem, day.branch) },
-      hour: hour && godsOf(day.stem, hour),
+      year: godsOf(day, year),
+      month: godsOf(day, month),
+      day: { stem: 'dayMaster', branch: godsOf(day, day).branch },
+      hour: hour && godsOf(day, hour),
     },
-    hiddenStems: mapPillars(pillars, ({ branch }) => hiddenStemsOf(branch)),
-    lifeStages: mapPillars(pillars, ({ branch }) => lifeStageOf(day.stem, branch)),
+    hiddenStems: {
+      year: hiddenStemsOf(year.branch),
+      month: hiddenStemsOf(month.branch),
+      day: hiddenStemsOf(day.branch),
+      hour: hour && hiddenStemsOf(hour.branch),
+    },
+    lifeStages: {
+      year: stageOf(day, year),
+      month: stageOf(day, month),
+      day: stageOf(day, day),
+      hour: hour && stageOf(day, hour),
+    },
     relations,
     voidBranches: voidBranchesOf(day),
-    stars: starsWithin(pillars, placed),
+    stars: starsWithin(placed),
     strength,
     structure: structureOf(pillars),
     helpfulElement,

@@ -1,7 +1,8 @@
 import { clamp, sumOf } from '../arithmetic';
-import { elementOf, elementOrderOf, godsOf, lifeStageOf } from '../rules/characters';
+import { elementOf, elementOrderOf } from '../rules/characters';
+import { godsOf, stageOf } from '../rules/dayMaster';
 import { elementSteps } from '../rules/elements';
-import { placedPillars } from '../rules/positions';
+import { numbered, placedPillars } from '../rules/positions';
 import { type PlacedRelation, relationsWith } from '../rules/relations';
 import { starsOf } from '../rules/stars';
 import {
@@ -84,13 +85,14 @@ export type LuckReader = (pillar: Pillar) => Luck;
 
 /** Reads any number of pillars against one chart, which it lays out once. */
 export function luckReader(chart: Chart): LuckReader {
-  const dayMaster = chart.day.stem;
   const pillars = placedPillars(chart);
+  const day = numbered(chart.day);
   const welcome = ELEMENTS.map((element) => elementFavour(chart, element));
   return ({ stem, branch }) => {
     const pillar = { stem, branch };
-    const relations = relationsWith(pillars, pillar);
-    const stars = starsOf(chart, pillar);
+    const visitor = numbered(pillar);
+    const relations = relationsWith(pillars, visitor);
+    const stars = starsOf(pillars, visitor);
     const isVoid = chart.voidBranches.includes(branch);
     const favour =
       ELEMENT_WEIGHT * (welcome[elementOrderOf(stem)] + welcome[elementOrderOf(branch)]) +
@@ -99,8 +101,8 @@ export function luckReader(chart: Chart): LuckReader {
       (isVoid ? VOID_FAVOUR : 0);
     return {
       pillar,
-      tenGods: godsOf(dayMaster, pillar),
-      lifeStage: lifeStageOf(dayMaster, branch),
+      tenGods: godsOf(day, visitor),
+      lifeStage: stageOf(day, visitor),
       relations,
       stars,
       isVoid,

@@ -5,7 +5,7 @@ import { SIXTY, monthOrder, yearPillar } from '../rules/sixty';
 import type { Chart, Gender, LuckCycle } from '../types';
 import type { Moment } from './moment';
 
-const CYCLES = 10;
+const STEPS = Array.from({ length: 10 }, (_, index) => index + 1);
 const YEARS_IN_CYCLE = 10;
 const DAYS_PER_YEAR_OF_AGE = 3;
 
@@ -17,12 +17,11 @@ export function luckCyclesOf(moment: Moment, sajuMonth: number, gender: Gender):
   const birthOrder = monthOrder(sajuMonth);
   const birthYear = splitDate(moment.solarDate).year;
 
-  const cycles: LuckCycle[] = [];
-  for (let step = 1; step <= CYCLES; step++) {
+  const cycles = STEPS.map((step) => {
     const { stem, branch } = SIXTY[(birthOrder + (isForward ? step : 60 - step)) % 60];
     const age = startAge + (step - 1) * YEARS_IN_CYCLE;
-    cycles.push({ stem, branch, startAge: age, startYear: birthYear + age });
-  }
+    return { stem, branch, startAge: age, startYear: birthYear + age };
+  });
   return { direction: isForward ? 'forward' : 'backward', startAge, cycles };
 }
 

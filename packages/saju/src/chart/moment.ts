@@ -38,20 +38,28 @@ const LAST_DAY = dayNumber(LAST_YEAR, 12, 31);
 const SEOUL_LONGITUDE = 126.978;
 const SECONDS_PER_DEGREE = DAY / 360;
 
-function birthDay(date: string, calendar: Calendar, today: string): number {
-  const parts = splitDate(date);
-  if (calendar === 'solar') assertSolarDayExists(parts);
-  if (parts.year < FIRST_YEAR - 1) throw tooEarly();
+function tooLate(today: string): BirthError {
+  return new BirthError('in-future', `The date is after today in Korea, ${today}.`);
+}
 
+function solarDay(date: string): number {
+  const parts = splitDate(date);
+  assertSolarDayExists(parts);
+  return dayNumber(parts.year, parts.month, parts.day);
+}
+
+/** A lunar date falls soon after the solar date with its figures, so one that is far out of range needs no table. */
+function lunarDay(date: string, leap: boolean, lastDay: number): number {
+  const { year, month, day } = splitDate(date);
+  const asSolar = dayNumber(year, month, day);
+  return year < FIRST_YEAR - 1 || asSolar > lastDay ? asSolar : dayOfLunar({ year, month, day, leap });
+}
+
+function birthDay(date: string, calendar: Calendar, today: string): number {
   const lastDay = Math.min(dayOfDate(today), LAST_DAY);
-  const asSolar = dayNumber(parts.year, parts.month, parts.day);
-  // A lunar date falls after the solar date with its figures, so one that is already too late needs no table.
-  const day =
-    calendar === 'solar' || asSolar > lastDay
-      ? asSolar
-      : dayOfLunar({ ...parts, leap: calendar === 'lunarLeap' });
+  const day = calendar === 'solar' ? solarDay(date) : lunarDay(date, calendar === 'lunarLeap', lastDay);
   if (day < FIRST_DAY) throw tooEarly();
-  if (day > lastDay) throw new BirthError('in-future', `The date is after today in Korea, ${today}.`);
+  if (day > lastDay) throw tooLate(today);
   return day;
 }
 

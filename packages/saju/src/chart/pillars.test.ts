@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { calculateFourPillars } from 'manseryeok';
 import { describe, expect, it } from 'vitest';
-import { computeChart, computePillars, dayPillar, explainTime } from '..';
+import { computeChart, computePillars, explainTime, pillarsOn } from '..';
 import { SEED, TODAY, births, born, datesBetween, refusalOf, times, written } from '../../test/births';
 
 const corrected = (...birth) => explainTime(born(...birth), TODAY).correctedTime;
@@ -75,7 +75,7 @@ describe('the corrected clock', () => {
     ['America/Adak', 173.2, '2015-06-15'],
   ])('keeps %s on its own side of the date line', (timeZone, longitude, date) => {
     const birth = born(date, '12:00', { timeZone, longitude, timeMode: 'solar' });
-    expect(computePillars(birth, TODAY).day).toEqual(dayPillar(date));
+    expect(computePillars(birth, TODAY).day).toEqual(pillarsOn(date).day);
   });
 
   it('turns the year at one instant all over the world', () => {

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { compatibilityOf } from '.';
-import { STEMS, relationsBetween } from '..';
+import { STEMS } from '..';
 import { SEED, charts, fourPillars } from '../../test/births';
 import { expectSoundFindings } from '../../test/words';
+import { numbered } from '../rules/positions';
+import { relationsBetween } from '../rules/relations';
 import { headlineOf } from './words/headlines';
 
 /** Names that belong to neither language, so that a stray word of the wrong one shows. */
@@ -31,7 +33,9 @@ describe('any two charts', () => {
         expect(score).toBeGreaterThanOrEqual(Math.min(...Object.values(parts)));
         expect(score).toBeLessThanOrEqual(Math.max(...Object.values(parts)));
         for (const { kind, from, to } of links) {
-          expect(relationsBetween(a[from], b[to]).map((relation) => relation.kind)).toContain(kind);
+          expect(
+            relationsBetween(numbered(a[from]), numbered(b[to])).map((relation) => relation.kind),
+          ).toContain(kind);
         }
         expect(findings.length).toBeGreaterThanOrEqual(4);
         expectSoundFindings(findings, [a, b]);

@@ -4,7 +4,7 @@ import { elementFavour } from '../chart/luck';
 import { withHonorific } from '../honorific';
 import { elementOf } from '../rules/characters';
 import { elementSteps } from '../rules/elements';
-import { placedPillars } from '../rules/positions';
+import { numbered, placedPillars } from '../rules/positions';
 import { starsOf } from '../rules/stars';
 import {
   type Branch,
@@ -42,7 +42,8 @@ export type Couple = [Partner, Partner];
 export const PLENTY = 2;
 
 function partnerOf({ name, pillars }: Person, other: FourPillars, person: 0 | 1): Partner {
-  const needs = { day: pillars.day, ...balanceOf(placedPillars(pillars)) };
+  const placed = placedPillars(pillars);
+  const needs = { day: pillars.day, ...balanceOf(placed) };
   const offered = ELEMENTS.map((element) => other.elements[element] * elementFavour(needs, element));
   return {
     person,
@@ -53,7 +54,7 @@ function partnerOf({ name, pillars }: Person, other: FourPillars, person: 0 | 1)
     filled: ELEMENTS.filter(
       (element) => pillars.elements[element] === 0 && other.elements[element] >= PLENTY,
     ),
-    stars: starsOf(pillars, other.day),
+    stars: starsOf(placed, numbered(other.day)),
   };
 }
 

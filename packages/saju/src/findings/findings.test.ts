@@ -11,12 +11,12 @@ import {
   TEN_GODS,
   TOPICS,
   computeChart,
-  elementOf,
-  luckOf,
-  monthPillar,
   yearPillar,
 } from '..';
 import { SEED, TODAY, born, charts } from '../../test/births';
+import { monthPillar } from '../chart/almanac';
+import { luckOf } from '../chart/luck';
+import { elementOf } from '../rules/characters';
 import * as terms from '../terms';
 import { findingsFor, headlineFor, periodFindings } from '.';
 import { SPANS, timelineOf } from './periods';

@@ -9,14 +9,14 @@ import {
   TEN_GODS,
   TONES,
   computeChart,
-  dayPillar,
-  elementFavour,
-  monthPillar,
-  tenGodOf,
+  pillarsOn,
 } from '..';
 import { SEED, TODAY, born, charts, datesBetween, refusalOf } from '../../test/births';
 import { expectSoundFindings } from '../../test/words';
 import { dateOfDay, dayOfDate } from '../calendar/civil';
+import { monthPillar } from '../chart/almanac';
+import { elementFavour } from '../chart/luck';
+import { tenGodOf } from '../rules/characters';
 import { dayAdvice, monthAdvice } from './advice';
 
 const dates = datesBetween('1900-01-01', '2100-12-31');
@@ -55,7 +55,7 @@ describe('the advice', () => {
       fc.property(charts, scopes, dates, (chart, scope, date) => {
         const { pillar, score, headline, guidance } = fortuneFor(chart, scope, date);
         const tone = score >= 68 ? 'good' : score >= 40 ? 'mixed' : 'hard';
-        expect(pillar).toEqual(scope === 'day' ? dayPillar(date) : monthPillar(date.slice(0, 7)));
+        expect(pillar).toEqual(scope === 'day' ? pillarsOn(date).day : monthPillar(date.slice(0, 7)));
         expect(ADVICE.find((advice) => advice.headline.ko === headline.ko)).toEqual({
           scope,
           god: tenGodOf(chart.day.stem, pillar.stem),

@@ -5,7 +5,6 @@ import {
   type Element,
   LIFE_STAGES,
   type LifeStage,
-  type Pillar,
   STEMS,
   type Stem,
   TEN_GODS,
@@ -68,10 +67,6 @@ export function tenGodOf(dayMaster: Stem, character: Stem | Branch): TenGod {
   const steps = ((other >> 1) - (own >> 1) + 5) % 5;
   const polarityDiffers = (own + other) % 2;
   return TEN_GODS[steps * 2 + polarityDiffers];
-}
-
-export function godsOf(dayMaster: Stem, { stem, branch }: Pillar): { stem: TenGod; branch: TenGod } {
-  return { stem: tenGodOf(dayMaster, stem), branch: tenGodOf(dayMaster, branch) };
 }
 
 export function lifeStageOf(stem: Stem, branch: Branch): LifeStage {

@@ -22,7 +22,3 @@ export function controls(element: Element): Element {
 export function controlledBy(element: Element): Element {
   return elementAfter(element, 3);
 }
-
-export function generatedBy(element: Element): Element {
-  return elementAfter(element, 4);
-}

@@ -3,13 +3,12 @@ import {
   type Branch,
   type Chart,
   type Element,
-  type Pillar,
   RELATION_KINDS,
   type RelationKind,
   type Stem,
 } from '../types';
 import { orderOf } from './characters';
-import type { PlacedPillar } from './positions';
+import type { NumberedPillar, PlacedPillar } from './positions';
 import { RELATIONS } from './tables';
 
 export interface Relation {
@@ -64,26 +63,25 @@ export function partOf(kind: RelationKind): 'stem' | 'branch' {
 }
 
 /** The stems' relation, then the branches', weightiest first. A trine or a season takes three, so is never here. */
-export function relationsBetween(a: Pillar, b: Pillar): readonly Relation[] {
-  const pair = orderOf(a.stem) * 12 + orderOf(b.stem);
-  return BY_STEM_PAIR[pair][orderOf(a.branch) * 12 + orderOf(b.branch)];
+export function relationsBetween(a: NumberedPillar, b: NumberedPillar): readonly Relation[] {
+  return BY_STEM_PAIR[a.stemOrder * 12 + b.stemOrder][a.branchOrder * 12 + b.branchOrder];
 }
 
-function branchBit({ branch }: Pillar): number {
-  return 1 << orderOf(branch);
+function branchBit({ branchOrder }: NumberedPillar): number {
+  return 1 << branchOrder;
 }
 
-function branchesOf(pillars: Pillar[]): number {
+function branchesOf(pillars: PlacedPillar[]): number {
   return pillars.reduce((bits, pillar) => bits | branchBit(pillar), 0);
 }
 
-function isIn(triad: Triad, pillar: Pillar): boolean {
+function isIn(triad: Triad, pillar: PlacedPillar): boolean {
   return (triad.branches & branchBit(pillar)) !== 0;
 }
 
 /** A whole trine is reported once, not with its halves as well. */
-function isHalfOf(triad: Triad | undefined, { kind, element }: Relation): boolean {
-  return kind === 'halfTrine' && triad?.kind === 'trine' && triad.element === element;
+function isHalfOf(triad: Triad, { kind, element }: Relation): boolean {
+  return kind === 'halfTrine' && triad.kind === 'trine' && triad.element === element;
 }
 
 export function relationsWithin(pillars: PlacedPillar[]): Chart['relations'] {
@@ -96,11 +94,14 @@ export function relationsWithin(pillars: PlacedPillar[]): Chart['relations'] {
     relations.push({ kind: triad.kind, positions, element: triad.element });
   }
   for (let first = 0; first < pillars.length; first++) {
+    const one = pillars[first];
     for (let second = first + 1; second < pillars.length; second++) {
-      for (const relation of relationsBetween(pillars[first], pillars[second])) {
-        if (isHalfOf(triad, relation)) continue;
-        const positions = [pillars[first].position, pillars[second].position];
-        relations.push({ kind: relation.kind, positions, element: relation.element });
+      const other = pillars[second];
+      const met = relationsBetween(one, other);
+      for (let index = 0; index < met.length; index++) {
+        if (triad && isHalfOf(triad, met[index])) continue;
+        const { kind, element } = met[index];
+        relations.push({ kind, positions: [one.position, other.position], element });
       }
     }
   }
@@ -116,9 +117,9 @@ function withTriad(relations: readonly Relation[], triad: Triad): Relation[] {
 }
 
 /** How a pillar from outside meets a chart's. A trine or season that it completes is listed at each member. */
-export function relationsWith(pillars: PlacedPillar[], visitor: Pillar): PlacedRelation[] {
+export function relationsWith(pillars: PlacedPillar[], visitor: NumberedPillar): PlacedRelation[] {
   const absent = ~branchesOf(pillars);
-  const { trine, season } = TRIADS_BY_BRANCH[orderOf(visitor.branch)];
+  const { trine, season } = TRIADS_BY_BRANCH[visitor.branchOrder];
   const completesTrine = (trine.branches & absent) === branchBit(visitor);
   const completesSeason = (season.branches & absent) === branchBit(visitor);
   const relations: PlacedRelation[] = [];

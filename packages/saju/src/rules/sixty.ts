@@ -1,5 +1,4 @@
 /** The cycle of sixty pillars, which years, months, days and two-hour periods each walk without a break. */
-import { mod } from '../arithmetic';
 import { DAY, HOUR, dayNumber } from '../calendar/civil';
 import { sajuMonthBeginningIn } from '../calendar/solarTerms';
 import { BRANCHES, type Branch, type Pillar, STEMS } from '../types';
@@ -10,30 +9,26 @@ export const SIXTY: readonly Pillar[] = Array.from({ length: 60 }, (_, order) =>
   Object.freeze({ stem: STEMS[order % 10], branch: BRANCHES[order % 12] }),
 );
 
-/** A year, a month and a day that were 甲子. A 甲子 day also opens with a 甲子 hour. */
-const FIRST_YEAR_OF_CYCLE = 1984;
-const FIRST_MONTH_OF_CYCLE = sajuMonthBeginningIn(1983, 12);
-const FIRST_DAY_OF_CYCLE = dayNumber(1984, 1, 31);
-
-export function cycleOrderOf({ stem, branch }: Pillar): number {
-  return (60 + 6 * orderOf(stem) - 5 * orderOf(branch)) % 60;
-}
+/** A year, a month and a day that were 甲子, before any that we count. A 甲子 day also opens with a 甲子 hour. */
+const FIRST_YEAR_OF_CYCLE = 1864;
+const FIRST_MONTH_OF_CYCLE = sajuMonthBeginningIn(1863, 12);
+const FIRST_DAY_OF_CYCLE = dayNumber(1899, 12, 22);
 
 export function yearOrder(sajuYear: number): number {
-  return mod(sajuYear - FIRST_YEAR_OF_CYCLE, 60);
+  return (sajuYear - FIRST_YEAR_OF_CYCLE) % 60;
 }
 
 export function monthOrder(sajuMonth: number): number {
-  return mod(sajuMonth - FIRST_MONTH_OF_CYCLE, 60);
+  return (sajuMonth - FIRST_MONTH_OF_CYCLE) % 60;
 }
 
 export function dayOrder(day: number): number {
-  return mod(day - FIRST_DAY_OF_CYCLE, 60);
+  return (day - FIRST_DAY_OF_CYCLE) % 60;
 }
 
 /** Takes seconds on the corrected clock. 子 begins at 23:00, and belongs to the coming day. */
 export function hourOrder(clockTime: number): number {
-  return mod(Math.floor((clockTime + HOUR - FIRST_DAY_OF_CYCLE * DAY) / (2 * HOUR)), 60);
+  return Math.floor((clockTime + HOUR - FIRST_DAY_OF_CYCLE * DAY) / (2 * HOUR)) % 60;
 }
 
 /** The pillar of the Saju year that begins at that year's 입춘. */

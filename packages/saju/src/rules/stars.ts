@@ -1,6 +1,5 @@
-import { BRANCHES, type ByPosition, type Pillar, type Position, STARS, STEMS, type Star } from '../types';
-import { orderOf } from './characters';
-import { SIXTY, cycleOrderOf } from './sixty';
+import { BRANCHES, STARS, STEMS, type Star } from '../types';
+import type { NumberedPillar, PlacedPillar } from './positions';
 import { STARS_BY_PILLAR, STARS_BY_STEM, STARS_BY_TRINE } from './tables';
 
 /** A set of stars is a number, with one bit for each of STARS. */
@@ -14,24 +13,22 @@ function setsByBranch(rules: { star: Star; branches: string[] }[], entry: number
 
 const FROM_BRANCH = BRANCHES.map((_, order) => setsByBranch(STARS_BY_TRINE, order % 4));
 const FROM_STEM = STEMS.map((_, order) => setsByBranch(STARS_BY_STEM, order));
-const OWN = SIXTY.map(({ stem, branch }) =>
-  setOf(STARS_BY_PILLAR.filter(({ pillars }) => pillars.includes(stem + branch))),
+const OWN = STEMS.map((stem) =>
+  BRANCHES.map((branch) => setOf(STARS_BY_PILLAR.filter(({ pillars }) => pillars.includes(stem + branch)))),
 );
 const MEMBERS = Array.from({ length: 1 << STARS.length }, (_, set) =>
   STARS.filter((_star, bit) => (set >> bit) & 1),
 );
 
-/** The stars that a pillar carries for a chart. Give `position` for its own pillars: none counts from itself. */
-export function starsOf(
-  { year, day }: ByPosition<Pillar>,
-  pillar: Pillar,
-  position?: Position,
-): readonly Star[] {
-  const branch = orderOf(pillar.branch);
+/** The stars that a pillar carries for a chart. None of the chart's own pillars counts from itself. */
+export function starsOf(pillars: PlacedPillar[], pillar: NumberedPillar): readonly Star[] {
+  const year = pillars[0];
+  const day = pillars[2];
+  const { stemOrder, branchOrder } = pillar;
   const set =
-    (position === 'year' ? 0 : FROM_BRANCH[orderOf(year.branch)][branch]) |
-    (position === 'day' ? 0 : FROM_BRANCH[orderOf(day.branch)][branch]) |
-    FROM_STEM[orderOf(day.stem)][branch] |
-    OWN[cycleOrderOf(pillar)];
+    (pillar === year ? 0 : FROM_BRANCH[year.branchOrder][branchOrder]) |
+    (pillar === day ? 0 : FROM_BRANCH[day.branchOrder][branchOrder]) |
+    FROM_STEM[day.stemOrder][branchOrder] |
+    OWN[stemOrder][branchOrder];
   return MEMBERS[set];
 }
