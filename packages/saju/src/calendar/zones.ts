@@ -25,6 +25,9 @@ export const KOREA: Clock = {
 /** Runtimes accept these, and guess: BST is Bangladesh to them, and CST is never China. */
 const ABBREVIATION = /^(?!gmt)[a-z]{2}t$/;
 
+/** Hermes on iPhones knows India's zone by its older name alone. */
+const OLDER_NAMES = new Map([['asia/kolkata', 'Asia/Calcutta']]);
+
 /** Keyed in lower case, so it never holds more than one entry for each zone that exists. */
 const clocks = new Map<string, Clock>();
 
@@ -33,15 +36,11 @@ function unknownZone(timeZone: string): BirthError {
 }
 
 function openClock(timeZone: string): Clock {
-  let clock: Clock;
   try {
-    clock = intlClock(timeZone);
+    return intlClock(timeZone);
   } catch {
     throw unknownZone(timeZone);
   }
-  if (clock.name === KOREA.name) return KOREA;
-  // The runtime may know a zone by an older name (Asia/Calcutta), which the user would not recognise.
-  return clock.name.toLowerCase() === timeZone.toLowerCase() ? clock : { ...clock, name: timeZone };
 }
 
 export function clockOf(timeZone: string | undefined): Clock {
@@ -49,9 +48,11 @@ export function clockOf(timeZone: string | undefined): Clock {
   if (!name || name === KOREA.name) return KOREA;
   const key = name.toLowerCase();
   if (ABBREVIATION.test(key)) throw unknownZone(name);
-  const clock = clocks.get(key) ?? openClock(name);
+  const clock = clocks.get(key) ?? openClock(OLDER_NAMES.get(key) ?? name);
   clocks.set(key, clock);
-  return clock;
+  if (clock.name === KOREA.name) return KOREA;
+  // The runtime may know a zone by an older name, which the user would not recognise.
+  return clock.name.toLowerCase() === key ? clock : { ...clock, name };
 }
 
 /** The offset in force at a wall time. One that a change skipped or repeated takes the offset before it. */

@@ -51,6 +51,14 @@ describe('parseDate', () => {
       "'90년 5월 15일",
       '15/5/90',
     ],
+    ...[
+      '1990.5.15일생',
+      '1990년 5.15',
+      '1990 5월 15일',
+      '1990년도 5월 15일',
+      '1990.5.15(+)',
+      '1990.5.15(陽)',
+    ],
   ])('reads %j', (typed) => expect(parseDate(typed)).toBe('1990-05-15'));
 
   it.each([
@@ -63,6 +71,8 @@ describe('parseDate', () => {
     '1990111',
     '1990051',
     '음력 1990.5.15',
+    '1990.4.21(-)',
+    '1990.4.21(陰)',
   ])('does not guess at %j', (typed) => expect(refusalOf(() => parseDate(typed))).toBe('ambiguous-date'));
 
   it.each([
@@ -86,6 +96,8 @@ describe('parseDate', () => {
   it('takes a leap month in words only when that calendar is chosen', () => {
     expect(parseDate('음력 2020년 윤4월 1일', 'lunarLeap')).toBe('2020-04-01');
     expect(refusalOf(() => parseDate('2020년 윤4월 1일', 'lunar'))).toBe('ambiguous-date');
+    expect(parseDate('음력 2020.4.1(-) 평달', 'lunar')).toBe('2020-04-01');
+    expect(refusalOf(() => parseDate('2020.4.1 평달', 'lunarLeap'))).toBe('ambiguous-date');
   });
 });
 
@@ -117,13 +129,20 @@ describe('parseTime', () => {
       '오후 14:30',
       '낮 2시반쯤',
       '오후 두 시 반',
+      '14,30',
+      '14:30시',
+      '1430 hrs',
+      '2:30p',
+      '午後2時30分',
+      '약 오후 2시 반 정도',
+      'around 2:30 in the afternoon',
     ],
     '09:30': ['930', '0930', '9:30', '아침 9시 30분경', '9 30 am'],
-    '03:00': ['새벽 3시', '밤 3시', '3am', '3시 정각', '새벽 세시'],
+    '03:00': ['새벽 3시', '밤 3시', '3am', '3시 정각', '새벽 세시', '새벽 3시 무렵', '3 in the morning'],
     '00:00': ['밤 12시', '자정', '오전 12시', 'midnight', '0시', '밤 열두 시'],
     '00:05': ['12:05 am', '새벽 12시 5분', '오전 0시 5분'],
     '12:00': ['낮 12시', '정오', '오후 12시', '12 pm', 'Noon'],
-    '23:00': ['밤 11시', '저녁 11시', '23', '밤 열한시'],
+    '23:00': ['밤 11시', '저녁 11시', '23', '밤 열한시', '11 at night'],
   };
   it.each(Object.entries(READINGS).flatMap(([time, forms]) => forms.map((typed) => [typed, time])))(
     'reads %j as %s',
@@ -142,6 +161,8 @@ describe('parseTime', () => {
     '12345',
     '2:30 am pm',
     '모름',
+    '오후 2~3시',
+    '11:30 midnight',
     '-1:30',
   ])('refuses %j', (typed) => expect(refusalOf(() => parseTime(typed))).toBe('bad-time'));
 });
@@ -161,6 +182,12 @@ describe('normalizeBirth', () => {
       longitude: 0,
     } as const;
     expect(normalizeBirth(born('1990.5.15', null, options))).toStrictEqual(born('1990-05-15', null, options));
+  });
+
+  it("never gives one person another's spelling of a zone", () => {
+    const zones = ['ASIA/HO_CHI_MINH', 'Asia/Ho_Chi_Minh'];
+    const [, second] = zones.map((timeZone) => normalizeBirth(born('1990-05-15', null, { timeZone })));
+    expect(second.timeZone).toBe('Asia/Ho_Chi_Minh');
   });
 
   it.each(['Mars/Olympus', 'KST', 'CST', 'BST'])('refuses the zone %s', (timeZone) => {

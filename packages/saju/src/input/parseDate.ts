@@ -13,11 +13,13 @@ const WEEKDAY =
   /\([월화수목금토일]\)|\(?[월화수목금토일]요일\)?|\b(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\b/g;
 /** Words that name a calendar, with the choices that each agrees with. */
 const CALENDAR_WORDS: [RegExp, Calendar[]][] = [
-  [/양력?|solar/, ['solar']],
-  [/음력?|lunar/, ['lunar', 'lunarLeap']],
-  [/윤달?|leap/, ['lunarLeap']],
+  [/양력?|陽曆?|\(\+\)|solar/g, ['solar']],
+  [/음력?|陰曆?|\(-\)|lunar/g, ['lunar', 'lunarLeap']],
+  [/평달?/g, ['solar', 'lunar']],
+  [/윤달?|閏|leap/g, ['lunarLeap']],
 ];
-const WITH_UNITS = /^(\d+) ?[년年] ?(\d+) ?[월月] ?(\d+) ?[일日]?$/;
+/** A date with even one of its units, as in 1990.5.15일, runs year first. */
+const WITH_UNITS = /^(?=.*[년年월月일日])(\d+)(?: ?[년年]도? ?| )(\d+)(?: ?[월月] ?| )(\d+) ?[일日]?$/;
 /** From here up, a two-digit birth year can only be in the 1900s. */
 const FIRST_SURE_SHORT_YEAR = 40;
 
@@ -83,7 +85,7 @@ function fieldsOf(text: string): Fields {
 }
 
 function withoutCalendarWords(text: string, calendar: Calendar): string {
-  if (CALENDAR_WORDS.some(([word, calendars]) => word.test(text) && !calendars.includes(calendar))) {
+  if (CALENDAR_WORDS.some(([word, calendars]) => text.match(word) && !calendars.includes(calendar))) {
     throw new BirthError('ambiguous-date', 'The date names a calendar other than the one chosen.');
   }
   return CALENDAR_WORDS.reduce((rest, [word]) => rest.replace(word, ' '), text);

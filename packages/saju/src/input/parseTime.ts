@@ -18,22 +18,24 @@ interface DayPart {
 }
 
 const DAY_PARTS: DayPart[] = [
-  { word: /오전|a\.? ?m\.?/, from: 0, hours: 12 },
-  { word: /오후|p\.? ?m\.?/, from: 12, hours: 12 },
+  { word: /오전|午前|a\.? ?m\.?|(?:in the )?morning|a$/, from: 0, hours: 12 },
+  { word: /오후|午後|p\.? ?m\.?|(?:in the )?afternoon|p$/, from: 12, hours: 12 },
   { word: /새벽/, from: 0, hours: 8 },
   { word: /아침/, from: 4, hours: 8 },
   { word: /낮|점심/, from: 9, hours: 10 },
-  { word: /저녁/, from: 16, hours: 8 },
-  { word: /밤/, from: 18, hours: 12 },
+  { word: /저녁|(?:in the )?evening/, from: 16, hours: 8 },
+  { word: /밤|(?:at )?night/, from: 18, hours: 12 },
 ];
 
 /** Each captures the hour, then the minute if there is one. Seconds are dropped. */
 const FORMS = [
-  /^(\d{1,2}) ?[:;.h -] ?(\d{2})(?:[:.][0-5]\d(?:\.\d+)?| ?분)?$/,
+  /^(\d{1,2}) ?[:;.,h -] ?(\d{2})(?:[:.][0-5]\d(?:\.\d+)?| ?[시분])?$/,
   /^(\d{1,2}) ?[시時](?: ?(\d{1,2}) ?(?:[분分](?: ?[0-5]?\d ?초)?)?)?$/,
-  /^(\d{1,2})(\d{2})$/,
+  /^(\d{1,2})(\d{2})(?: ?시| ?hrs?)?$/,
   /^(\d{1,2})(?: ?h| ?o['’]?clock)?$/,
 ];
+
+const ASIDES = /^(?:약|about|around) ?| ?(?:쯤|경|무렵|정도|정각|출?생)$/g;
 
 const KOREAN_HOURS = '한 두 세 네 다섯 여섯 일곱 여덟 아홉 열 열한 열두'.split(' ');
 const KOREAN_HOUR = new RegExp(`^(${KOREAN_HOURS.join('|')}) ?시`);
@@ -73,5 +75,5 @@ function readTime(text: string): string {
 
 /** A typed time as HH:mm. With no word for the part of the day, it is on the 24-hour clock. */
 export function parseTime(typed: string): string {
-  return CLEAN.test(typed) ? typed : readTime(tidy(typed).replace(/ ?(?:쯤|경|정각|출?생)$/, ''));
+  return CLEAN.test(typed) ? typed : readTime(tidy(typed).replace(ASIDES, ''));
 }
