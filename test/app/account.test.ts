@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { routes } from '@dalmasil/contract';
-import { afterEach, expect, it } from 'vitest';
+import { when } from 'mobx';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { Cache } from '../../app/src/services/cache/Cache';
 import { MOON } from '../support/client';
+import { addPastSessions } from '../support/pastSessions';
 import { useStack } from '../support/useStack';
-import { eventually, newDevice } from './device';
+import { eventually, newDevice, sqliteFile } from './device';
 import { startProxy } from './proxy';
 
 const stack = await useStack();
@@ -90,6 +93,14 @@ it('counts an unreachable API as offline, and catches up by itself', async () =>
   await eventually(() => [app.connectivity.online, app.account.rights]).toEqual([true, 5]);
 });
 
+it('counts a network that swallows requests as offline, before they time out', async () => {
+  const { app, proxy } = await signedIn();
+  proxy.faults.set(/./, 'hang');
+  const request = app.api.call(routes.getMe).catch(() => 'timed out');
+  const verdict = app.connectivity.check().then(() => app.connectivity.online);
+  expect(await Promise.race([request, verdict])).toBe(false);
+});
+
 it('keeps the chosen language, and has the tellers follow it', async () => {
   const { app, device, person } = await signedIn();
   app.preferences.update({ language: 'en' });
@@ -118,4 +129,66 @@ it('catches up when a guest signs up, although their id stays', async () => {
   await app.account.requestCode(email);
   await app.account.signIn({ email, code: await stack.mailbox.codeFor(email) });
   await eventually(() => app.earning.checkedIn).toBe(true);
+});
+
+it("keeps a guest's consent and draft when their old tokens are refused in the middle of signing up", async () => {
+  const [guest, email] = [await stack.guest(), 'slow@example.com'];
+  const device = await newDevice(stack.url, guest);
+  const app = await device.launch();
+  const chat = await app.open((await guest.consult()).id);
+  app.preferences.update({ consented: true });
+  chat.outbox.setDraft('네 번째 질문');
+  await app.account.requestCode(email);
+
+  const write = device.vault.write.bind(device.vault);
+  vi.spyOn(device.vault, 'write').mockImplementation(async (key, value) => {
+    if (key === 'credentials') await app.profiles.list.load();
+    await write(key, value);
+  });
+  await app.account.signIn({ email, code: await stack.mailbox.codeFor(email) });
+  expect([chat.gone, chat.outbox.draft, app.preferences.consented]).toEqual([false, '네 번째 질문', true]);
+});
+
+it("carries a guest's saved drafts and deletions into an existing account", async () => {
+  const email = 'existing@example.com';
+  const [guest, member] = [await stack.guest(), await stack.member({ email })];
+  const { id } = await guest.consult();
+  const [deleted] = await addPastSessions(stack, guest, 1);
+  const app = await (await newDevice(stack.url, guest)).launch();
+  await app.history.refresh();
+  const drafts = app.services.cache.shelf('unsent');
+  await drafts.set('not opened since the launch', { draft: '쓰던 말', pending: [] });
+  await app.account.requestCode(email);
+  const code = await stack.mailbox.codeFor(email);
+
+  app.history.deletions.schedule(deleted, () => {});
+  await app.account.signIn({ email, code });
+  expect(await drafts.ids()).toEqual(['not opened since the launch']);
+  await eventually(async () => (await member.call(routes.listSessions)).items).toMatchObject([{ id }]);
+});
+
+describe('two tabs', () => {
+  it('share one guest, although both were opened before there was any', async () => {
+    const device = await newDevice(stack.url);
+    const [first, second] = [await device.launch(), await device.launch()];
+    const { userId } = await first.profiles.create({ ...MOON, name: '달님', isSelf: true });
+    expect(await second.profiles.create({ ...MOON, name: '별님', isSelf: false })).toMatchObject({ userId });
+  });
+
+  it('show nothing of a member once the other tab has signed somebody else in', async () => {
+    const { app: hidden, device, session } = await signedIn();
+    const chat = await hidden.open(session.id);
+    chat.outbox.setDraft('달님의 비밀');
+    hidden.quit();
+
+    const email = 'sibling@example.com';
+    const { account } = await device.launch({ cache: new Cache(sqliteFile()) });
+    await account.signOut();
+    await account.requestCode(email);
+    await account.signIn({ email, code: await stack.mailbox.codeFor(email) });
+
+    hidden.comeBack();
+    await when(() => hidden.account.userId === account.userId);
+    expect([chat.messages, await hidden.services.cache.shelf('unsent').ids()]).toEqual([[], []]);
+  });
 });

@@ -45,11 +45,11 @@ export async function newDevice(apiUrl: string, person?: Person) {
   }
   const file = sqliteFile();
 
-  async function launch(services: Partial<AppServices> = {}) {
+  async function launch(services: Partial<AppServices> = {}, { foreground = true } = {}) {
     let setForeground!: (foreground: boolean) => void;
     const network = {
       onChange() {},
-      onForeground: (listener: typeof setForeground) => (setForeground = listener),
+      onForeground: (listener: typeof setForeground) => (setForeground = listener)(foreground),
     };
     const absent = { ads: null, billing: null, push: null, widget: null };
     const stores = new RootStore(
@@ -61,6 +61,7 @@ export async function newDevice(apiUrl: string, person?: Person) {
     await stores.start();
     return Object.assign(stores, {
       quit,
+      comeBack: () => setForeground(true),
       async open(sessionId: string) {
         const conversation = stores.conversations.get(sessionId);
         conversation.watch();

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { routes } from '@dalmasil/contract';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import type { HistoryStore } from '../../app/src/store/HistoryStore';
 import type { Person } from '../support/client';
 import { addPastSessions } from '../support/pastSessions';
@@ -147,6 +147,35 @@ it('finishes a deletion that the app was closed on, and hides the row until it c
   expect(idsIn(await restart('offline'))).toEqual([spared]);
   expect(idsIn(await restart('online'))).toEqual([spared]);
   expect((await person.call(routes.listSessions)).items).toMatchObject([{ id: spared }]);
+});
+
+it.each(['quit', 'signOut'] as const)(
+  'sends a deletion without waiting for its undo, on %s',
+  async (leave) => {
+    const person = await stack.member();
+    const [id] = await addPastSessions(stack, person, 1);
+    const { app, history } = await deviceOf(person);
+    // A phone runs no timer once the app is out of sight.
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    app.snackbar.show('Deleted');
+    history.deletions.schedule(id, () => {});
+    vi.useRealTimers();
+
+    await app[leave]();
+    await eventually(async () => (await person.call(routes.listSessions)).items).toEqual([]);
+    expect(app.snackbar.current).toBeNull();
+  },
+);
+
+it('honours an undo that comes while History refreshes', async () => {
+  const person = await stack.member();
+  const [id] = await addPastSessions(stack, person, 1);
+  const { history } = await deviceOf(person);
+  history.deletions.schedule(id, () => {});
+  const refreshing = history.refresh();
+  history.deletions.release(id);
+  await refreshing;
+  expect((await person.call(routes.listSessions)).items).toMatchObject([{ id }]);
 });
 
 it("holds nothing of one account's history, search or fortune under the next", async () => {

@@ -1,4 +1,3 @@
-import { runInAction } from 'mobx';
 import { expect, it, vi } from 'vitest';
 import { RecordingPush } from '../fakes/push';
 import { useStack } from '../support/useStack';
@@ -12,8 +11,8 @@ async function newPhone() {
   const launch = () => device.launch({ push });
   const app = await launch();
   function comeBack() {
-    for (const foreground of [false, true])
-      runInAction(() => Object.assign(app.connectivity, { foreground }));
+    app.quit();
+    app.comeBack();
   }
   return { push, launch, app, morning: app.morning!, comeBack };
 }

@@ -4,8 +4,11 @@ import type { AddressInfo } from 'node:net';
 import { pipeline } from 'node:stream';
 import { onTestFinished } from 'vitest';
 
-/** `drop` never reaches the server, `lose` reaches it and loses the answer, `buffer` holds the answer back. */
-type Fault = 'drop' | 'lose' | 'buffer';
+/**
+ * `drop` never reaches the server, and `hang` doesn't even fail. `lose` reaches it and loses the answer,
+ * and `buffer` holds the answer back.
+ */
+type Fault = 'drop' | 'hang' | 'lose' | 'buffer';
 
 /** A loopback proxy to a test's server. A fault hits the requests, such as "GET /me", that match its pattern. */
 export async function startProxy(target: string) {
@@ -16,6 +19,7 @@ export async function startProxy(target: string) {
     const fault = [...faults].find(([pattern]) => pattern.test(line))?.[1];
     seen.push(line);
     if (fault === 'drop') return res.destroy();
+    if (fault === 'hang') return;
     const onward = request(
       target + req.url,
       { method: req.method, headers: req.headers, agent: false },

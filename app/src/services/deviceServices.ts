@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
 import * as SQLite from 'expo-sqlite';
 import { fetch } from 'expo/fetch';
-import { AppState, Platform } from 'react-native';
+import { AppState, type AppStateStatus, Platform } from 'react-native';
 import type { ApiAccess } from '../widget/deviceWidget';
 import type { AppServices } from './AppServices';
 import { Cache } from './cache/Cache';
@@ -38,8 +38,11 @@ function monitorNetwork(apiUrl: string): NetworkMonitor {
   });
   return {
     onChange: (listener) => NetInfo.addEventListener(listener),
-    onForeground: (listener) =>
-      AppState.addEventListener('change', (state) => listener(state !== 'background')),
+    onForeground(listener) {
+      const report = (state: AppStateStatus): void => listener(state !== 'background');
+      AppState.addEventListener('change', report);
+      report(AppState.currentState);
+    },
   };
 }
 

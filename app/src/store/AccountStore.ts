@@ -1,5 +1,5 @@
 import { type RouteInput, routes, type Tokens, type User } from '@dalmasil/contract';
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import type { ApiClient } from '../services/api/ApiClient';
 import type { Cache } from '../services/cache/Cache';
 import type { Vault } from '../services/Vault';
@@ -9,12 +9,18 @@ type Proof = Omit<RouteInput<typeof routes.signUp>['body'], 'locale'>;
 
 type SignInPrompt = 'signUp' | 'expired';
 
+/** Whether what one user had on this device now belongs to the next. */
+export function mergedInto(former: User | null, user: User | null): boolean {
+  return former?.authId === null && user?.authId != null;
+}
+
 export class AccountStore {
   user: User | null = null;
   /** Why the user is being asked to sign in, while they are. */
   prompt: SignInPrompt | null = null;
   /** Rises with each change, so that a slow answer never replaces a newer one. */
   private turn = 0;
+  private signingIn = false;
 
   constructor(
     private readonly api: ApiClient,
@@ -22,7 +28,11 @@ export class AccountStore {
     private readonly cache: Cache,
     private readonly preferences: PreferencesStore,
   ) {
-    makeAutoObservable<this, 'turn'>(this, { user: observableRef, turn: false }, { autoBind: true });
+    makeAutoObservable<this, 'turn' | 'signingIn'>(
+      this,
+      { user: observableRef, turn: false, signingIn: false },
+      { autoBind: true },
+    );
     reaction(() => preferences.locale, this.refresh);
   }
 
@@ -38,15 +48,17 @@ export class AccountStore {
     return this.user?.rights ?? 0;
   }
 
+  /** Takes up whoever the vault holds, which another tab may have changed. */
   async restore(): Promise<void> {
+    const { user: held } = this;
     const [credentials, user] = await Promise.all([this.vault.read('credentials'), this.vault.read('user')]);
     const restored = credentials && user;
-    void this.cache.assignTo(restored?.id ?? null);
-    runInAction(() => (this.user = restored));
+    if (this.user === held && (!held || held.id !== restored?.id)) void this.switchTo(restored);
   }
 
   /** Starts a guest, unless somebody is signed in. */
   async ensureUser(): Promise<void> {
+    if (!this.user) await this.restore().catch(() => null);
     if (this.user) return;
     await this.enter(await this.api.call(routes.createGuest, { body: { locale: this.preferences.locale } }));
   }
@@ -57,9 +69,11 @@ export class AccountStore {
 
   /** Signs in or up. A guest's data comes along. */
   async signIn(proof: Proof): Promise<void> {
-    await this.enter(
-      await this.api.call(routes.signUp, { body: { ...proof, locale: this.preferences.locale } }),
-    );
+    this.signingIn = true;
+    await this.api
+      .call(routes.signUp, { body: { ...proof, locale: this.preferences.locale } })
+      .then(this.enter)
+      .finally(() => (this.signingIn = false));
     this.preferences.update({ inviteCode: '' });
   }
 
@@ -77,7 +91,8 @@ export class AccountStore {
   }
 
   expire(): void {
-    if (!this.user) return;
+    // A guest's tokens end as they sign in, and that news can overtake the new ones.
+    if (!this.user || this.signingIn) return;
     this.prompt = 'expired';
     void this.leave();
   }
@@ -112,15 +127,21 @@ export class AccountStore {
 
   private async hold(user: User): Promise<void> {
     this.turn++;
-    if (user.id !== this.userId) void this.cache.assignTo(user.id);
-    this.user = user;
+    if (user.id === this.userId) this.user = user;
+    else void this.switchTo(user);
     await this.vault.write('user', user);
   }
 
   private async leave(): Promise<void> {
+    await Promise.all([this.switchTo(null), this.vault.erase('credentials'), this.vault.erase('user')]);
+  }
+
+  /** Resolves once the cache has changed hands. */
+  private switchTo(user: User | null): Promise<void> {
+    const former = this.user;
     this.turn++;
-    this.user = null;
-    this.preferences.update({ consented: false });
-    await Promise.all([this.vault.erase('credentials'), this.vault.erase('user'), this.cache.assignTo(null)]);
+    this.user = user;
+    if (former && !user) this.preferences.update({ consented: false });
+    return this.cache.assignTo(this.userId, mergedInto(former, user) ? former?.id : undefined);
   }
 }

@@ -1,5 +1,5 @@
 import { routes } from '@dalmasil/contract';
-import { makeAutoObservable, runInAction } from 'mobx';
+import { makeAutoObservable, reaction, runInAction } from 'mobx';
 import type { ApiClient } from '../services/api/ApiClient';
 import type { NetworkMonitor } from '../services/NetworkMonitor';
 
@@ -8,7 +8,7 @@ const RECHECK_MS = 3_000;
 export class ConnectivityStore {
   /** False when the phone has no network, and when the API can't be reached over it. */
   online = true;
-  private foreground = true;
+  foreground = true;
   private turn = 0;
 
   constructor(
@@ -16,15 +16,13 @@ export class ConnectivityStore {
     network: NetworkMonitor,
   ) {
     makeAutoObservable<this, 'turn'>(this, { turn: false }, { autoBind: true });
+    network.onForeground((foreground) => runInAction(() => (this.foreground = foreground)));
+    reaction(() => this.foreground, this.check);
     // Android mixes its own verdict on the internet into what the monitor reports, so ask the API itself.
     network.onChange(this.check);
-    network.onForeground((foreground) => {
-      runInAction(() => (this.foreground = foreground));
-      void this.check();
-    });
   }
 
-  /** Online and in front of the user. Stores catch up each time that this turns true. */
+  /** Online and in front of the user. */
   get active(): boolean {
     return this.online && this.foreground;
   }

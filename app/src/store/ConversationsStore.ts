@@ -3,7 +3,7 @@ import { reaction } from 'mobx';
 import type { ApiClient } from '../services/api/ApiClient';
 import { isApiError } from '../services/api/ApiError';
 import type { Cache } from '../services/cache/Cache';
-import type { AccountStore } from './AccountStore';
+import { type AccountStore, mergedInto } from './AccountStore';
 import type { ConnectivityStore } from './ConnectivityStore';
 import { Conversation, type ConversationContext } from './conversation/Conversation';
 import { missingSessions } from './missingSessions';
@@ -36,8 +36,12 @@ export class ConversationsStore {
       unsent: cache.shelf('unsent'),
     };
     reaction(
-      () => account.userId,
-      (userId) => (userId ? this.carryOver() : this.clear()),
+      () => account.user,
+      (user, former) => {
+        if (user?.id === former?.id) return;
+        if (mergedInto(former, user)) this.carryOver();
+        else this.clear();
+      },
     );
   }
 
@@ -127,12 +131,8 @@ export class ConversationsStore {
   /** A guest's open conversations, and what was typed in them, follow them into their account. */
   private carryOver(): void {
     for (const [id, conversation] of this.live) {
-      if (conversation.gone) {
-        this.live.delete(id);
-      } else {
-        conversation.outbox.save();
-        conversation.reload();
-      }
+      if (conversation.gone) this.live.delete(id);
+      else conversation.reload();
     }
   }
 

@@ -33,7 +33,7 @@ export class MorningStore {
         .catch(() => (wanted ? this.settle('failed') : undefined));
     });
     reaction(() => this.account.userId === null, this.switchOff);
-    reaction(() => connectivity.active, this.followPermission, { fireImmediately: true });
+    reaction(() => connectivity.foreground, this.followPermission, { fireImmediately: true });
   }
 
   async switchOn(): Promise<void> {

@@ -35,6 +35,7 @@ export class RootStore {
   readonly history: HistoryStore;
   /** Null where nothing can be scheduled. */
   readonly morning: MorningStore | null;
+  private restored = false;
 
   constructor(
     readonly services: AppServices,
@@ -63,20 +64,45 @@ export class RootStore {
 
   /** Resolves once the first screen can be drawn, which needs no network. */
   async start(): Promise<void> {
-    // A keychain that can't be read leaves the user signed out, not stuck on the splash screen.
-    await Promise.allSettled([this.preferences.restore(), this.account.restore()]);
-    this.morning?.start(this.connectivity);
-    if (this.services.widget) feedWidget(this.services.widget, this);
-    this.catchUp();
+    const { account, connectivity, fortunes } = this;
+    await this.restore();
+    reaction(
+      () => connectivity.foreground,
+      // No timer runs out of sight, and the user may not be back for days.
+      (foreground) => (foreground ? this.restore() : this.endUndo()),
+    );
     reaction(
       // A guest who signs up keeps their id.
-      () => this.connectivity.active && (this.account.user?.authId ?? this.account.userId ?? 'signed out'),
-      (active) => active && this.catchUp(),
+      () => connectivity.foreground && [account.userId, account.isMember, fortunes.day].join(),
+      (shown) => shown && this.catchUp(),
+      { fireImmediately: true },
     );
     reaction(
-      () => this.fortunes.day,
-      () => this.catchUp(),
+      () => connectivity.online,
+      (online) => online && this.catchUp(),
     );
+  }
+
+  async signOut(): Promise<void> {
+    if (this.connectivity.online) await this.endUndo();
+    await this.account.signOut();
+  }
+
+  /** A keychain that can't be read, as before a phone's first unlock, is read again when the app is opened. */
+  private async restore(): Promise<void> {
+    const reads = await Promise.allSettled([
+      this.restored || this.preferences.restore(),
+      this.account.restore(),
+    ]);
+    if (this.restored || reads.some(({ status }) => status === 'rejected')) return;
+    this.restored = true;
+    this.morning?.start(this.connectivity);
+    if (this.services.widget) feedWidget(this.services.widget, this);
+  }
+
+  private endUndo(): Promise<void> {
+    this.snackbar.dismiss();
+    return this.history.deletions.hurry();
   }
 
   private catchUp(): void {

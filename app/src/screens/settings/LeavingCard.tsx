@@ -7,7 +7,8 @@ import { useStores } from '../../store/StoreProvider';
 
 export const LeavingCard = observer(function LeavingCard(): ReactElement {
   const { t } = useTranslation();
-  const { account, connectivity, snackbar } = useStores();
+  const stores = useStores();
+  const { account, connectivity, snackbar } = stores;
 
   async function deleteData(): Promise<void> {
     await account.deleteData();
@@ -23,7 +24,7 @@ export const LeavingCard = observer(function LeavingCard(): ReactElement {
           question={t('settings.signOut.title')}
           message={t('settings.signOut.message')}
           confirmLabel={t('settings.signOut.action')}
-          onConfirm={account.signOut}
+          onConfirm={() => stores.signOut()}
         />
       )}
       <ConfirmedRow

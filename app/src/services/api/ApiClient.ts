@@ -4,6 +4,9 @@ import type { Credentials, Vault } from '../Vault';
 import { ApiError, isApiError } from './ApiError';
 import type { EventBody, StreamingFetch } from './eventStream';
 
+/** Its silence is what shows the offline banner, on a network that swallows requests. */
+const HEALTH_TIMEOUT_MS = 8_000;
+
 interface ApiOptions {
   apiUrl: string;
   fetch: StreamingFetch;
@@ -49,7 +52,7 @@ export class ApiClient {
   private renewal: Promise<Credentials | null> | null = null;
 
   constructor(private readonly options: ApiOptions) {
-    this.http = axios.create({ baseURL: options.apiUrl, timeout: LIMITS.replySilenceMs });
+    this.http = axios.create({ baseURL: options.apiUrl });
   }
 
   call<R extends Route>(route: R, ...[input]: Arguments<R>): Promise<RouteAnswer<R>> {
@@ -60,6 +63,7 @@ export class ApiClient {
           method: route.method,
           url: pathOf(route, parts),
           params: parts.query,
+          timeout: route.path === routes.health.path ? HEALTH_TIMEOUT_MS : LIMITS.replySilenceMs,
           data: bodyOf(route, parts),
           headers: route.upload ? { ...headers, 'Content-Type': 'multipart/form-data' } : headers,
         });

@@ -45,11 +45,14 @@ export class Cache {
 
   constructor(private readonly file: DatabaseFile) {}
 
-  /** Hands the cache to an account, or to nobody. Whatever another account left in it is erased. */
-  assignTo(ownerId: string | null): Promise<void> {
+  /**
+   * Hands the cache to an account, or to nobody. Whatever another account left in it is erased,
+   * but for the lasting shelves of a guest who has merged into this one.
+   */
+  assignTo(ownerId: string | null, mergedGuestId?: string): Promise<void> {
     return this.inTurn(async () => {
       this.ownerId = ownerId;
-      await this.prepare().catch(() => this.rebuild());
+      await this.prepare(mergedGuestId).catch(() => this.rebuild());
     });
   }
 
@@ -94,7 +97,7 @@ export class Cache {
     return result;
   }
 
-  private async prepare(): Promise<void> {
+  private async prepare(keptOwnerId = this.ownerId): Promise<void> {
     const database = (this.database ??= await this.file.open());
     await database.getAllAsync('PRAGMA secure_delete = ON', []);
     await database.runAsync(SCHEMA, []);
@@ -102,7 +105,7 @@ export class Cache {
     const [found] = await database.getAllAsync<{ json: string }>(SELECT, ['cache', 'stamp']);
     if (found?.json === stamp) return;
     const [, formerOwnerId] = JSON.parse(found?.json ?? '[]') as unknown[];
-    const kept = formerOwnerId === this.ownerId ? LASTING_SHELVES : [];
+    const kept = formerOwnerId === keptOwnerId ? LASTING_SHELVES : [];
     await database.runAsync(`DELETE FROM entries WHERE shelf NOT IN (${kept.map(() => '?').join()})`, kept);
     await database.runAsync(UPSERT, ['cache', 'stamp', stamp]);
   }

@@ -90,7 +90,7 @@ export class Outbox {
     this.save();
   }
 
-  save(): void {
+  private save(): void {
     const { sessionId, draft, pending } = this;
     void (draft || pending.length > 0
       ? this.shelf.set(sessionId, { draft, pending })

@@ -44,12 +44,26 @@ export class Deletions {
 
   /** Finishes those that the app was closed on. One that fails stays hidden, for the next try. */
   async resume(): Promise<void> {
-    const left = (await this.shelf.ids()).filter((id) => !this.timers.has(id));
+    const undoable = new Set(this.timers.keys());
+    const left = (await this.shelf.ids()).filter((id) => !undoable.has(id));
     runInAction(() => left.forEach((id) => this.ids.add(id)));
     await Promise.allSettled(left.map((id) => this.carryOut(id).then(() => this.release(id))));
   }
 
+  /** Ends the wait for an undo. */
+  async hurry(): Promise<void> {
+    this.stopTimers();
+    await this.resume();
+  }
+
+  /** The shelf is left to the cache, which keeps it for a guest who has merged. */
   reset(): void {
-    [...this.ids].forEach(this.release);
+    this.stopTimers();
+    this.ids.clear();
+  }
+
+  private stopTimers(): void {
+    for (const timer of this.timers.values()) clearTimeout(timer);
+    this.timers.clear();
   }
 }
