@@ -39,7 +39,6 @@ beforeEach(() => {
     jest.spyOn(console, level).mockImplementation((...words) => complaints.push(format(...words)));
   jest.mocked(AppState.addEventListener).mockImplementation(listen);
   jest.mocked(Linking.addEventListener).mockImplementation(listen);
-  jest.mocked(Linking.getInitialURL).mockImplementation(async () => system.launchUrl);
   jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => listen('network', listener).remove);
 });
 
@@ -135,7 +134,11 @@ export const fill = (label: string, text: string) =>
     },
   );
 
-export const openLink = (url: string) => emit('url', { url });
+export function openLink(url: string) {
+  system.launchUrl = url;
+  return emit('url', { url });
+}
+
 export const goToBackground = () => emit('change', 'background');
 export const comeToForeground = () => emit('change', 'active');
 

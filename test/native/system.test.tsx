@@ -62,6 +62,13 @@ describe('the camera and the gallery', () => {
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
+  test('a photo that the app was killed on is dropped at the next start', async () => {
+    system.files.set('file:///cache/ImagePicker/selfie.jpg', await outside.jpegOf('yeonu'));
+    await launch();
+    await see('Try Saju');
+    expect([...system.files.keys()]).toEqual([]);
+  });
+
   test('two faces stay on the phone; one is uploaded as a file part, and no copy is left', async () => {
     await openFaceReading();
     system.photo = await outside.jpegOf('yeonu', 'dojin');
@@ -111,6 +118,14 @@ describe('links', () => {
     const greeting = '와 줘서 고마워요! '.repeat(20).trim();
     await inviter.ask(room.id, greeting, { aside: true });
     await see(greeting);
+  });
+
+  test('a link that comes while the app is still starting is not lost', async () => {
+    const { inviteUrl } = await (await outside.member(2)).createRoom();
+    await launch();
+    expect(screen.toJSON()).toBeNull();
+    await openLink(inviteUrl);
+    await see('달님 wants to see how you two match');
   });
 
   test('a new room opens the share sheet with its link', async () => {
@@ -301,9 +316,14 @@ onAndroid('Android', () => {
     await see('달마실');
   });
 
-  test('a recreated activity goes on with the same stores, and starts no second set', async () => {
+  test('a recreated activity goes on with the same stores, and opens no link twice', async () => {
+    system.launchUrl = 'dalmasil://widget';
     const { recreateActivity } = await launch(await member());
+    await see('How to add it');
+    recreateActivity();
     await see('Ask three cards');
+    await openLink('dalmasil://widget');
+    await see('How to add it');
     recreateActivity();
     await see('Ask three cards');
     expect(NetInfo.addEventListener).toHaveBeenCalledTimes(1);

@@ -48,6 +48,10 @@ function monitorNetwork(apiUrl: string): NetworkMonitor {
 
 /** The real services of the phone or the browser that the app runs on. */
 export function createDeviceServices(apiUrl = configuredApiUrl()): AppServices {
+  if (Platform.OS !== 'web') {
+    // Android may end the app while its camera is open, which leaves the photo behind.
+    import('./photoCopies').then(({ dropCopies }) => dropCopies()).catch(console.warn);
+  }
   const access: ApiAccess = {
     apiUrl,
     fetch: (url, init) => fetch(url, init),

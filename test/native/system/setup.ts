@@ -2,7 +2,7 @@
 
 // What Node has and Hermes lacks, so that using it fails here as it would on a phone.
 const MISSING: [object, string[]][] = [
-  [globalThis, ['crypto', 'WebAssembly']],
+  [globalThis, ['crypto', 'WebAssembly', 'FinalizationRegistry', 'Iterator']],
   [
     Intl,
     [
@@ -15,9 +15,20 @@ const MISSING: [object, string[]][] = [
       'supportedValuesOf',
     ],
   ],
+  [Array, ['fromAsync']],
   [Array.prototype, ['toSorted']],
+  [Object, ['groupBy']],
+  [Map, ['groupBy']],
 ];
 for (const [owner, names] of MISSING) for (const name of names) delete owner[name];
+
+// On iOS, Hermes takes only the zones that the system lists, and India's is there as Asia/Calcutta.
+Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+  construct(Format, [locale, options]) {
+    if (options?.timeZone === 'Asia/Kolkata') throw new RangeError('Incorrect timeZone information provided');
+    return new Format(locale, options);
+  },
+});
 
 // React Native's own web APIs, which do less than Node's.
 const { AbortController, AbortSignal } = require('abort-controller/dist/abort-controller');
@@ -44,6 +55,11 @@ jest.mock('expo-image-picker', () => require('./storage').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./storage').imageManipulator);
 jest.mock('../../../app/src/services/phoneOnly', () => ({ loadPush: () => null, loadWidget: () => null }));
 jest.mock('expo-haptics');
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: () => require('./state').system.launchUrl,
+  clearInitialURL: () => (require('./state').system.launchUrl = null),
+}));
 jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageCode: require('./state').system.language.get() }],
 }));

@@ -15,6 +15,7 @@ const factorySettings = () => ({
   /** Observable, so that a change redraws the app as `useLocales` does. */
   language: observable.box('en'),
   airplaneMode: false,
+  /** The last link that the system handed over, which expo-linking keeps until it is cleared. */
   launchUrl: null as string | null,
   keychain: new Map<string, string>(),
   database: null as Database | null,

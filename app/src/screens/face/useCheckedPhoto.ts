@@ -1,7 +1,7 @@
 import { countFaces } from '@dalmasil/face-check';
 import { useEffect, useRef, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
-import { dropCopies } from './photo/copies';
+import { dropCopies } from '../../services/photoCopies';
 import { askForAccess, type PhotoSource, pickPhoto } from './photo/pickPhoto';
 import { preparePhoto } from './photo/preparePhoto';
 

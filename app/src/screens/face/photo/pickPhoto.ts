@@ -1,5 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
-import { noteCopy } from './copies';
+import { noteCopy } from '../../../services/photoCopies';
 
 export type PhotoSource = 'camera' | 'gallery';
 

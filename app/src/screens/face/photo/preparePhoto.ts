@@ -3,7 +3,7 @@ import { CHECK_COPY } from '@dalmasil/face-check';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import type { Upload } from '../../../services/api/ApiClient';
-import { dropCopies, noteCopy } from './copies';
+import { dropCopies, noteCopy } from '../../../services/photoCopies';
 
 const JPEG = { format: SaveFormat.JPEG, compress: CHECK_COPY.quality };
 

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { dropCopies } from './copies';
+import { dropCopies } from './photoCopies';
 
 const disk = vi.hoisted(() => new Set<string>());
 
