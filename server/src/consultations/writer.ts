@@ -4,6 +4,7 @@ import { isOutage } from '../platform/database';
 import type { Model } from '../platform/model';
 import { ModelError } from '../platform/modelAnswer';
 import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/problem';
 import { prepareReply, type ReplyBrief } from '../tellers';
 import type { Hub, LiveText } from './live/hub';
 import {
@@ -116,7 +117,8 @@ export class ReplyWriter {
       this.platform.log.warn({ failure: err.failure, why: err.message }, 'the model failed');
       return failedWith(err.failure);
     }
-    if (!signal.aborted) this.platform.log.error({ err }, 'a reply broke');
+    // A refusal here means that the session was deleted while the reply waited its turn.
+    if (!signal.aborted && !(err instanceof Refusal)) this.platform.log.error({ err }, 'a reply broke');
     return failedWith('interrupted');
   }
 

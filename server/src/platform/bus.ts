@@ -15,7 +15,7 @@ interface Envelope<Note> {
   notes: Note[];
 }
 
-export interface BusListener<Note> {
+interface BusListener<Note> {
   hear(note: Note): void;
   /** The connection is back, and notes may have been missed in both directions. */
   recover(): void;

@@ -13,7 +13,7 @@ const TOPIC_WORDS: Record<Topic, RegExp> = {
     /공부|학업|시험|합격|수능|입시|대학|유학|자격증|성적|논문|고시|\b(?:stud[iy]|exams?\b|tests?\b|school|universit|college|degree|learn|grades?\b|thesis)/i,
 };
 
-export function topicsIn(text: string): Topic[] {
+function topicsIn(text: string): Topic[] {
   return TOPICS.filter((topic) => TOPIC_WORDS[topic].test(text));
 }
 

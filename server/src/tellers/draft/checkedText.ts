@@ -24,6 +24,10 @@ function cutBetweenCharacters(text: string): number {
   return text.slice(0, LONGEST_SENTENCE).isWellFormed() ? LONGEST_SENTENCE : LONGEST_SENTENCE - 1;
 }
 
+function leavesBoldOpen(text: string): boolean {
+  return text.split('**').length % 2 === 0;
+}
+
 export function splitSentences(text: string): string[] {
   const end = sentenceEnd(text, 0);
   return end === null ? [text] : [text.slice(0, end), ...splitSentences(text.slice(end))];
@@ -88,6 +92,9 @@ export class CheckedText {
     const unsaid = [...new Set(corrections)].filter((correction) => !this.corrections.has(correction));
     for (const correction of unsaid) this.corrections.add(correction);
     const lead = LIST_OR_HEADING_LEAD.exec(sentence)?.[0] ?? '';
-    return unsaid.length > 0 ? lead + unsaid.join(' ') : lead.replace(/[^\n]/g, '');
+    const truth = unsaid.length > 0 ? lead + unsaid.join(' ') : lead.replace(/[^\n]/g, '');
+    if (!leavesBoldOpen(sentence)) return truth;
+    // Bold that runs over several sentences must keep both its ends.
+    return leavesBoldOpen(this.settled) ? `**${truth}` : `${lead}**${unsaid.join(' ') || corrections[0]}`;
   }
 }
