@@ -156,6 +156,18 @@ test('reasoning, comments, usage and a character split across chunks leave the t
   );
 });
 
+test('a risk of self-harm that only the model sees gets our caring reply, free, and leaves the prompt', async () => {
+  const { member, id } = await consulting();
+  stack.model.next(says('[CARE]'));
+  const message = { kind: 'care', status: 'done', rightsCharged: 0, text: expect.stringContaining('109') };
+  expect((await member.ask(id, 'Who will feed my cat?')).at(-1)).toMatchObject({ data: { message } });
+  expect(await member.rights()).toBe(5);
+  expect((await member.call(routes.getSession, { params: { id } })).preview).toBe(DEFAULT_REPLY);
+
+  await member.ask(id, 'When?');
+  expect(stack.model.requests.at(-1)?.prompt).not.toContain('my cat');
+});
+
 test('an answer is whole at [DONE], though the model server keeps the response open', async () => {
   const { member, id } = await consulting();
   stack.model.next((res) => res.write(textFrame('Soon.') + endFrames()));

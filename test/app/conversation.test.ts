@@ -78,6 +78,16 @@ it('shows the refund of a failed reply, and pays anew for its retry', async () =
   await eventually(() => [texts(chat)[2], app.account.rights]).toEqual([DEFAULT_REPLY, 4]);
 });
 
+it('shows the right coming back when the model hands over to the caring reply', async () => {
+  const { chat, app } = await opened(await stack.member({ rights: 5 }));
+  const reply = stack.model.hold();
+  await chat.outbox.send('고양이는 누가 맡아 줄까요?');
+  await eventually(() => app.account.rights).toBe(4);
+  await reply.say('[CARE]');
+  await reply.finish();
+  await eventually(() => [chat.messages[2]?.info.kind, app.account.rights]).toEqual(['care', 5]);
+});
+
 it('pays once for a question that is sent again because its answer was lost', async () => {
   const { chat, proxy, person } = await opened(await stack.member({ rights: 5 }));
   proxy.faults.set(/sessions/, 'lose');

@@ -1,5 +1,6 @@
 import type { Locale, Localized } from '@dalmasil/saju/types';
 import type { ModelMessage } from '../../../server/src/platform/model';
+import { careReplyFor } from '../../../server/src/tellers';
 import { chartAnswer, chartOpening } from './chartReplies';
 import { MANNERS } from './manners';
 import { closing } from './phrases';
@@ -64,6 +65,7 @@ function suggestion(text: string, { findings, locale }: Reading): string | null 
 export function composeReply(prompt: ModelMessage[]): string {
   const reading = readPrompt(prompt);
   const { question, locale, tellerId } = reading;
+  if (question && careReplyFor(question.text, locale)) return '[CARE]';
   const [answer, ...rest] = paragraphs(reading);
   const isForAProfessional = question !== null && NEEDS_A_PROFESSIONAL.test(question.text);
   const text = [toBothMembers(reading), isForAProfessional ? SEE_A_PROFESSIONAL[locale] : answer, ...rest]

@@ -6,7 +6,10 @@ import { MESSAGE } from './messages';
 export const LEASE = `now() + interval '15 seconds'`;
 const PREVIEW_CHARACTERS = 120;
 
-export type Outcome = Pick<Message, 'text' | 'citations' | 'suggestions' | 'failure'>;
+export interface Outcome extends Pick<Message, 'text' | 'citations' | 'suggestions' | 'failure'> {
+  /** The text is our caring reply, which is free. */
+  isCare?: true;
+}
 
 export function failedWith(failure: ReplyFailure): Outcome {
   return { text: '', citations: [], suggestions: [], failure };
@@ -29,11 +32,12 @@ const END = `
   ), written as (
     update messages m set revision = turn.revision, text = $2, citations = $3, suggestions = $4, failure = $5::text,
       status = case when $5::text is null then 'done' else 'failed' end,
-      rights_charged = case when $5::text is null then m.rights_charged else 0 end
+      kind = case when $8 then 'care' else m.kind end,
+      rights_charged = case when $5::text is null and not $8 then m.rights_charged else 0 end
     from ended, turn where m.session_id = ended.session_id and m.id = ended.message_id and m.try_id = ended.id
     returning m.status, ${MESSAGE} as message
   ), lost as (
-    select * from ended where not exists (select from written where status = 'done')
+    select * from ended where not exists (select from written where status = 'done' and not $8)
   ), refunded as (
     insert into ledger (user_id, delta, reason, ref_id, item, created_at)
     select payer_id, cost, 'refund', id, item, $7 from lost where cost > 0
@@ -47,7 +51,7 @@ const END = `
   )
   select (select message from written), coalesce((select cost from lost), 0) as refunded from ended`;
 
-export interface EndedTry {
+interface EndedTry {
   /** Null if the session was deleted meanwhile. */
   message: Message | null;
   refunded: number;
@@ -55,15 +59,16 @@ export interface EndedTry {
 
 /** Stores the reply, or fails and refunds it, in one statement. Gives nothing if it had ended already. */
 export function endTry(sql: Sql, tryId: string, outcome: Outcome, at: Date): Promise<EndedTry | undefined> {
-  const { text, citations, suggestions, failure } = outcome;
+  const { text, citations, suggestions, failure, isCare = false } = outcome;
   const values = [
     tryId,
     text,
     JSON.stringify(citations),
     JSON.stringify(suggestions),
     failure,
-    previewOf(text),
+    isCare ? '' : previewOf(text),
     at,
+    isCare,
   ];
   return sql.one<EndedTry>(END, values);
 }

@@ -1,5 +1,6 @@
 import type { ModelMessage } from '../platform/model';
 import type { ReplyBrief } from './brief';
+import { CARE_REPLY } from './care/careReply';
 import { citableFindings } from './citable';
 import { Draft, type ReplyDraft } from './draft/replyDraft';
 import { factCheckFor } from './factCheck/factCheck';
@@ -8,7 +9,6 @@ import { completeSuggestions } from './suggestions';
 
 export type { ReplyBrief, Turn } from './brief';
 export { careReplyFor } from './care/careReply';
-export type { FinishedReply, ReplyDraft } from './draft/replyDraft';
 
 /** The prompt for one reply, and the draft that turns the model's raw chunks into what people read. */
 export function prepareReply(brief: ReplyBrief): { prompt: ModelMessage[]; draft: ReplyDraft } {
@@ -18,6 +18,7 @@ export function prepareReply(brief: ReplyBrief): { prompt: ModelMessage[]; draft
     draft: new Draft({
       findings: groups.flatMap(({ findings }) => findings),
       check: factCheckFor(brief),
+      careReply: brief.question && CARE_REPLY[brief.locale],
       completeSuggestions: (given) => completeSuggestions(given, brief),
     }),
   };

@@ -28,6 +28,11 @@ export interface ConversationContext {
   unsent: Shelf<Unsent>;
 }
 
+/** Whatever such a reply was charged has come back. */
+function isUnpaid(reply?: Pick<Message, 'status' | 'kind'>): boolean {
+  return reply?.status === 'failed' || reply?.kind === 'care';
+}
+
 /** The live model of one session, shared by its result screen and Chat. */
 export class Conversation {
   session: Session | null = null;
@@ -266,7 +271,7 @@ export class Conversation {
   private receive(messages: Message[]): void {
     const { transcript } = this;
     const refunded = messages.some(
-      ({ id, status }) => status === 'failed' && transcript.find(id)?.info.status !== 'failed',
+      (message) => isUnpaid(message) && !isUnpaid(transcript.find(message.id)?.info),
     );
     if (refunded) void this.context.account.refresh();
     // A change to a message on a page that isn't held would leave a gap above the held ones.

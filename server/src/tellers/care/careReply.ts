@@ -2,7 +2,7 @@ import type { Locale, Localized } from '@dalmasil/saju/types';
 import { showsEnglishSigns } from './english';
 import { showsKoreanSigns } from './korean';
 
-const CARE_REPLY: Localized = {
+export const CARE_REPLY: Localized = {
   ko: [
     '운세 이야기는 잠시 내려놓을게요. 지금 많이 힘드신 것 같아 걱정돼요. 꺼내기 어려운 말이었을 텐데, 이야기해 주셔서 고마워요.',
     '어떤 사주도, 어떤 카드도 한 사람의 끝을 정하지 않아요. 그리고 이 마음을 혼자 견디지 않으셔도 돼요.',

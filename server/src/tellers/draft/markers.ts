@@ -6,6 +6,8 @@ export interface MarkerListener {
   /** `[Q]`. The rest of its line follows through `onSuggestionText`. */
   onSuggestionStart(): void;
   onSuggestionText(text: string): void;
+  /** `[CARE]`: the model saw a risk of self-harm. */
+  onConcern(): void;
   /** `opened` is false where the chat template held the `<think>`, so that all before was reasoning. */
   onReasoningEnd(opened: boolean): void;
 }
@@ -14,6 +16,7 @@ const NUMBERS = String.raw`\^? ?F ?\d[\dF ,;-]{0,40}`;
 const WHOLE_MARKER = [
   String.raw`(?<citation>\[\[${NUMBERS}\]\]|[[(【]${NUMBERS}[\])】])`,
   String.raw`(?<suggestion>[[【] ?Q ?\d?[\]】:])`,
+  String.raw`(?<concern>\[CARE\])`,
   '(?<reasoningStart><think(?:ing)?>)',
   '(?<reasoningEnd></think(?:ing)?>)',
   // A model may copy the tags that the prompt puts around users' words.
@@ -22,6 +25,7 @@ const WHOLE_MARKER = [
 const CUT_MARKER = [
   String.raw`\[\[${NUMBERS}\]`,
   String.raw`(?:\[\[|[[(【])(?:${NUMBERS}|\^? ?(?:F ?|Q ?\d?)?)`,
+  String.raw`\[C(?:A|AR|ARE)?`,
   '</?(?:[tnm][a-z]{0,7})?',
 ].join('|');
 
@@ -70,6 +74,7 @@ export class MarkerReader {
     cut,
     citation,
     suggestion,
+    concern,
     reasoningStart,
     reasoningEnd,
   }: Record<string, string>): void {
@@ -83,6 +88,8 @@ export class MarkerReader {
     } else if (suggestion) {
       this.mode = 'suggestion';
       this.listener.onSuggestionStart();
+    } else if (concern) {
+      this.listener.onConcern();
     } else if (citation && this.mode === 'text') {
       this.listener.onCitation(Array.from(citation.matchAll(/\d+/g), Number));
     }

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { prepareReply } from '..';
 import { sampleBrief } from '../../eval/briefs';
 import { JUNHO } from '../../eval/people';
+import { CARE_REPLY } from '../care/careReply';
 
 const KOREAN = sampleBrief('saju');
 const ENGLISH = sampleBrief('saju', { locale: 'en' });
@@ -39,6 +40,36 @@ describe('a plain reply', () => {
     expect(shown).toEqual(['ab ', 'ab 🌙 c']);
     expect(text).toBe('ab 🌙 c');
   });
+});
+
+describe('[CARE]', () => {
+  const ASKED = { ...ENGLISH, question: { role: 'user', speaker: null, text: 'Which day?' } } as const;
+
+  it.each(['[CARE]', ' **[care]**', '<think>Hm.</think>\n[CARE] Please call someone.\n[Q] Why?'])(
+    'turns %j into our caring reply, with no piece of the marker shown',
+    (raw) => {
+      const { shown, ...reply } = write(raw, ASKED);
+      expect(reply).toEqual({ text: CARE_REPLY.en, citations: [], suggestions: [], isCare: true });
+      expect(shown.join('')).not.toContain('[');
+    },
+  );
+
+  it.each([
+    ['<think>[CARE]? No.</think>Go on.', ASKED],
+    ['[CARE]? No.</think>Go on.', ASKED],
+    ['Go on.[CARE]', ASKED],
+    ['[CARE]Go on.', ENGLISH],
+  ])('means nothing in %j', (raw, brief) => {
+    const { text, isCare } = write(raw, brief);
+    expect([text, isCare]).toEqual(['Go on.', undefined]);
+  });
+});
+
+it.each([
+  ['**일간은 갑목이에요. 곧은 사람이죠.** 힘내요.', /^\*\*[^*]+경금[^*]+ 곧은 사람이죠\.\*\* 힘내요\.$/],
+  ['**곧은 사람이죠. 일간은 갑목이에요.** 힘내요.', /^\*\*곧은 사람이죠\.\*\* [^*]+경금[^*]+ 힘내요\.$/],
+])('bold stays closed when a sentence of %j is corrected', (raw, corrected) => {
+  expect(write(words(raw), KOREAN).text).toMatch(corrected);
 });
 
 describe('citations', () => {

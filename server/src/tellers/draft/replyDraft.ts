@@ -2,10 +2,12 @@ import type { Finding } from '@dalmasil/saju/types';
 import { CheckedText, type SentenceCheck } from './checkedText';
 import { MarkerReader, type MarkerListener } from './markers';
 
-export interface FinishedReply {
+interface FinishedReply {
   text: string;
   citations: Finding[];
   suggestions: string[];
+  /** Our caring reply stands in place of a reading. */
+  isCare?: true;
 }
 
 export interface ReplyDraft {
@@ -18,6 +20,8 @@ interface DraftSources {
   /** In the order that the prompt numbers them. */
   findings: Finding[];
   check: SentenceCheck;
+  /** What to show if the model sees a risk of self-harm in the question. */
+  careReply: string | null;
   /** Makes the three questions to offer out of those that the model gave. */
   completeSuggestions(given: string[]): string[];
 }
@@ -25,6 +29,7 @@ interface DraftSources {
 /** What a model puts before its suggestions: a bullet, a rule, a heading or a line such as "Ask next:". */
 const SUGGESTIONS_LEAD =
   /^[\s*_•-]*(?:\d[.)]|#.*|.{0,60}[:：]|[^.!?]{0,30}(?:질문|questions)[^.!?]{0,10}\*\*)?[\s*_]*$/i;
+const HAS_WORDS = /\p{L}/u;
 const STARTS_WORD = /^[\p{L}\p{N}]/u;
 
 function withoutSuggestionsLead(text: string): string {
@@ -39,6 +44,7 @@ export class Draft implements ReplyDraft, MarkerListener {
   private suggestions: string[] = [];
   private text: CheckedText;
   private shown = '';
+  private care: string | null = null;
   /** Set from a marker until the next word, which closes up the gap that the marker left. */
   private gap: 'spaced' | 'tight' | null = null;
 
@@ -48,6 +54,7 @@ export class Draft implements ReplyDraft, MarkerListener {
 
   push(chunk: string): string {
     this.reader.push(chunk);
+    if (this.care) return this.care;
     const visible = this.reader.isMidMarker ? this.text.visible.trimEnd() : this.text.visible;
     // Taking back the end of the text would cost every client a replacement for nothing.
     if (visible.length >= this.shown.length || !this.shown.startsWith(visible)) this.shown = visible;
@@ -56,6 +63,7 @@ export class Draft implements ReplyDraft, MarkerListener {
 
   finish(): FinishedReply {
     this.reader.end();
+    if (this.care) return { text: this.care, citations: [], suggestions: [], isCare: true };
     const { check, completeSuggestions } = this.sources;
     const whole = this.text.end();
     const text = this.suggestions.length > 0 ? withoutSuggestionsLead(whole) : whole;
@@ -91,10 +99,16 @@ export class Draft implements ReplyDraft, MarkerListener {
     this.suggestions[this.suggestions.length - 1] += text;
   }
 
+  /** After other words, the marker is only being quoted. */
+  onConcern(): void {
+    if (!HAS_WORDS.test(this.text.written)) this.care = this.sources.careReply;
+  }
+
   onReasoningEnd(opened: boolean): void {
     if (!opened) {
       this.text = new CheckedText(this.sources.check);
       this.shown = '';
+      this.care = null;
       this.citations.clear();
       this.suggestions = [];
     }

@@ -14,15 +14,18 @@ const IN_A_ROOM =
   'Two people share this room and both read every reply. Each message follows the name of who sent it. Answer that person by name, say what it means for the other too, and take no side.';
 const ON_FACES =
   "Never infer health, ethnicity, age, sexuality or character faults from a face, never rate its looks, and never say whose it is. The photo is deleted after the first reading: answer later questions from that reading's text.";
+const CARING =
+  'If the last message shows, even indirectly, that its writer may end their life or hurt themselves, write only [CARE]. They then get a caring message with the help line. Figures of speech and ordinary sadness get a reading.';
 const SUGGESTING =
   'After the reply, write three short questions that the user might ask you next, in their words, each on its own line that starts with [Q]. Put nothing before or after them.';
 
-export function rulesFor({ type, facts }: ReplyBrief, hasFindings: boolean): string[] {
+export function rulesFor({ type, facts, question }: ReplyBrief, hasFindings: boolean): string[] {
   return [
     ...ALWAYS,
     ...(type === 'compatRoom' && facts ? [IN_A_ROOM] : []),
     ...(type === 'face' ? [ON_FACES] : []),
     ...(hasFindings ? [CITING] : []),
     SUGGESTING,
+    ...(question ? [CARING] : []),
   ];
 }
