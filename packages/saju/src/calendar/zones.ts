@@ -62,9 +62,12 @@ export function offsetOfWallTime(clock: Clock, wallTime: number): number {
   return after !== before && clock.offsetAt(wallTime - after) === after ? after : before;
 }
 
-/** UTC+9 for Korea in every era. Abroad, the smaller of the year's January and July offsets. */
-export function standardOffset(clock: Clock, date: string): number {
-  if (clock === KOREA) return 9 * HOUR;
-  const { year } = splitDate(date);
+/** The smaller of the year's January and July offsets. */
+export function winterOffset(clock: Clock, year: number): number {
   return Math.min(clock.offsetAt(dayNumber(year, 1, 15) * DAY), clock.offsetAt(dayNumber(year, 7, 15) * DAY));
+}
+
+/** UTC+9 for Korea in every era. */
+export function standardOffset(clock: Clock, date: string): number {
+  return clock === KOREA ? 9 * HOUR : winterOffset(clock, splitDate(date).year);
 }

@@ -1,8 +1,8 @@
 import { mod } from '../arithmetic';
-import { DAY, HOUR, MINUTE, formatTime } from '../calendar/civil';
+import { DAY, HOUR, MINUTE, formatTime, splitDate } from '../calendar/civil';
 import { lunarOfDay } from '../calendar/lunar';
 import { sajuMonthAt } from '../calendar/solarTerms';
-import { KOREA, offsetOfWallTime } from '../calendar/zones';
+import { KOREA, offsetOfWallTime, winterOffset } from '../calendar/zones';
 import {
   ALTERNATIVE_CAUSES,
   type AlternativeCause,
@@ -30,16 +30,24 @@ function startOfDay({ clock }: Moment, day: number): number {
   return day * DAY - offsetOfWallTime(clock, day * DAY);
 }
 
-/** How far the era's own standard time was from the one that we read. Korea's summer times added one hour. */
-function eraDifference({ clock, wallOffset, standardOffset }: Moment): number {
-  if (wallOffset <= standardOffset) return wallOffset - standardOffset;
-  return clock === KOREA ? wallOffset - HOUR - standardOffset : 0;
+/** The era's own standard time. Korea's summer times added one hour to it. */
+function eraOffset({ clock, solarDate, wallOffset, standardOffset }: Moment): number {
+  if (wallOffset <= standardOffset) return wallOffset;
+  if (clock === KOREA) return wallOffset - HOUR;
+  const { year } = splitDate(solarDate);
+  const zoneMoved = [year - 1, year + 1].some((other) => winterOffset(clock, other) === wallOffset);
+  return zoneMoved ? wallOffset : standardOffset;
+}
+
+function summerTimeAsStandard(moment: Moment): FourPillars {
+  const { wallOffset, standardOffset } = moment;
+  return shifted(moment, wallOffset > eraOffset(moment) ? wallOffset - standardOffset : 0);
 }
 
 /** The chart that a calculator would give if it differed from us on that one point. */
 const OTHER_READINGS: Record<AlternativeCause, (moment: Moment) => FourPillars> = {
-  summerTime: (moment) => shifted(moment, Math.max(0, moment.wallOffset - moment.standardOffset)),
-  historicOffset: (moment) => shifted(moment, eraDifference(moment)),
+  summerTime: summerTimeAsStandard,
+  historicOffset: (moment) => shifted(moment, eraOffset(moment) - moment.standardOffset),
   timeMode: (moment) =>
     pillarsAt({ ...moment, timeMode: moment.timeMode === 'solar' ? 'standard' : 'solar' }),
   dayBoundary: (moment) =>

@@ -158,6 +158,14 @@ describe('explainTime', () => {
     expect([chartOf(date, time), othersOf(date, time)]).toEqual([chart, others]);
   });
 
+  it.each([
+    ['America/New_York', '2024-07-10', 'summerTime'],
+    ['Asia/Almaty', '2024-02-10', 'historicOffset'],
+    ['Europe/Moscow', '2011-12-10', 'historicOffset'],
+  ])('tells summer time from a zone that moved: %s on %s', (timeZone, date, cause) => {
+    expect(Object.keys(othersOf(date, '13:30', { timeZone }))).toEqual([cause]);
+  });
+
   it('shows exactly the chart that each option would give, whenever it differs', () => {
     fc.assert(
       fc.property(births, ({ birthDate, birthTime }) => {
