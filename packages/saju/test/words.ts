@@ -9,6 +9,7 @@ export function expectSoundFindings(findings: Finding[], people: FourPillars[]):
     expect(text.ko).toMatch(/^[^a-z]+요\.$/);
     expect(text.en).toMatch(/^[A-Z][^가-힣]+\.$/);
     expect(label.ko + label.en + text.en).not.toMatch(/undefined|object/);
+    expect(`${label.ko} ${text.ko}`).not.toMatch(/병신(?!합?\(丙)/);
     expect(evidence.filter(({ person = 0, position }) => !people[person][position])).toEqual([]);
     expect(terms.filter((term) => !isTermId(term))).toEqual([]);
   }

@@ -15,6 +15,7 @@ import {
   type RelationKind,
   type Star,
   type TenGod,
+  type Tone,
 } from '../types';
 
 /** How the pillar of a luck cycle, year, month, day or hour meets a chart. */
@@ -61,6 +62,7 @@ const STAR_FAVOUR: Partial<Record<Star, number>> = { noble: 0.14, scholar: 0.06,
 export const VOID_FAVOUR = -0.1;
 /** The share of a pillar's favour that each of its two elements decides. */
 export const ELEMENT_WEIGHT = 0.35;
+const CLEAR_FAVOUR = 0.2;
 
 /** How welcome an element is to a chart, from -1 to 1 for the helpful element. The five add up to 0. */
 export function elementFavour(
@@ -113,4 +115,10 @@ export function luckReader(chart: Chart): LuckReader {
 
 export function luckOf(chart: Chart, pillar: Pillar): Luck {
   return luckReader(chart)(pillar);
+}
+
+/** The one verdict on a period, so that no finding or fortune calls good what another calls even or hard. */
+export function toneOfLuck({ favour }: Luck): Tone {
+  if (favour >= CLEAR_FAVOUR) return 'good';
+  return favour <= -CLEAR_FAVOUR ? 'hard' : 'mixed';
 }

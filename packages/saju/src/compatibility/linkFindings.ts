@@ -14,7 +14,7 @@ export function linkLabel({ kind, part, from, to }: Link): Localized {
     meanings += ` and ${MEANINGS[to.position][part].en}`;
   }
   return {
-    ko: `${places} ${relationTitle(kind, from, to)}`,
+    ko: `${places} ${relationTitle(kind, [from[part], to[part]])}`,
     en: `Your ${meanings} ${LINK_WORDS[kind].verb.en}`,
   };
 }
@@ -37,7 +37,7 @@ export function linkFinding(couple: Couple, link: Link): Weighed {
   ];
   const [myPlace, theirPlace] = evidence.map(placeName);
   const [mine, theirs] = [characterName(from[part]), characterName(to[part])];
-  const title = relationTitle(kind, from, to);
+  const title = relationTitle(kind, [from[part], to[part]]);
   const subject = subjectOf(couple, link);
   const { verb, advice } = LINK_WORDS[kind];
   const dayTerm = part === 'stem' ? 'dayMaster' : 'spousePalace';

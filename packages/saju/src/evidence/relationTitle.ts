@@ -1,7 +1,6 @@
-import { partOf } from '../rules/relations';
 import { RELATIONS } from '../rules/tables';
 import { READINGS } from '../terms';
-import { type Branch, type Pillar, RELATION_KINDS, type RelationKind, type Stem } from '../types';
+import { type Branch, RELATION_KINDS, type RelationKind, type Stem } from '../types';
 
 const ENDINGS: Record<RelationKind, string> = {
   stemCombination: '합',
@@ -12,7 +11,7 @@ const ENDINGS: Record<RelationKind, string> = {
   seasonal: ' 방합',
   clash: '충',
   punishment: '형',
-  harm: '해',
+  harm: '육해',
   break: '파',
 };
 
@@ -27,14 +26,11 @@ const SETS = new Map(
   ]),
 );
 
-/** A relation's characters in Hangul, all of them and in their customary order: 자오, 사오미. */
-export function relationReading(kind: RelationKind, members: (Stem | Branch)[]): string {
+/** What a Korean reader calls a relation, with all its characters in their customary order: 을경합, 인오술 삼합. */
+export function relationTitle(kind: RelationKind, members: (Stem | Branch)[]): string {
   const set = SETS.get(kind)?.find(({ characters }) => members.every((each) => characters.includes(each)));
-  return set?.reading ?? '';
-}
-
-/** What a Korean reader calls two pillars' relation: 을경합, 진유합, 인오술 삼합. */
-export function relationTitle(kind: RelationKind, a: Pillar, b: Pillar): string {
-  const part = partOf(kind);
-  return relationReading(kind, [a[part], b[part]]) + ENDINGS[kind];
+  const ending = kind === 'punishment' && members[0] === members[1] ? ' 자형' : ENDINGS[kind];
+  const title = (set?.reading ?? '') + ending;
+  // Without its Hanja, this one spells an insult.
+  return title === '병신합' ? '병신합(丙辛合)' : title;
 }

@@ -229,6 +229,11 @@ describe('among 1,000 random births', () => {
     ).toEqual([]);
   });
 
+  test('丙申 and 丙辛 never stand in bare Hangul, where they read as an insult', () => {
+    const uses = wordsIn('ko').flatMap((text) => text.match(/병신합?(\(.+?\))?/g) ?? []);
+    expect(new Set(uses)).toEqual(new Set(['병신(丙申)', '병신합(丙辛合)']));
+  });
+
   test('nothing frightens or commands, and health names no illness, organ or treatment', () => {
     const fear =
       /사망|죽음|이혼|파산|사고|불행|재앙|흉[하한살운]|하세요|하십시오|\b(death|die|divorce|bankrupt|accident|disaster|doom|must|should)\b/i;

@@ -1,13 +1,13 @@
 import { splitDate } from '../calendar/civil';
 import { monthPillar, pillarsOn } from '../chart/almanac';
-import { type Luck, type LuckReader, luckReader } from '../chart/luck';
+import { type Luck, type LuckReader, luckReader, toneOfLuck } from '../chart/luck';
 import { luckCycleIn } from '../chart/luckCycles';
 import { partOf } from '../rules/relations';
 import { yearPillar } from '../rules/sixty';
 import type { Chart, Finding, LuckCycle, Pillar, Tone } from '../types';
 import type { Wording } from './draft';
 import { DAY_STEM } from './survey';
-import { MONTHS_AHEAD, YEARS_AHEAD, monthFrom, toneOfLuck } from './timing';
+import { MONTHS_AHEAD, YEARS_AHEAD, monthFrom } from './timing';
 import { wordCycle, wordFirstCycle, wordMonth, wordYear } from './words/periods';
 
 export const SPANS = ['luckCycle', 'yearLuck', 'monthLuck'] as const;

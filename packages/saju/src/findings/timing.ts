@@ -1,6 +1,6 @@
 import { formatMonth, splitDate } from '../calendar/civil';
 import { sajuMonthBeginningIn } from '../calendar/solarTerms';
-import { type Luck, luckReader } from '../chart/luck';
+import { type Luck, luckReader, toneOfLuck } from '../chart/luck';
 import { elementOf } from '../rules/characters';
 import { partOf } from '../rules/relations';
 import { SIXTY, monthOrder, yearPillar } from '../rules/sixty';
@@ -12,14 +12,12 @@ import {
   type Position,
   type Star,
   type Timing,
-  type Tone,
 } from '../types';
 import type { Draft } from './draft';
 
 export const MONTHS_AHEAD = 12;
 export const YEARS_AHEAD = 10;
 const PICKS = { good: 3, hard: 2 };
-const CLEAR_FAVOUR = 0.2;
 
 interface Period<Key> {
   key: Key;
@@ -35,12 +33,6 @@ interface Outlook {
   today: string;
   months: Verdicts<string>;
   years: Verdicts<number>;
-}
-
-/** The one verdict on a period, so that no finding calls good what another calls hard. */
-export function toneOfLuck({ favour }: Luck): Tone {
-  if (favour >= CLEAR_FAVOUR) return 'good';
-  return favour <= -CLEAR_FAVOUR ? 'hard' : 'mixed';
 }
 
 /** YYYY-MM, some months from a date's. */

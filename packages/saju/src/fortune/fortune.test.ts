@@ -16,6 +16,7 @@ import { expectSoundFindings } from '../../test/words';
 import { dateOfDay, dayOfDate } from '../calendar/civil';
 import { monthPillar } from '../chart/almanac';
 import { elementFavour } from '../chart/luck';
+import { periodFindings } from '../findings';
 import { tenGodOf } from '../rules/characters';
 import { dayAdvice, monthAdvice } from './advice';
 
@@ -132,6 +133,17 @@ describe('any fortune', () => {
         expect(goodHours.join('')).toMatch(scope === 'day' ? /^[辰巳午未申酉戌亥]{2}$/ : /^$/);
       }),
       { seed: SEED, numRuns: 1000 },
+    );
+  });
+
+  it("judges a day's month as the chart's own findings do", () => {
+    fc.assert(
+      fc.property(charts, datesBetween(TODAY, '2099-12-31'), (chart, date) => {
+        const backdrop = fortuneFor(chart, 'day', date).reasons.find(({ id }) => id === 'backdrop');
+        fc.pre(backdrop !== undefined);
+        expect(backdrop.tone).toBe(periodFindings(chart, date).at(-1).tone);
+      }),
+      { seed: SEED, numRuns: 300 },
     );
   });
 

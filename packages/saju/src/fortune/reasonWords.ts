@@ -40,7 +40,7 @@ export const ELEMENT_EFFECTS: Record<Tone | 'helpful', Localized> = {
 export const LIFE_AREAS: Record<Position, Localized> = {
   year: { ko: '집안과 오랜 인연', en: 'family and old ties' },
   month: { ko: '일과 사회생활', en: 'work and public life' },
-  day: { ko: '내 마음과 가까운 관계', en: 'your mood and closest ties' },
+  day: { ko: '가장 가까운 관계', en: 'your closest relationships' },
   hour: { ko: '앞으로의 계획', en: 'your plans' },
 };
 
@@ -53,7 +53,7 @@ export const RELATION_EFFECTS: Record<RelationKind, Localized> = {
   },
   sixCombination: { ko: '손발이 잘 맞아요.', en: 'things click into place.' },
   trine: { ko: '흩어져 있던 힘이 한데 모여요.', en: 'scattered efforts come together.' },
-  halfTrine: { ko: '힘을 보태 주는 흐름이 생겨요.', en: 'you have a following wind.' },
+  halfTrine: { ko: '힘을 보태 주는 흐름이 생겨요.', en: 'you have the wind at your back.' },
   seasonal: { ko: '하던 일에 탄력이 붙어요.', en: 'what is under way gathers speed.' },
   clash: { ko: '변동이 생기기 쉬우니 여유를 두세요.', en: 'things may shift, so leave some slack.' },
   punishment: { ko: '조율할 일이 생길 수 있어요.', en: 'something may need adjusting.' },

@@ -7,6 +7,7 @@ import {
   luckOf,
   relationFavour,
   starFavour,
+  toneOfLuck,
 } from '../chart/luck';
 import { relationTitle } from '../evidence/relationTitle';
 import { type Weighed, oneOfEachKind, rank, toneOf } from '../evidence/weighed';
@@ -20,7 +21,7 @@ import {
   STAR_NAMES,
   TEN_GOD_NAMES,
   characterName,
-  pillarName,
+  pillarLabel,
   placeName,
   withParticle,
 } from '../terms';
@@ -71,7 +72,7 @@ function theme({ scope, luck }: Period): Weighed {
       ko: `${period.ko}의 ${withParticle(stem.ko, '은/는')} 나에게 ${withParticle(name.ko, '이에요/예요')}. ${withParticle(about.ko, '이/가')} 주제가 돼요.`,
       en: `For you, this ${period.en}’s ${stem.en} plays the ${name.en}. Its theme is ${about.en}.`,
     },
-    tone: toneOf(luck.favour),
+    tone: toneOfLuck(luck),
     evidence: [DAY_MASTER],
     terms: [god, `${scope}Luck`],
     weight: THEME_WEIGHT,
@@ -117,11 +118,11 @@ function relations({ chart, scope, luck }: Period): Weighed[] {
     const { position } = pillar;
     const part = partOf(kind);
     const place = placeName({ position, part }).ko;
-    const title = relationTitle(kind, pillar, luck.pillar);
+    const title = relationTitle(kind, [pillar[part], luck.pillar[part]]);
     const [theirs, mine] = [characterName(luck.pillar[part]), characterName(pillar[part])];
     const [period, area, effect] = [PERIODS[scope], LIFE_AREAS[position], RELATION_EFFECTS[kind]];
     const birthPart = `birth ${POSITION_NAMES[position].en.toLowerCase()}`;
-    const verb = RELATION_FAVOUR[kind] > 0 ? 'joins' : 'rubs against';
+    const verb = RELATION_FAVOUR[kind] > 0 ? 'joins' : 'is at odds with';
     return {
       id: `${kind}-${position}`,
       label: { ko: `${place} ${title}`, en: `${RELATION_NAMES[kind].en} with your ${mine.en}` },
@@ -167,10 +168,10 @@ function emptiness({ scope }: Period): Weighed {
   const period = PERIODS[scope];
   return {
     id: 'void',
-    label: { ko: '공망', en: `Hollow ${period.en}` },
+    label: { ko: '공망', en: `Void ${period.en}` },
     text: {
       ko: `${period.ko}은 내 사주의 공망에 해당해요. 결과를 재촉하기보다 비우고 정리하기에 알맞아요.`,
-      en: `This ${period.en} falls on one of your chart’s two empty signs. It suits clearing out more than chasing results.`,
+      en: `This ${period.en} falls on one of your chart’s two void signs. It suits clearing out more than chasing results.`,
     },
     tone: 'mixed',
     evidence: [DAY_MASTER, { position: 'day', part: 'branch' }],
@@ -180,8 +181,8 @@ function emptiness({ scope }: Period): Weighed {
 }
 
 function surroundings({ chart, scope, backdrop }: Period): Weighed {
-  const tone = toneOf(luckOf(chart, backdrop).favour);
-  const name = pillarName(backdrop);
+  const tone = toneOfLuck(luckOf(chart, backdrop));
+  const name = pillarLabel(backdrop);
   const label =
     scope === 'day'
       ? { ko: `${name.ko}월`, en: `${name.en} month` }

@@ -96,8 +96,8 @@ export const CONCEPTS: Record<Concept, Definition & { name: Localized }> = {
   helpfulElement: {
     name: { ko: '용신', en: 'Helpful element' },
     hanja: '用神',
-    ko: '사주의 균형을 잡아 주는 오행이에요. 약하면 돕고 강하면 덜어 내는 억부법으로 정하며, 학파에 따라 다르게 보기도 해요. 이 기운이 들어오는 때를 순한 시기로 읽어요.',
-    en: 'The element that balances your chart, by backing a gentle one or tempering a strong one. Times that bring it are read as easier. Other schools may choose it differently.',
+    ko: '사주의 균형을 잡아 주는 오행이에요. 약하면 돕고 강하면 덜어 내는 억부법에 계절의 춥고 더움을 함께 보아 정하며, 학파에 따라 다르게 보기도 해요. 이 기운이 들어오는 때를 순한 시기로 읽어요.',
+    en: 'The element that balances your chart, by backing a gentle one, tempering a strong one, or easing the heat or cold of its season. Times that bring it are read as easier. Other schools may choose it differently.',
   },
   season: {
     name: { ko: '조후', en: 'Birth season' },

@@ -81,6 +81,12 @@ export function pillarName({ stem, branch }: Pillar): Localized {
   };
 }
 
+/** A pillar's name where its Hanja are not beside it. 丙申 keeps them, since its bare Hangul spells an insult. */
+export function pillarLabel(pillar: Pillar): Localized {
+  const name = pillarName(pillar);
+  return name.ko === '병신' ? { ko: '병신(丙申)', en: name.en } : name;
+}
+
 const PLACE_NAMES: Record<Position, Record<CharacterRef['part'], Localized>> = {
   year: { stem: { ko: '년간', en: 'year stem' }, branch: { ko: '년지', en: 'year branch' } },
   month: { stem: { ko: '월간', en: 'month stem' }, branch: { ko: '월지', en: 'month branch' } },

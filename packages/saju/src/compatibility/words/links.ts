@@ -2,7 +2,7 @@ import type { Localized, Position, RelationKind } from '../../types';
 
 /** What each character stands for between two people. */
 export const MEANINGS: Record<Position, Record<'stem' | 'branch', Localized>> = {
-  year: { stem: { ko: '가치관', en: 'values' }, branch: { ko: '성장 배경', en: 'roots' } },
+  year: { stem: { ko: '가치관', en: 'values' }, branch: { ko: '바탕 정서', en: 'roots' } },
   month: {
     stem: { ko: '일하는 방식', en: 'work styles' },
     branch: { ko: '활동 리듬', en: 'rhythms' },
@@ -61,14 +61,14 @@ export const LINK_WORDS: Record<RelationKind, { verb: Localized; advice: Localiz
     },
   },
   harm: {
-    verb: { ko: '가끔 살짝 어긋나요', en: 'cross wires' },
+    verb: { ko: '가끔 살짝 어긋나요', en: 'don’t always match' },
     advice: {
       ko: '서운함은 작을 때 말하면 금방 풀려요.',
       en: 'A small hurt clears quickly if you mention it early.',
     },
   },
   break: {
-    verb: { ko: '박자가 조금 달라요', en: 'fall out of step' },
+    verb: { ko: '박자가 조금 달라요', en: 'are a little out of step' },
     advice: {
       ko: '정한 일이 바뀔 때 미리 알려 주기만 해도 충분해요.',
       en: 'A word of warning when plans change is all it takes.',

@@ -1,5 +1,5 @@
 /** Rules about the ten gods that govern a topic. */
-import { luckOf } from '../../chart/luck';
+import { luckOf, toneOfLuck } from '../../chart/luck';
 import { luckCycleIn } from '../../chart/luckCycles';
 import { elementOf, tenGodOf } from '../../rules/characters';
 import { elementAfter } from '../../rules/elements';
@@ -7,7 +7,6 @@ import { GOD_GROUPS, type GodGroup, godGroupOf } from '../../terms';
 import type { Localized, TenGod } from '../../types';
 import type { Draft } from '../draft';
 import { DAY_STEM, type Seat, type Survey, seatsOf } from '../survey';
-import { toneOfLuck } from '../timing';
 import * as facts from '../words/facts';
 import { toneOfElement } from './self';
 

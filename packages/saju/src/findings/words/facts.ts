@@ -1,5 +1,5 @@
 /** A finding's label and first sentence: what stands in the chart. Its second sentence says what that means. */
-import { relationReading } from '../../evidence/relationTitle';
+import { relationTitle } from '../../evidence/relationTitle';
 import { elementOf } from '../../rules/characters';
 import { partOf } from '../../rules/relations';
 import {
@@ -13,22 +13,12 @@ import {
   STRENGTH_NAMES,
   TEN_GOD_NAMES,
   characterName,
-  pillarName,
+  pillarLabel,
   placeName,
   structureName,
   withParticle,
 } from '../../terms';
-import type {
-  Branch,
-  Chart,
-  Element,
-  Localized,
-  LuckCycle,
-  Position,
-  RelationKind,
-  Star,
-  Stem,
-} from '../../types';
+import type { Chart, Element, Localized, LuckCycle, Position, Star, Stem } from '../../types';
 import type { Wording } from '../draft';
 import type { Seat } from '../survey';
 import { GOD_GLOSSES, GROUP_GLOSSES, PLACE_GLOSSES, RELATION_GLOSSES, STEM_GLOSSES } from './glosses';
@@ -196,21 +186,12 @@ export function voidFact(seat: Seat): Wording {
   };
 }
 
-/** Korean names a relation by its characters in their customary order: 자오충, 사오미 방합. */
-function koreanRelationName(kind: RelationKind, characters: (Stem | Branch)[]): string {
-  const reading = relationReading(kind, characters);
-  const { ko } = RELATION_NAMES[kind];
-  if (kind === 'punishment' && characters[0] === characters[1]) return `${reading} 자형`;
-  if (kind === 'harm') return `${reading} 육해`;
-  return ko.length === 1 ? reading + ko : `${reading} ${ko}`;
-}
-
 export function relationFact(chart: Chart, { kind, positions }: Chart['relations'][number]): Wording {
   const part = partOf(kind);
   const characters = positions
     .map((position) => chart[position]?.[part])
     .filter((each) => each !== undefined);
-  const ko = koreanRelationName(kind, characters);
+  const ko = relationTitle(kind, characters);
   const names = characters.map((each) => characterName(each).en);
   const places = positions.map((position) => placeName({ position, part }).ko).join('·');
   const listed = `${positions.slice(0, -1).join(', ')} and ${positions[positions.length - 1]}`;
@@ -219,7 +200,7 @@ export function relationFact(chart: Chart, { kind, positions }: Chart['relations
   return {
     label: { ko, en: isAnimalPair ? `${names.join('–')} ${en.toLowerCase()}` : en },
     text: {
-      ko: `${withParticle(places, '이/가')} ${gloss.ko} ${withParticle(ko, '을/를')} 이뤄요.`,
+      ko: `${withParticle(places, '이/가')} 만나 ${gloss.ko} ${withParticle(ko, '을/를')} 이뤄요.`,
       en: `Your ${listed} ${part === 'stem' ? 'stems' : 'branches'} (${names.join(', ')}) ${gloss.en}.`,
     },
   };
@@ -228,7 +209,7 @@ export function relationFact(chart: Chart, { kind, positions }: Chart['relations
 export function seasonFact({ month }: Chart): Wording {
   const [season, element] = [SEASONS[month.branch], ELEMENT_NAMES[elementOf(month.branch)]];
   return {
-    label: { ko: `${season.ko}생`, en: `Born in ${season.en}` },
+    label: { ko: `${season.ko} 태생`, en: `Born in ${season.en}` },
     text: {
       ko: `${element.ko} 기운이 다스리는 ${season.ko}에 태어났어요.`,
       en: `By the Saju calendar you were born in ${season.en}, when ${element.en} rules.`,
@@ -237,7 +218,7 @@ export function seasonFact({ month }: Chart): Wording {
 }
 
 export function cycleFact(cycle: LuckCycle, group: GodGroup): Wording {
-  const [subject, name, { ko, en }] = [cycleSubject(cycle), pillarName(cycle), GOD_GROUP_NAMES[group]];
+  const [subject, name, { ko, en }] = [cycleSubject(cycle), pillarLabel(cycle), GOD_GROUP_NAMES[group]];
   return {
     label: { ko: `${name.ko} 대운의 ${ko}`, en: `Decade of ${en.toLowerCase()}` },
     text: {

@@ -27,7 +27,7 @@ export const IMAGES: Record<Stem, Record<Element, Localized>> = {
   乙: {
     wood: { ko: '숲을 타고 오르는 덩굴', en: 'A vine climbing the woods' },
     fire: { ko: '볕에 활짝 핀 꽃', en: 'A flower open to the sun' },
-    earth: { ko: '들판에 번지는 풀꽃', en: 'Wildflowers across the fields' },
+    earth: { ko: '들판을 지키는 풀꽃', en: 'A hardy wildflower in the fields' },
     metal: { ko: '바람에도 꺾이지 않는 들꽃', en: 'A flower unbroken by the winds' },
     water: { ko: '눈을 견디는 인동초', en: 'A vine outlasting the snow' },
   },

@@ -35,46 +35,46 @@ export const CLIMATES: Record<Element, Localized> = {
 
 export const PLENTIES: Record<Element, Localized> = {
   wood: {
-    ko: '전통적으로 목이 많으면 힘이 잔뜩 들어간 채 지내기 쉽다고 봐요.',
+    ko: '전통적으로 목 기운이 많으면 힘이 잔뜩 들어간 채 지내기 쉽다고 봐요.',
     en: 'Tradition links plenty of Wood with going about tightly wound.',
   },
   fire: {
-    ko: '전통적으로 화가 많으면 들뜬 마음이 밤까지 이어지기 쉽다고 봐요.',
+    ko: '전통적으로 화 기운이 많으면 들뜬 마음이 밤까지 이어지기 쉽다고 봐요.',
     en: 'Tradition links plenty of Fire with excitement that lasts into the night.',
   },
   earth: {
-    ko: '전통적으로 토가 많으면 한자리에 오래 머물며 곱씹기 쉽다고 봐요.',
+    ko: '전통적으로 토 기운이 많으면 한자리에 오래 머물며 곱씹기 쉽다고 봐요.',
     en: 'Tradition links plenty of Earth with staying put and mulling things over.',
   },
   metal: {
-    ko: '전통적으로 금이 많으면 스스로를 엄하게 다그치기 쉽다고 봐요.',
+    ko: '전통적으로 금 기운이 많으면 스스로를 엄하게 다그치기 쉽다고 봐요.',
     en: 'Tradition links plenty of Metal with being strict with yourself.',
   },
   water: {
-    ko: '전통적으로 수가 많으면 밤늦도록 생각에 잠기기 쉽다고 봐요.',
+    ko: '전통적으로 수 기운이 많으면 밤늦도록 생각에 잠기기 쉽다고 봐요.',
     en: 'Tradition links plenty of Water with thinking late into the night.',
   },
 };
 
 export const LACKS: Record<Element, Localized> = {
   wood: {
-    ko: '목은 기지개를 켜는 기운이라, 바쁠 때 몸을 펴는 일부터 잊기 쉬워요.',
+    ko: '기지개를 켜는 기운이 적은 셈이라, 바쁠 때 몸을 펴는 일부터 잊기 쉬워요.',
     en: 'Wood is the energy of stretching, which is the first thing that you forget when busy.',
   },
   fire: {
-    ko: '화는 신바람의 기운이라, 바쁠 때 웃고 노는 일부터 잊기 쉬워요.',
+    ko: '신바람을 내는 기운이 적은 셈이라, 바쁠 때 웃고 노는 일부터 잊기 쉬워요.',
     en: 'Fire is the energy of play, which is the first thing that you forget when busy.',
   },
   earth: {
-    ko: '토는 규칙적인 일상의 기운이라, 바쁠 때 끼니때부터 잊기 쉬워요.',
+    ko: '일상을 고르게 잡아 주는 기운이 적은 셈이라, 바쁠 때 끼니때부터 잊기 쉬워요.',
     en: 'Earth is the energy of routine, so mealtimes are the first thing that you forget when busy.',
   },
   metal: {
-    ko: '금은 맺고 끊는 기운이라, 바쁠 때 ‘오늘은 여기까지’를 잊기 쉬워요.',
+    ko: '맺고 끊는 기운이 적은 셈이라, 바쁠 때 ‘오늘은 여기까지’를 잊기 쉬워요.',
     en: 'Metal is the energy of stopping, so when busy you forget to call it a day.',
   },
   water: {
-    ko: '수는 쉬어 가는 기운이라, 바쁠 때 쉬는 시간부터 줄이기 쉬워요.',
+    ko: '쉬어 가는 기운이 적은 셈이라, 바쁠 때 쉬는 시간부터 줄이기 쉬워요.',
     en: 'Water is the energy of rest, which is the first thing that you cut when busy.',
   },
 };
@@ -125,7 +125,7 @@ export const SIGNALS: Record<Stem, Localized> = {
 export const STAMINA: Record<Strength, Localized> = {
   veryWeak: {
     ko: '몸이 약하다는 뜻은 아니고, 일정 사이에 여백이 넉넉할 때 컨디션이 좋은 유형이에요.',
-    en: 'That says nothing about your body: you are the kind who feels best with wide margins in the diary.',
+    en: 'That says nothing about your body: you are the kind who feels best with plenty of room between plans.',
   },
   weak: {
     ko: '몸이 약하다는 뜻은 아니고, 몰아서 쉬기보다 틈틈이 쉴 때 컨디션이 좋은 유형이에요.',
@@ -136,8 +136,8 @@ export const STAMINA: Record<Strength, Localized> = {
     en: 'You spend and restore about evenly, and feel best when your usual rhythm holds.',
   },
   strong: {
-    ko: '기운이 안에 고이기 쉬워서, 알맞게 쓰고 난 날이 오히려 개운해요.',
-    en: 'Energy pools in you, so you feel fresher on days when you have used some.',
+    ko: '쓸 기운이 넉넉해서, 알맞게 쓰고 난 날이 오히려 개운해요.',
+    en: 'You have energy to spare, so you feel fresher on days when you have used some.',
   },
   veryStrong: {
     ko: '버티는 힘을 믿고 피로를 늦게 알아차리기 쉬운 유형이에요.',

@@ -79,8 +79,8 @@ export const PARTNERS = {
     en: 'These stand for a partner, so love often turns out to be someone you already knew.',
   },
   absent: {
-    ko: '인연이 없다는 뜻이 아니라, 정해 둔 이상형보다 만나는 때가 더 중요하다는 뜻이에요.',
-    en: 'That doesn’t mean no partner: for you, timing matters more than any fixed type.',
+    ko: '인연의 별이 없다고 인연이 없는 것은 아니고, 정해 둔 이상형보다 만나는 때가 더 중요해요.',
+    en: 'These stand for a partner, so for you love is more about the right time than any fixed type.',
   },
   void: {
     ko: '인연에 거는 기대가 커지기 쉬워서, 상대를 있는 그대로 볼 때 마음이 채워져요.',

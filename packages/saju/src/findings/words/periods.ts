@@ -1,5 +1,5 @@
 import type { Luck } from '../../chart/luck';
-import { TEN_GOD_NAMES, pillarName, withParticle } from '../../terms';
+import { TEN_GOD_NAMES, pillarLabel, withParticle } from '../../terms';
 import type { Localized, LuckCycle, TenGod, Tone } from '../../types';
 import type { Wording } from '../draft';
 
@@ -26,7 +26,7 @@ const CYCLE_VERDICTS: Record<Tone, Localized> = {
   },
   mixed: {
     ko: '순풍도 맞바람도 세지 않아 내가 하기 나름이에요.',
-    en: 'and with little wind either way it is what you make of it.',
+    en: 'and with neither tailwind nor headwind, it is what you make of it.',
   },
   hard: {
     ko: '오르막처럼 더디어도 그만큼 실력이 남는 흐름이에요.',
@@ -44,23 +44,23 @@ const YEAR_VERDICTS: Record<Tone, Localized> = {
     en: 'and it neither pushes nor holds you back, so set your own pace.',
   },
   hard: {
-    ko: '평소보다 힘이 더 드는 해라 넓히기보다 다지기에 어울려요.',
-    en: 'and it asks more effort than usual, so it favours depth over breadth.',
+    ko: '평소보다 힘이 더 드는 해라 서두르지 않고 한 걸음씩 가는 편이 좋아요.',
+    en: 'though it asks more effort than usual, so take it a step at a time.',
   },
 };
 
 const MONTH_VERDICTS: Record<Tone, Localized> = {
   good: {
     ko: '흐름이 순해서 미뤄 둔 일을 꺼내기 좋아요.',
-    en: 'and an easy one in which to pick up what you have put off.',
+    en: 'and things come easily, so pick up what you have put off.',
   },
   mixed: {
-    ko: '무난한 달이라 하던 일을 이어 가기 좋아요.',
-    en: 'and an even one in which to carry on as you are.',
+    ko: '큰 굴곡 없이 무난하게 흘러가는 달이에요.',
+    en: 'with no great ups or downs.',
   },
   hard: {
     ko: '조금 빡빡한 달이라 일정에 여유를 두면 좋아요.',
-    en: 'and a rather tight one, so leave some room in your plans.',
+    en: 'though things may feel tight, so leave some room in your plans.',
   },
 };
 
@@ -79,7 +79,7 @@ function periodText(subject: Localized, { tenGods }: Luck, verdict: Localized): 
 }
 
 export function cycleSubject(cycle: LuckCycle): Localized {
-  const { ko, en } = pillarName(cycle);
+  const { ko, en } = pillarLabel(cycle);
   const [from, to] = [cycle.startYear, cycle.startYear + 9];
   return {
     ko: `${from}년부터 ${to}년까지 이어지는 ${ko} 대운`,
@@ -88,7 +88,7 @@ export function cycleSubject(cycle: LuckCycle): Localized {
 }
 
 export function wordCycle(cycle: LuckCycle, luck: Luck, tone: Tone): Wording {
-  const { ko, en } = pillarName(cycle);
+  const { ko, en } = pillarLabel(cycle);
   return {
     label: { ko: `${ko} 대운`, en: `${en} decade` },
     text: periodText(cycleSubject(cycle), luck, CYCLE_VERDICTS[tone]),
@@ -96,7 +96,7 @@ export function wordCycle(cycle: LuckCycle, luck: Luck, tone: Tone): Wording {
 }
 
 export function wordFirstCycle(cycle: LuckCycle, luck: Luck, tone: Tone): Wording {
-  const { ko, en } = pillarName(cycle);
+  const { ko, en } = pillarLabel(cycle);
   const subject = {
     ko: `${cycle.startYear}년에 시작될 첫 대운인 ${ko} 대운`,
     en: `Your first luck cycle, the ${en}, will begin in ${cycle.startYear} and`,
@@ -108,7 +108,7 @@ export function wordFirstCycle(cycle: LuckCycle, luck: Luck, tone: Tone): Wordin
 }
 
 export function wordYear(year: number, luck: Luck, tone: Tone): Wording {
-  const { ko, en } = pillarName(luck.pillar);
+  const { ko, en } = pillarLabel(luck.pillar);
   const subject = {
     ko: `${year}년 입춘부터 이듬해 입춘까지인 ${ko}년`,
     en: `The ${en} year, from February ${year} to early the next February,`,
@@ -120,7 +120,7 @@ export function wordYear(year: number, luck: Luck, tone: Tone): Wording {
 }
 
 export function wordMonth(month: number, luck: Luck, tone: Tone): Wording {
-  const { ko, en } = pillarName(luck.pillar);
+  const { ko, en } = pillarLabel(luck.pillar);
   const name = MONTH_NAMES[month - 1];
   const subject = {
     ko: `${month}월 초에 시작하는 ${ko}월`,
