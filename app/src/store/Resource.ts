@@ -1,7 +1,7 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, observableStruct, runInAction } from 'mobx';
 import type { Shelf } from '../services/cache/Cache';
 
-/** One value of the server's, shown from the cache first and then refreshed. */
+/** One value of the server's, shown from the cache until the server answers. */
 export class Resource<Value> {
   value: Value | undefined = undefined;
   /** Why the last load failed. There may still be a cached value to show. */
@@ -13,11 +13,13 @@ export class Resource<Value> {
   constructor(
     private readonly shelf: Shelf<Value>,
     private readonly id: string,
-    private readonly fetch: () => Promise<Value>,
+    /** `held` gives the value that the answer will replace, once the cache has been read. */
+    private readonly fetch: (held: Promise<Value | undefined>) => Promise<Value>,
   ) {
     makeAutoObservable<this, 'shelf' | 'turn'>(
       this,
-      { value: observableRef, error: observableRef, shelf: false, turn: false },
+      // Most answers equal what is held, and those must redraw nothing.
+      { value: observableStruct, error: observableRef, shelf: false, turn: false },
       { autoBind: true },
     );
   }
@@ -26,14 +28,12 @@ export class Resource<Value> {
   async load(): Promise<void> {
     const turn = ++this.turn;
     this.loading = true;
-    if (this.value === undefined) {
-      const cached = await this.shelf.get(this.id);
-      if (turn === this.turn) runInAction(() => (this.value = cached));
-    }
+    const held = this.recall(turn);
     try {
-      const value = await this.fetch();
+      const value = await this.fetch(held);
       if (turn === this.turn) this.set(value);
     } catch (error) {
+      await held;
       if (turn === this.turn) this.settle(this.value, error);
     }
   }
@@ -45,6 +45,14 @@ export class Resource<Value> {
 
   reset(): void {
     this.settle(undefined, null);
+  }
+
+  private async recall(turn: number): Promise<Value | undefined> {
+    if (this.value === undefined) {
+      const cached = await this.shelf.get(this.id);
+      if (turn === this.turn) runInAction(() => (this.value = cached));
+    }
+    return this.value;
   }
 
   private settle(value: Value | undefined, error: unknown): void {

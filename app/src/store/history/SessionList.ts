@@ -45,7 +45,7 @@ export class SessionList {
     readonly query: ListQuery,
     shelf?: Shelf<SessionSummary[]>,
   ) {
-    this.sessions = new Resource(newestOn(shelf), 'newest', () => this.readAgain());
+    this.sessions = new Resource(newestOn(shelf), 'newest', (held) => this.readAgain(held));
   }
 
   async loadOlder(): Promise<void> {
@@ -72,9 +72,9 @@ export class SessionList {
   }
 
   /** Rows from the cache may be of any age, so they are all read again. After that, the first page will do. */
-  private async readAgain(): Promise<Sessions> {
-    const held = this.sessions.value ?? { items: [], next: null };
+  private async readAgain(holding: Promise<Sessions | undefined>): Promise<Sessions> {
     let fresh = await this.page();
+    const held = (await holding) ?? { items: [], next: null };
     while (held.fromCache && fresh.next && fresh.items.length < held.items.length) {
       fresh = joined(fresh, await this.page(fresh.next));
     }
