@@ -115,6 +115,29 @@ test('a summer-time birth shows the other reading', async ({ stack, phone }) => 
   await expect(page.getByRole('img', { name: 'hour branch: Sheep, Earth, highlighted' })).toBeVisible();
 });
 
+test('the other reading comes into view on a phone too slow to have drawn it yet', async ({
+  stack,
+  phone,
+}) => {
+  const guest = await stack.guest('en');
+  const profile = await guest.addProfile({ birthDate: '1988-07-20', birthTime: '13:50' });
+  const session = await guest.consult({ profileIds: [profile.id] });
+  const page = await phone({ as: guest, locale: 'en', path: 'about:blank' });
+  // The app gets no frame until the tap.
+  await page.addInitScript(`{
+    const request = requestAnimationFrame;
+    const tapped = new Promise((resolve) => addEventListener('click', resolve, true));
+    window.requestAnimationFrame = (draw) => void tapped.then(() => request(draw));
+  }`);
+  await page.goto(`/saju/${session.id}`);
+
+  const time = page.getByText('12:50 · Korea Standard Time');
+  await expect(button(page, 'See the other reading')).toBeVisible();
+  await expect(time).toHaveCount(0);
+  await button(page, 'See the other reading').click();
+  await expect(time).toBeInViewport();
+});
+
 test('an unknown time is labelled as three pillars, and a later edit is pointed out', async ({
   stack,
   phone,

@@ -1,7 +1,7 @@
 import type { FactsOf, Session } from '@dalmasil/contract';
 import type { TermId } from '@dalmasil/saju/terms';
 import type { Finding } from '@dalmasil/saju/types';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EvidenceSheet } from '../../components/chart/EvidenceSheet';
 import { GlossarySheet } from '../../components/chart/GlossarySheet';
@@ -27,15 +27,20 @@ export function SajuResultView({ conversation, session, facts }: SajuResultViewP
   const [terms, setTerms] = useState<TermId[] | null>(null);
   const [cited, setCited] = useState<Finding | null>(null);
   const timeCard = useRef<Focusable>(null);
+  const [jumps, setJumps] = useState(0);
+
+  useEffect(() => {
+    if (jumps > 0) timeCard.current?.focus();
+  }, [jumps]);
 
   return (
     <>
-      <Staged>
+      <Staged hurry={jumps > 0}>
         <ChartCard
           facts={facts}
           brief={session.topic !== null}
           onTerms={setTerms}
-          onOtherReading={() => timeCard.current?.focus()}
+          onOtherReading={() => setJumps(jumps + 1)}
         />
         <ReadingCard conversation={conversation} onCitation={setCited} />
         <KeepReadingCard />
