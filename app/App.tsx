@@ -1,5 +1,4 @@
 import type { Locale } from '@dalmasil/saju/types';
-import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { autorun } from 'mobx';
@@ -10,7 +9,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from './src/components/layouts/AppFrame';
 import { ScreenBoundary } from './src/components/layouts/ScreenBoundary';
 import { UpdateGate } from './src/components/layouts/UpdateGate';
-import { FONT_ASSETS, ThemeProvider } from './src/constants/theme';
+import { followMotionSetting } from './src/components/ui';
+import { loadFonts, ThemeProvider } from './src/constants/theme';
 import { applyPreferences } from './src/helpers/applyPreferences';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { AppServices } from './src/services/AppServices';
@@ -21,7 +21,7 @@ void SplashScreen.preventAutoHideAsync();
 
 interface Run {
   stores: RootStore;
-  starting: Promise<void>;
+  starting: Promise<unknown>;
 }
 
 const runs = new WeakMap<AppServices, Run>();
@@ -30,8 +30,9 @@ const runs = new WeakMap<AppServices, Run>();
 function runOn(services: AppServices, deviceLocale: Locale): Run {
   const earlier = runs.get(services);
   if (earlier) return earlier;
+  const fonts = loadFonts();
   const stores = new RootStore(services, deviceLocale);
-  const run = { stores, starting: stores.start() };
+  const run = { stores, starting: Promise.all([stores.start(), fonts, followMotionSetting()]) };
   runs.set(services, run);
   return run;
 }
@@ -48,7 +49,6 @@ export const App = observer(function App({ services, notice, children }: AppProp
   const deviceLocale = useLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
   const [{ stores, starting }] = useState(() => runOn(services, deviceLocale));
   const [started, setStarted] = useState(false);
-  const [fontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { theme } = stores.preferences;
 
@@ -59,7 +59,7 @@ export const App = observer(function App({ services, notice, children }: AppProp
 
   useEffect(() => stores.preferences.setDeviceLocale(deviceLocale), [stores, deviceLocale]);
 
-  if (!started || !(fontsLoaded || fontError)) return null;
+  if (!started) return null;
   return (
     <SafeAreaProvider onLayout={SplashScreen.hide}>
       <StoreProvider value={stores}>

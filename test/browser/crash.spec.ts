@@ -1,5 +1,5 @@
 import { button } from './accountSteps';
-import { heading } from './dailySteps';
+import { heading, row, tab } from './dailySteps';
 import { expect, test } from './fixtures';
 
 test('a screen that can’t be drawn says so, and the rest of the app still works', async ({
@@ -24,4 +24,24 @@ test('a screen whose code did not arrive can be opened again', async ({ stack, p
   await page.goto('/face-reading/with/daily');
   await button(page, '다시 열기').click();
   await expect(page.getByRole('heading', { name: /관상/ }).first()).toBeVisible();
+});
+
+test('the first screen waits for no other screen’s code, and those open once the network has gone', async ({
+  stack,
+  phone,
+}) => {
+  const member = await stack.member();
+  await member.consult();
+  const page = await phone({ as: member, path: 'about:blank' });
+  const homeShown = expect(row(page, '달님의 사주')).toBeVisible();
+  await page.route(/laterScreens/, (route) => homeShown.then(() => route.continue()));
+  const fetched = page.waitForEvent('requestfinished', (request) => /laterScreens/.test(request.url()));
+  await Promise.all([page.goto('/'), homeShown, fetched]);
+
+  await page.context().setOffline(true);
+  await tab(page, '설정').click();
+  await expect(button(page, '로그아웃')).toBeVisible();
+  await tab(page, '기록').click();
+  await row(page, '달님의 사주').click();
+  await expect(heading(page, '이 기기에 저장되지 않은 대화예요')).toBeVisible();
 });

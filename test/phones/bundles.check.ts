@@ -58,7 +58,10 @@ it.each([
   ['face detector', /^\/packages\/face-check\//],
   ['tarot deck', /^\/packages\/tarot\/|^\/app\/assets\/tarot\//],
   ['glossary', /^\/packages\/saju\/.*glossary/],
-])('the web loads the %s only when it is needed', (_name, pattern) => {
+  ['gesture libraries', /\/react-native-(reanimated|worklets|gesture-handler)\//],
+  ['Markdown parser', /\/markdown-it\//],
+  ['form library', /\/react-hook-form\//],
+])('the web starts without the %s', (_name, pattern) => {
   expect(sourcesIn('web', pattern)).not.toEqual([]);
   expect(sourcesIn('web at start-up', pattern)).toEqual([]);
 });

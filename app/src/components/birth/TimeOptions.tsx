@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FoldAway, TextField } from '../ui';
+import { FoldAway } from '../ui';
+import { TextField } from '../ui/form/TextField';
 import { valuesOf } from './birthValues';
 import { placeName } from './birthWords';
 import { ChoiceField } from './ChoiceField';

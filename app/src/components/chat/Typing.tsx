@@ -1,28 +1,13 @@
-import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import { Animated, View } from 'react-native';
 import { makeStyles } from '../../constants/theme';
-import { Text } from '../ui';
+import { Text, useSway } from '../ui';
 
 function Dot({ delay }: { delay: number }): ReactElement {
   const styles = useStyles();
-  const lift = useSharedValue(0);
-  const bobbing = useAnimatedStyle(() => ({
-    opacity: 0.35 + 0.65 * lift.get(),
-    transform: [{ translateY: 2 - 3 * lift.get() }],
-  }));
-
-  useEffect(() => {
-    lift.set(withDelay(delay, withRepeat(withTiming(1, { duration: 480 }), -1, true)));
-  }, [lift, delay]);
-
-  return <Animated.View style={[styles.dot, bobbing]} />;
+  const translateY = useSway(2, -1, { duration: 480, delay });
+  const opacity = translateY.interpolate({ inputRange: [-1, 2], outputRange: [1, 0.35] });
+  return <Animated.View style={[styles.dot, { opacity, transform: [{ translateY }] }]} />;
 }
 
 export function Typing({ label }: { label: string }): ReactElement {

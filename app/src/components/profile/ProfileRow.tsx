@@ -2,7 +2,7 @@ import type { Profile } from '@dalmasil/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { describeBirth } from '../birth';
+import { describeBirth } from '../birth/birthWords';
 import { CharacterTile } from '../chart/CharacterTile';
 import { Chip, ListRow } from '../ui';
 

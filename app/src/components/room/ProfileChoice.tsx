@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { describeBirth } from '../birth';
+import { describeBirth } from '../birth/birthWords';
 import { Card, Chip, Field } from '../ui';
 
 interface ProfileChoiceProps {

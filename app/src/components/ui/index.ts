@@ -1,4 +1,5 @@
 export { Icon, IconTile, type IconName } from './basics/Icon';
+export { followMotionSetting, useGlide, useSway } from './basics/motion';
 export { Rise } from './basics/Rise';
 export { AllTellers, TellerAvatar } from './basics/TellerAvatar';
 export { Text, TextGrowth } from './basics/Text';
@@ -19,7 +20,6 @@ export { Field } from './form/Field';
 export { Input } from './form/Input';
 export { SegmentedControl } from './form/SegmentedControl';
 export { SwitchRow } from './form/SwitchRow';
-export { TextField } from './form/TextField';
 export { Card } from './layout/Card';
 export { Deferred } from './layout/Deferred';
 export { Staged } from './layout/Staged';

@@ -1,9 +1,11 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Metro leaves out the other platform's files only when they are required in its branch. */
+import Feather from '@expo/vector-icons/Feather';
+import { loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
 import { fonts } from './typography';
 
-/** A browser downloads its fonts before the first screen, so it gets compressed ones, which Android can't read. */
-export const FONT_ASSETS: Record<string, number> =
+/** A browser downloads its fonts, so it gets compressed ones, which Android can't read. */
+const FONT_ASSETS: Record<string, number> =
   Platform.OS === 'web'
     ? {
         [fonts.regular]: require('../../../assets/fonts/Pretendard-Regular.subset.woff2'),
@@ -17,3 +19,9 @@ export const FONT_ASSETS: Record<string, number> =
         [fonts.heading]: require('../../../assets/fonts/GowunBatang-Bold.ttf'),
         [fonts.hanja]: require('../../../assets/fonts/NotoSerifKR-Bold.ttf'),
       };
+
+/** Resolves once screens may be drawn. A browser sets text again when its font arrives, so only a phone waits. */
+export async function loadFonts(): Promise<void> {
+  const loading = loadAsync({ ...FONT_ASSETS, ...Feather.font }).catch(() => null);
+  if (Platform.OS !== 'web') await loading;
+}

@@ -1,4 +1,4 @@
-export { FONT_ASSETS } from './fontAssets';
+export { loadFonts } from './fontAssets';
 export { radius, sizes, spacing } from './metrics';
 export { GOLD, LUCKY_SWATCHES, MOONLIGHT, NIGHT_GRADIENT } from './palette';
 export type { Accent, ColorName } from './palette';

@@ -2,8 +2,7 @@ import { Image } from 'expo-image';
 import type { TFunction } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 import { FaceDrawing } from '../../components/face/FaceDrawing';
 import { Icon, Text } from '../../components/ui';
 import { useAnnouncement } from '../../components/ui/feedback/useAnnouncement';
@@ -38,14 +37,14 @@ function Preview({ uri }: { uri: string }): ReactElement {
 
 interface PhotoStageProps {
   photo: PhotoState | SentPhoto;
-  progress: SharedValue<number>;
+  progress: Animated.Value;
 }
 
 /** The chosen photo, or a drawing until there is one, and what the check makes of it. */
 export function PhotoStage({ photo, progress }: PhotoStageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const filled = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
+  const width = progress.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
   const { step } = photo;
   const title = t(`face.steps.${step}.title`);
   const hint = hintFor(photo, t);
@@ -72,7 +71,7 @@ export function PhotoStage({ photo, progress }: PhotoStageProps): ReactElement {
       </View>
       {(step === 'preparing' || step === 'checking') && (
         <View role="progressbar" aria-label={title} style={styles.track}>
-          <Animated.View style={[styles.bar, filled]} />
+          <Animated.View style={[styles.bar, { width }]} />
         </View>
       )}
     </View>

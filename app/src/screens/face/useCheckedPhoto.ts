@@ -1,7 +1,7 @@
 import { countFaces } from '@dalmasil/face-check';
 import { useEffect, useRef, useState } from 'react';
-import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { dropCopies } from '../../services/photoCopies';
+import { Animated } from 'react-native';
 import { askForAccess, type PhotoSource, pickPhoto } from './photo/pickPhoto';
 import { preparePhoto } from './photo/preparePhoto';
 
@@ -12,8 +12,8 @@ export type PhotoState =
 
 interface CheckedPhoto {
   photo: PhotoState;
-  /** Of the check, from 0 to 1. It moves the bar without a render. */
-  progress: SharedValue<number>;
+  /** Of the check, from 0 to 1. It redraws only the bar. */
+  progress: Animated.Value;
   choose(source: PhotoSource): Promise<void>;
   discard(): void;
 }
@@ -21,7 +21,7 @@ interface CheckedPhoto {
 /** Takes a photo from the picker through the face check. No copy of it outlives the screen. */
 export function useCheckedPhoto(onDenied: (source: PhotoSource) => void): CheckedPhoto {
   const [photo, setPhoto] = useState<PhotoState>({ step: 'empty' });
-  const progress = useSharedValue(0);
+  const [progress] = useState(() => new Animated.Value(0));
   const attempt = useRef<AbortController>(null);
 
   useEffect(
@@ -33,11 +33,11 @@ export function useCheckedPhoto(onDenied: (source: PhotoSource) => void): Checke
   );
 
   async function check(picked: string, signal: AbortSignal): Promise<void> {
-    progress.set(0);
+    progress.setValue(0);
     setPhoto({ step: 'preparing' });
     const { uri, checkCopy } = await preparePhoto(picked);
     setPhoto({ step: 'checking', uri });
-    const faces = await countFaces(checkCopy, { signal, onProgress: (share) => progress.set(share) });
+    const faces = await countFaces(checkCopy, { signal, onProgress: (share) => progress.setValue(share) });
     setPhoto(faces === 1 ? { step: 'ready', uri } : { step: 'refused', uri, faces });
   }
 

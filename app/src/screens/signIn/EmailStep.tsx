@@ -1,7 +1,8 @@
 import { emailSchema } from '@dalmasil/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, PageHeading, TextField } from '../../components/ui';
+import { Card, PageHeading } from '../../components/ui';
+import { TextField } from '../../components/ui/form/TextField';
 import type { SignIn } from './useSignIn';
 
 interface EmailStepProps extends Pick<SignIn, 'control'> {

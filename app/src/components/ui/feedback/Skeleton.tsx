@@ -1,8 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { Animated, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../../constants/theme';
+import { useSway } from '../basics/motion';
 import { Card } from '../layout/Card';
 
 interface SkeletonProps {
@@ -14,16 +14,12 @@ interface SkeletonProps {
 
 export function Skeleton({ width, height = 14, radius = 7, style }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
-  const opacity = useSharedValue(0.45);
-  const pulsing = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, { duration: 800 }), -1, true));
-  }, [opacity]);
+  // It is still through a short wait, which leaves the thread to the screen that is being drawn.
+  const opacity = useSway(1, 0.45, { duration: 800, delay: 800 });
 
   return (
     <Animated.View
-      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, style, pulsing]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, style, { opacity }]}
     />
   );
 }

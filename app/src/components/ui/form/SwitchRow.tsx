@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 import { makeStyles } from '../../../constants/theme';
+import { useGlide } from '../basics/motion';
 import { ListRow, type ListRowProps } from '../layout/ListRow';
 
 const THUMB = 24;
@@ -15,9 +15,8 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 /** The whole row is the switch. React Native's own is too small a target, and can't stand inside another. */
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
   const styles = useStyles();
-  const sliding = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? TRAVEL : 0, { duration: 150 }) }],
-  }));
+  const place = value ? TRAVEL : 0;
+  const translateX = useGlide(place, place, { duration: 150 });
 
   return (
     <ListRow
@@ -27,7 +26,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactEle
       onPress={() => onChange(!value)}
       right={
         <View style={[styles.track, value && styles.on]}>
-          <Animated.View style={[styles.thumb, sliding]} />
+          <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
         </View>
       }
     />

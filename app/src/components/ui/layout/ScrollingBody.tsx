@@ -10,8 +10,8 @@ import {
   type RefObject,
 } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../../constants/theme';
+import { isMotionReduced } from '../basics/motion';
 
 const ScrollToContext = createContext<((view: View | null) => void) | null>(null);
 
@@ -25,16 +25,15 @@ export function ScrollingBody({ scrollRef, refreshControl, children }: Scrolling
   const ownRef = useRef<ScrollView>(null);
   const scrollerRef = scrollRef ?? ownRef;
   const body = useRef<View>(null);
-  const animated = !useReducedMotion();
 
   const scrollTo = useCallback(
     (view: View | null) => {
       if (!body.current) return;
       view?.measureLayout(body.current, (_, y) =>
-        scrollerRef.current?.scrollTo({ y: y - spacing.xxl, animated }),
+        scrollerRef.current?.scrollTo({ y: y - spacing.xxl, animated: !isMotionReduced() }),
       );
     },
-    [scrollerRef, animated],
+    [scrollerRef],
   );
 
   return (

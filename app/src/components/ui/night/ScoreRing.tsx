@@ -1,14 +1,27 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ComponentPropsWithRef, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../../constants/theme';
+import { useGlide } from '../basics/motion';
 import { Text } from '../basics/Text';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const RING = { cx: 50, cy: 50, r: 46, strokeWidth: 8, fill: 'none' };
 const LENGTH = 2 * Math.PI * RING.r;
+
+/** Animated adds props that are meant for a View, so only these are passed on. */
+const Arc = Animated.createAnimatedComponent(
+  ({ ref, stroke, strokeDashoffset }: ComponentPropsWithRef<typeof Circle>) => (
+    <Circle
+      {...RING}
+      ref={ref}
+      stroke={stroke}
+      strokeLinecap="round"
+      strokeDasharray={[LENGTH, LENGTH]}
+      strokeDashoffset={strokeDashoffset}
+    />
+  ),
+);
 
 interface ScoreRingProps {
   /** From 0 to 100. */
@@ -21,12 +34,8 @@ interface ScoreRingProps {
 export function ScoreRing({ score, size = 84, still }: ScoreRingProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const shown = useSharedValue(still ? score : 0);
-  const arc = useAnimatedProps(() => ({ strokeDashoffset: LENGTH * (1 - shown.get() / 100) }));
-
-  useEffect(() => {
-    shown.set(withTiming(score, { duration: 800, easing: Easing.out(Easing.cubic) }));
-  }, [shown, score]);
+  const gap = LENGTH * (1 - score / 100);
+  const shownGap = useGlide(still ? gap : LENGTH, gap, { duration: 800, useNativeDriver: false });
 
   return (
     <View
@@ -38,13 +47,7 @@ export function ScoreRing({ score, size = 84, still }: ScoreRingProps): ReactEle
       <View style={styles.ring}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Circle {...RING} stroke={colors.track} />
-          <AnimatedCircle
-            {...RING}
-            stroke={colors.primary}
-            strokeLinecap="round"
-            strokeDasharray={[LENGTH, LENGTH]}
-            animatedProps={arc}
-          />
+          <Arc stroke={colors.primary} strokeDashoffset={shownGap} />
         </Svg>
       </View>
       <Text variant="figure" allowFontScaling={false} style={{ fontSize: size / 3, lineHeight: size / 2 }}>

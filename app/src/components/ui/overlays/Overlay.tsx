@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, ThemeProvider, useTheme } from '../../../constants/theme';
+import { isMotionReduced } from '../basics/motion';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 import { InsideModal, useModalTurn } from './useModalTurn';
 
@@ -39,7 +39,7 @@ export function Overlay({ visible, label, place, onClose, children }: OverlayPro
       navigationBarTranslucent
       aria-label={label}
       visible={shown}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={isMotionReduced() ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
       <KeyboardAvoider>

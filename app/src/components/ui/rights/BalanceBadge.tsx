@@ -1,37 +1,30 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, Easing, View } from 'react-native';
 import { makeStyles } from '../../../constants/theme';
+import { glide } from '../basics/motion';
 import { Text } from '../basics/Text';
 import { Touchable } from '../buttons/Touchable';
 import { Coin } from './Coin';
 
+const DROP = 22;
+
 /** A coin that drops into its place whenever the balance rises. */
 export function BalanceCoin({ balance, size = 16 }: { balance: number; size?: number }): ReactElement {
-  const height = useSharedValue(0);
+  const [translateY] = useState(() => new Animated.Value(0));
+  const scale = translateY.interpolate({ inputRange: [-DROP, 0], outputRange: [1.6, 1] });
   const previous = useRef(balance);
-  const falling = useAnimatedStyle(() => ({
-    transform: [{ translateY: -22 * height.get() }, { scale: 1 + 0.6 * height.get() }],
-  }));
 
   useEffect(() => {
     if (balance > previous.current) {
-      height.set(
-        withSequence(withTiming(1, { duration: 0 }), withTiming(0, { duration: 650, easing: Easing.bounce })),
-      );
+      translateY.setValue(-DROP);
+      glide(translateY, 0, { duration: 650, easing: Easing.bounce }).start();
     }
     previous.current = balance;
-  }, [balance, height]);
+  }, [balance, translateY]);
 
   return (
-    <Animated.View style={falling}>
+    <Animated.View style={{ transform: [{ translateY }, { scale }] }}>
       <Coin size={size} />
     </Animated.View>
   );

@@ -1,0 +1,19 @@
+// One chunk for all of them: Metro loads at start-up whatever two chunks share.
+export { ChatScreen } from '../screens/chat/ChatScreen';
+export { CompatibilityResultScreen } from '../screens/compatibility/CompatibilityResultScreen';
+export { CompatibilitySetupScreen } from '../screens/compatibility/CompatibilitySetupScreen';
+export { FaceResultScreen } from '../screens/face/FaceResultScreen';
+export { WidgetGuideScreen } from '../screens/fortune/WidgetGuideScreen';
+export { HistoryScreen } from '../screens/history/HistoryScreen';
+export { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
+export { ProfilesScreen } from '../screens/profile/ProfilesScreen';
+export { LedgerScreen } from '../screens/rights/LedgerScreen';
+export { RightsStoreScreen } from '../screens/rights/RightsStoreScreen';
+export { RoomWaitingScreen } from '../screens/room/RoomWaitingScreen';
+export { SajuResultScreen } from '../screens/saju/SajuResultScreen';
+export { LegalScreen } from '../screens/settings/LegalScreen';
+export { SettingsScreen } from '../screens/settings/SettingsScreen';
+export { SignInScreen } from '../screens/signIn/SignInScreen';
+export { TarotResultScreen } from '../screens/tarot/TarotResultScreen';
+export { TarotScreen } from '../screens/tarot/TarotScreen';
+export { TellerPickerScreen } from '../screens/tellers/TellerPickerScreen';
