@@ -15,6 +15,8 @@ export interface DateParts {
 
 const DAYS_BEFORE_1970 = 719_469;
 const ZERO = '0'.charCodeAt(0);
+/** Too large for any field of a date or a time. */
+const NOT_DIGITS = 10_000;
 
 /** Counts years from March, which puts the leap day last. Month 13 is the next January. */
 export function dayNumber(year: number, month: number, day: number): number {
@@ -29,8 +31,11 @@ export function daysInMonth(year: number, month: number): number {
   return dayNumber(year, month + 1, 1) - dayNumber(year, month, 1);
 }
 
+/** Flipping the bits of '0' turns a digit into its value, and any other character into 10 or more. */
 function twoDigitsAt(text: string, index: number): number {
-  return (text.charCodeAt(index) - ZERO) * 10 + text.charCodeAt(index + 1) - ZERO;
+  const tens = text.charCodeAt(index) ^ ZERO;
+  const ones = text.charCodeAt(index + 1) ^ ZERO;
+  return tens < 10 && ones < 10 ? tens * 10 + ones : NOT_DIGITS;
 }
 
 /** Takes a clean YYYY-MM-DD. */
@@ -40,6 +45,14 @@ export function splitDate(date: string): DateParts {
     month: twoDigitsAt(date, 5),
     day: twoDigitsAt(date, 8),
   };
+}
+
+/** Null for any text but a YYYY-MM-DD with a month up to 12 and a day up to 31. */
+export function splitIfClean(text: string): DateParts | null {
+  if (text.length !== 10 || text[4] !== '-' || text[7] !== '-') return null;
+  const parts = splitDate(text);
+  const { year, month, day } = parts;
+  return year < NOT_DIGITS && month >= 1 && month <= 12 && day >= 1 && day <= 31 ? parts : null;
 }
 
 export function dayOfDate(date: string): number {
@@ -52,9 +65,12 @@ export function dateOfDay(day: number): string {
   return formatDate(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
 }
 
-/** Takes a clean HH:mm. */
-export function secondsOfTime(time: string): number {
-  return twoDigitsAt(time, 0) * HOUR + twoDigitsAt(time, 3) * MINUTE;
+/** Null for any text but an HH:mm that exists. */
+export function secondsIfClean(text: string): number | null {
+  if (text.length !== 5 || text[2] !== ':') return null;
+  const hour = twoDigitsAt(text, 0);
+  const minute = twoDigitsAt(text, 3);
+  return hour < 24 && minute < 60 ? hour * HOUR + minute * MINUTE : null;
 }
 
 function twoDigits(value: number): string {

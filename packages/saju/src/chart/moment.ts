@@ -1,20 +1,21 @@
 import { BirthError } from '../birthError';
 import {
   DAY,
+  type DateParts,
   FIRST_YEAR,
   HOUR,
   LAST_YEAR,
   dateOfDay,
   dayNumber,
   dayOfDate,
-  secondsOfTime,
-  splitDate,
+  secondsIfClean,
+  splitIfClean,
 } from '../calendar/civil';
 import type { Clock } from '../calendar/intlClock';
 import { dayOfLunar } from '../calendar/lunar';
 import { KOREA, clockOf, offsetOfWallTime, standardOffset } from '../calendar/zones';
-import { assertSolarDayExists, parseDate, tooEarly } from '../input/parseDate';
-import { parseTime } from '../input/parseTime';
+import { normalizeBirth } from '../input/normalizeBirth';
+import { assertSolarDayExists, tooEarly } from '../input/parseDate';
 import type { Birth, Calendar, DayBoundary, TimeMode } from '../types';
 
 /** A birth that has been checked and placed in time. Offsets are seconds ahead of UTC. */
@@ -42,20 +43,18 @@ function tooLate(today: string): BirthError {
   return new BirthError('in-future', `The date is after today in Korea, ${today}.`);
 }
 
-function solarDay(date: string): number {
-  const parts = splitDate(date);
+function solarDay(parts: DateParts): number {
   assertSolarDayExists(parts);
   return dayNumber(parts.year, parts.month, parts.day);
 }
 
 /** A lunar date falls soon after the solar date with its figures, so one that is far out of range needs no table. */
-function lunarDay(date: string, leap: boolean, lastDay: number): number {
-  const { year, month, day } = splitDate(date);
+function lunarDay({ year, month, day }: DateParts, leap: boolean, lastDay: number): number {
   const asSolar = dayNumber(year, month, day);
   return year < FIRST_YEAR - 1 || asSolar > lastDay ? asSolar : dayOfLunar({ year, month, day, leap });
 }
 
-function birthDay(date: string, calendar: Calendar, today: string): number {
+function birthDay(date: DateParts, calendar: Calendar, today: string): number {
   const lastDay = Math.min(dayOfDate(today), LAST_DAY);
   const day = calendar === 'solar' ? solarDay(date) : lunarDay(date, calendar === 'lunarLeap', lastDay);
   if (day < FIRST_DAY) throw tooEarly();
@@ -80,14 +79,15 @@ function longitudeOf({ longitude, timeMode }: Birth, clock: Clock): number | nul
 }
 
 export function momentOf(birth: Birth, today: string): Moment {
-  const { calendar, timeMode = 'standard', dayBoundary = 'zi' } = birth;
-  const date = parseDate(birth.birthDate, calendar);
+  const { birthDate, birthTime: time, calendar, timeMode = 'standard', dayBoundary = 'zi' } = birth;
+  const date = splitIfClean(birthDate);
+  const seconds = time === null ? 12 * HOUR : secondsIfClean(time);
+  if (date === null || seconds === null) return momentOf(normalizeBirth(birth), today);
   const day = birthDay(date, calendar, today);
-  const solarDate = calendar === 'solar' ? date : dateOfDay(day);
-  const time = birth.birthTime === null ? null : parseTime(birth.birthTime);
+  const solarDate = calendar === 'solar' ? birthDate : dateOfDay(day);
 
   const clock = clockOf(birth.timeZone);
-  const wallTime = day * DAY + (time === null ? 12 * HOUR : secondsOfTime(time));
+  const wallTime = day * DAY + seconds;
   const wallOffset = offsetOfWallTime(clock, wallTime);
   return {
     solarDate,

@@ -1,12 +1,19 @@
 import { BirthError } from '../birthError';
-import { type DateParts, FIRST_YEAR, LAST_YEAR, daysInMonth, formatDate, splitDate } from '../calendar/civil';
+import {
+  type DateParts,
+  FIRST_YEAR,
+  LAST_YEAR,
+  daysInMonth,
+  formatDate,
+  splitIfClean,
+  splitDate,
+} from '../calendar/civil';
 import type { Calendar } from '../types';
 import { tidy } from './tidy';
 
 /** The digits as typed, so that a two-digit year can still be told from a four-digit one. */
 type Fields = [year: string, month: string, day: string];
 
-const CLEAN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(' ');
 const WEEKDAY =
@@ -108,7 +115,7 @@ function readDate(typed: string, calendar: Calendar, firstSureShortYear: number)
  * 02-30 exists. `calendar` matters only when the text names one, as in "음력 1990.4.21".
  */
 export function parseDate(typed: string, calendar: Calendar = 'solar'): string {
-  return CLEAN.test(typed) ? typed : readDate(typed, calendar, FIRST_SURE_SHORT_YEAR);
+  return splitIfClean(typed) ? typed : readDate(typed, calendar, FIRST_SURE_SHORT_YEAR);
 }
 
 export function assertSolarDayExists({ year, month, day }: DateParts): void {
@@ -126,7 +133,7 @@ export function tooEarly(): BirthError {
 
 /** A typed solar date that exists and lies in 1900..2100. Here a two-digit year is always ambiguous. */
 export function parseSolarDate(typed: string): string {
-  const date = CLEAN.test(typed) ? typed : readDate(typed, 'solar', Infinity);
+  const date = splitIfClean(typed) ? typed : readDate(typed, 'solar', Infinity);
   const parts = splitDate(date);
   assertSolarDayExists(parts);
   if (parts.year < FIRST_YEAR) throw tooEarly();

@@ -1,9 +1,7 @@
 import { mod } from '../arithmetic';
 import { BirthError } from '../birthError';
-import { formatTime } from '../calendar/civil';
+import { formatTime, secondsIfClean } from '../calendar/civil';
 import { tidy } from './tidy';
-
-const CLEAN = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
 
 const NAMED_TIMES: [RegExp, string][] = [
   [/^(?:정오|(?:12 ?)?noon)$/, '12:00'],
@@ -75,5 +73,5 @@ function readTime(text: string): string {
 
 /** A typed time as HH:mm. With no word for the part of the day, it is on the 24-hour clock. */
 export function parseTime(typed: string): string {
-  return CLEAN.test(typed) ? typed : readTime(tidy(typed).replace(ASIDES, ''));
+  return secondsIfClean(typed) !== null ? typed : readTime(tidy(typed).replace(ASIDES, ''));
 }
