@@ -45,6 +45,10 @@ const SIGN = new RegExp(
 const SAME_THING =
   /^(?: ?[(/·] ?|[ -]?|\) ?| (?:stem )?(?:over|on|above|atop|sitting on|seated on|riding) (?:the |an? )?)$/;
 
+/** Signs before these words name a relation, not a pillar: 신해 육해, 丙辛合. */
+const RELATION =
+  /^ ?(?:육해|원진|(?:천간|[육삼반방])?[합충형파合沖冲刑破害])(?![가-힣](?<![을이은의과으도입가를는예]))/;
+
 /** In "Earth Dragon", Earth is the stem's element. */
 function joined(signs: Sign[], next: Sign, gap: string): Sign[] {
   const last = signs[signs.length - 1];
@@ -84,7 +88,7 @@ export function mentionsIn(text: string): Mention[] {
       mentions.push({ start: match.index, end: SIGN.lastIndex, signs: [sign] });
     }
   }
-  return mentions;
+  return mentions.filter(({ end }) => !RELATION.test(text.slice(end, end + 8)));
 }
 
 export function isEveryday({ signs }: Mention): boolean {
