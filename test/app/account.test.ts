@@ -101,6 +101,14 @@ it('counts a network that swallows requests as offline, before they time out', a
   expect(await Promise.race([request, verdict])).toBe(false);
 });
 
+it('redraws nothing for a user that has not changed', async () => {
+  const { account } = (await signedIn()).app;
+  await account.refresh();
+  const held = account.user;
+  await account.refresh();
+  expect(account.user).toBe(held);
+});
+
 it('keeps the chosen language, and has the tellers follow it', async () => {
   const { app, device, person } = await signedIn();
   app.preferences.update({ language: 'en' });

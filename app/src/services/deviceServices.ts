@@ -1,4 +1,3 @@
-import { routes } from '@dalmasil/contract';
 import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
 import * as SQLite from 'expo-sqlite';
@@ -29,13 +28,9 @@ function configuredApiUrl(): string {
   throw new Error('Set EXPO_PUBLIC_API_URL to the address of the Dalmasil server, and build again.');
 }
 
-function monitorNetwork(apiUrl: string): NetworkMonitor {
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: apiUrl + routes.health.path,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
-  });
+function monitorNetwork(): NetworkMonitor {
+  // The app asks its own API after each change. NetInfo's probe would call a Google address.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     onChange: (listener) => NetInfo.addEventListener(listener),
     onForeground(listener) {
@@ -63,7 +58,7 @@ export function createDeviceServices(apiUrl = configuredApiUrl()): AppServices {
       open: () => SQLite.openDatabaseAsync(CACHE_FILE),
       destroy: () => SQLite.deleteDatabaseAsync(CACHE_FILE),
     }),
-    network: monitorNetwork(apiUrl),
+    network: monitorNetwork(),
     ads: null,
     billing: null,
     push: loadPush(),

@@ -1,5 +1,5 @@
 import { type RouteInput, routes, type Tokens, type User } from '@dalmasil/contract';
-import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { makeAutoObservable, observableStruct, reaction } from 'mobx';
 import type { ApiClient } from '../services/api/ApiClient';
 import type { Cache } from '../services/cache/Cache';
 import type { Vault } from '../services/Vault';
@@ -30,7 +30,7 @@ export class AccountStore {
   ) {
     makeAutoObservable<this, 'turn' | 'signingIn'>(
       this,
-      { user: observableRef, turn: false, signingIn: false },
+      { user: observableStruct, turn: false, signingIn: false },
       { autoBind: true },
     );
     reaction(() => preferences.locale, this.refresh);
