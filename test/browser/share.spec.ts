@@ -50,9 +50,7 @@ test("a chart's card is the same for any birth with that day pillar", async ({ s
   }
 
   expect(wordings[1]).toBe(wordings[0]);
-  // Two captures of one gradient differ faintly.
-  const [first, second] = await Promise.all(cards.map((png) => sharp(png).resize(270).raw().toBuffer()));
-  expect(first.reduce((most, value, at) => Math.max(most, Math.abs(value - second[at])), 0)).toBeLessThan(16);
+  expect(cards[1].equals(cards[0]), 'the same bytes').toBe(true);
   expect(await goldIn(cards[0], 440, 370, 200), 'the animal').toBeGreaterThan(0.2);
   expect(await goldIn(cards[0], 114, 1206, 72), 'our mark').toBeGreaterThan(0.2);
 });

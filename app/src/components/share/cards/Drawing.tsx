@@ -1,17 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
-import { GOLD, MOONLIGHT } from '../../../constants/theme';
+import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { GOLD, MOONLIGHT, NIGHT_GRADIENT } from '../../../constants/theme';
 import { CARD, unit } from './units';
 
 export const FOIL = 'url(#card-foil)';
 
-/** The card's one layer of line art, on its grid. */
+/**
+ * The card's sky and line art, on its grid. `NightSky` won't do: in a browser its gradient
+ * turns a little once it has been measured, which may be before the capture or after it.
+ */
 export function Drawing({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg width={unit(CARD.width)} height={unit(CARD.height)} viewBox={`0 0 ${CARD.width} ${CARD.height}`}>
         <Defs>
+          <LinearGradient id="card-sky" gradientUnits="userSpaceOnUse" x1={98} y1={-31} x2={262} y2={481}>
+            <Stop offset={0} stopColor={NIGHT_GRADIENT[0]} />
+            <Stop offset={0.62} stopColor={NIGHT_GRADIENT[1]} />
+            <Stop offset={1} stopColor={NIGHT_GRADIENT[2]} />
+          </LinearGradient>
           <LinearGradient id="card-foil" x1="0" y1="0" x2="1" y2="1">
             <Stop offset={0} stopColor={MOONLIGHT} />
             <Stop offset={0.7} stopColor={GOLD} />
@@ -22,6 +30,7 @@ export function Drawing({ children }: { children: ReactNode }): ReactElement {
             <Stop offset={1} stopColor={GOLD} stopOpacity={0} />
           </RadialGradient>
         </Defs>
+        <Rect {...CARD} fill="url(#card-sky)" />
         {children}
       </Svg>
     </View>

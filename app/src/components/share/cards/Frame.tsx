@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import mark from '../../../../assets/share/mark.webp';
+import { ThemeProvider } from '../../../constants/theme';
 import { useStores } from '../../../store/StoreProvider';
-import { NightSky } from '../../ui';
 import { Band } from './bands';
 import { Drawing } from './Drawing';
 import { Picture } from './Picture';
@@ -24,7 +24,7 @@ export const Frame = observer(function Frame({ title, art, children }: FrameProp
   const address = useStores().config.value?.publicUrl;
 
   return (
-    <NightSky stars={0} style={styles.sky}>
+    <ThemeProvider scheme="night">
       <Drawing>
         {art}
         <Scenery />
@@ -51,12 +51,11 @@ export const Frame = observer(function Frame({ title, art, children }: FrameProp
           )}
         </View>
       </Band>
-    </NightSky>
+    </ThemeProvider>
   );
 });
 
 const styles = StyleSheet.create({
-  sky: { flex: 1 },
   title: { paddingHorizontal: unit(12) },
   mark: { width: unit(24), height: unit(24), marginLeft: unit(10), marginRight: unit(6) },
   address: { flex: 1, marginRight: unit(10) },
