@@ -126,7 +126,7 @@ test('a guest can delete their data too, and is told when that fails', async ({ 
 
   await page.route('**/me', (route) => route.abort());
   await button(page, '모두 삭제').click();
-  await expect(page.getByRole('dialog')).toContainText('연결이 고르지 않아요');
+  await expect(page.getByRole('dialog')).toContainText('인터넷 연결이 불안정해요');
 
   await page.unroute('**/me');
   await button(page, '모두 삭제').click();

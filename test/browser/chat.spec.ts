@@ -246,5 +246,5 @@ test('in a room, each member is told what the limit, an empty balance and deleti
   await button(moon, '방 삭제').click();
   await button(moon, '삭제').click();
   await expect(moon.getByRole('tab', { name: '홈' })).toBeVisible();
-  await expect(star.getByRole('heading', { name: '이 대화는 더 볼 수 없어요' })).toBeVisible();
+  await expect(star.getByRole('heading', { name: '더 이상 볼 수 없는 대화예요' })).toBeVisible();
 });

@@ -48,7 +48,7 @@ test('a typed lunar partner gives both charts, their links, the score and a read
     'aria-valuenow',
     `${parts.attraction}`,
   );
-  await page.getByRole('checkbox', { name: `${links[0].label.ko} 달님의 일간 · 별님의 일간` }).click();
+  await page.getByRole('checkbox', { name: `${links[0].label.ko} 달님의 경금 · 별님의 을목` }).click();
   await expect(page.getByRole('img', { name: /강조됨$/ })).toContainText(['庚', '乙']);
   await page.getByText(findings[0].text.ko).click();
   await expect(page.getByRole('dialog')).toContainText(findings[0].label.ko);

@@ -136,7 +136,7 @@ test('neither a failed save nor the back arrow loses what was typed', async ({ s
 
   await page.route('**/profiles', (route) => route.abort());
   await button(page, '저장').click();
-  await expect(alert(page, '연결이 고르지 않아요')).toBeVisible();
+  await expect(alert(page, '인터넷 연결이 불안정해요')).toBeVisible();
 
   await button(page, '뒤로').click();
   await button(page, '계속 쓰기').click();

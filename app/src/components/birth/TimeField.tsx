@@ -4,13 +4,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { Checkbox, Field, Input } from '../ui';
+import { Checkbox, Field, Input, useLargeText } from '../ui';
 import { refusalOf } from './birthProblems';
 import { timeHint } from './birthWords';
 import type { BirthFieldProps } from './useBirthForm';
 
 export function TimeField({ form, values }: BirthFieldProps): ReactElement {
   const { t } = useTranslation();
+  const stacked = useLargeText();
   const {
     field: { ref, value, onChange },
     fieldState: { error, invalid },
@@ -41,7 +42,7 @@ export function TimeField({ form, values }: BirthFieldProps): ReactElement {
           invalid={invalid}
           onChangeText={type}
           onBlur={tidy}
-          style={styles.input}
+          style={stacked ? styles.wholeLine : styles.input}
         />
         <Checkbox label={t('profile.timeUnknown')} checked={unknown.value} onChange={unknown.onChange} />
       </View>
@@ -51,5 +52,6 @@ export function TimeField({ form, values }: BirthFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.page, paddingRight: spacing.xs },
+  wholeLine: { width: '100%' },
   input: { flex: 1, minWidth: 130 },
 });

@@ -29,19 +29,10 @@ export function CharacterTile({ character, size = 'large', emphasis }: Character
 
   return (
     <View style={[styles.tile, { backgroundColor: tile }, emphasis && styles[emphasis]]}>
-      <Text
-        variant="hanja"
-        maxFontSizeMultiplier={1.4}
-        style={[{ color: text }, size === 'small' && styles.smallHanja]}
-      >
+      <Text variant="hanja" style={[{ color: text }, size === 'small' && styles.smallHanja]}>
         {character}
       </Text>
-      <Text
-        variant="small"
-        maxFontSizeMultiplier={1.2}
-        align="center"
-        style={[{ color: text }, emphasis !== 'dim' && styles.reading]}
-      >
+      <Text variant="small" align="center" style={[{ color: text }, emphasis !== 'dim' && styles.reading]}>
         {t(
           character in BRANCH_NAMES ? 'saju.chart.branch' : 'saju.chart.stem',
           characterWords(character, locale),
@@ -62,7 +53,7 @@ const useStyles = makeStyles(({ colors, fonts, radius, spacing }) => ({
   },
   smallHanja: { fontSize: 21, lineHeight: 27 },
   reading: { fontFamily: fonts.bold, letterSpacing: -0.3 },
-  self: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
-  lit: { boxShadow: `inset 0 0 0 2px ${colors.primary}, 0 0 10px 2px ${colors.strongTint}` },
+  self: { boxShadow: `0 0 0 2px ${colors.primary}` },
+  lit: { boxShadow: `0 0 0 2px ${colors.primary}, 0 0 10px 2px ${colors.strongTint}` },
   dim: { boxShadow: `inset 0 0 0 1px ${colors.border}` },
 }));

@@ -51,7 +51,7 @@ export function ElementsBar({ counts, onTerms }: ElementsBarProps): ReactElement
 
 const useStyles = makeStyles(({ colors, radius, sizes }) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
-  target: { minWidth: sizes.touch, minHeight: sizes.touch, justifyContent: 'center' },
+  target: { minWidth: sizes.touch, minHeight: sizes.touch, justifyContent: 'center', paddingVertical: 2 },
   segment: { minHeight: 30, justifyContent: 'center', paddingHorizontal: 3, borderRadius: radius.sm },
   missing: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.quiet },
   words: { fontSize: 12 },

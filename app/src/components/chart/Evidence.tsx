@@ -27,7 +27,7 @@ function LitCharts({ finding: { evidence, terms }, facts }: EvidenceProps): Reac
       <PillarGrid
         size="small"
         pillars={pillars}
-        lit={evidence.filter((ref) => (ref.person ?? 0) === person)}
+        lit={evidence.length > 0 ? evidence.filter((ref) => (ref.person ?? 0) === person) : undefined}
       />
       {terms.includes('elements') && <ElementsBar counts={pillars.elements} />}
     </View>

@@ -1,6 +1,6 @@
 import { POSITION_NAMES, TEN_GOD_NAMES, type TermId, placeName } from '@dalmasil/saju/terms';
 import { type ByPosition, type CharacterRef, type Chart, POSITIONS, type Pillar } from '@dalmasil/saju/types';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../constants/theme';
@@ -8,13 +8,13 @@ import { useLocale } from '../../locales';
 import { Text, Touchable } from '../ui';
 import { CharacterTile, type Emphasis, type TileSize } from './CharacterTile';
 import { characterWords } from './characterWords';
-import { PillarRow } from './PillarRow';
+import { PillarRow, PillarTable } from './PillarRow';
 import { TurnOver } from './TurnOver';
 
 interface PillarGridProps {
   /** A whole chart also shows its ten gods. */
   pillars: ByPosition<Pillar> & Partial<Pick<Chart, 'tenGods'>>;
-  /** These light up and the rest dim. With none, all keep their colours. */
+  /** These light up and the rest dim. Left out, all keep their colours. */
   lit?: CharacterRef[];
   size?: TileSize;
   /** The pillars turn face up, year first. */
@@ -23,8 +23,8 @@ interface PillarGridProps {
   onTerms?: (terms: TermId[]) => void;
 }
 
-function emphasisOf({ position, part }: CharacterRef, lit: CharacterRef[] = []): Emphasis | undefined {
-  if (lit.length === 0) return position === 'day' && part === 'stem' ? 'self' : undefined;
+function emphasisOf({ position, part }: CharacterRef, lit?: CharacterRef[]): Emphasis | undefined {
+  if (!lit) return position === 'day' && part === 'stem' ? 'self' : undefined;
   return lit.some((ref) => ref.position === position && ref.part === part) ? 'lit' : 'dim';
 }
 
@@ -102,21 +102,27 @@ function Cell({
   );
 }
 
-export function PillarGrid(props: PillarGridProps): ReactElement {
+/** Its children are further pillar rows, which go under the characters. */
+export function PillarGrid({ children, ...props }: PillarGridProps & { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const styles = useStyles();
   return (
-    <View role="group" aria-label={t('saju.chart.label')} style={styles.grid}>
-      <PillarRow>
-        {(position) => (
-          <Text variant="label" align="center" style={props.pillars.tenGods && styles.closeHeading}>
-            {POSITION_NAMES[position][locale]}
-          </Text>
-        )}
-      </PillarRow>
-      <PillarRow>{(position) => <Cell {...props} place={{ position, part: 'stem' }} />}</PillarRow>
-      <PillarRow>{(position) => <Cell {...props} place={{ position, part: 'branch' }} />}</PillarRow>
+    <View role="group" aria-label={t('saju.chart.label')}>
+      <PillarTable>
+        <View style={styles.grid}>
+          <PillarRow>
+            {(position) => (
+              <Text variant="label" align="center" style={props.pillars.tenGods && styles.closeHeading}>
+                {POSITION_NAMES[position][locale]}
+              </Text>
+            )}
+          </PillarRow>
+          <PillarRow>{(position) => <Cell {...props} place={{ position, part: 'stem' }} />}</PillarRow>
+          <PillarRow>{(position) => <Cell {...props} place={{ position, part: 'branch' }} />}</PillarRow>
+        </View>
+        {children}
+      </PillarTable>
     </View>
   );
 }

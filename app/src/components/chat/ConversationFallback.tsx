@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { radius } from '../../constants/theme';
 import { errorText } from '../../helpers/errorText';
 import type { AppNavigation } from '../../navigation/types';
 import type { Conversation } from '../../store/conversation/Conversation';
-import { Deferred, EmptyState, ErrorState, SkeletonCard } from '../ui';
+import { Deferred, EmptyState, ErrorState, Skeleton, SkeletonCard } from '../ui';
 
 /** A screen's body for as long as its conversation has no session to show. */
 export const ConversationFallback = observer(function ConversationFallback({
@@ -20,6 +21,7 @@ export const ConversationFallback = observer(function ConversationFallback({
   if (state === 'loading') {
     return (
       <Deferred>
+        <Skeleton height={120} radius={radius.card} />
         <SkeletonCard lines={6} />
       </Deferred>
     );

@@ -40,12 +40,14 @@ export const ReadingCard = observer(function ReadingCard({
       ) : (
         <Typing label={t(online ? 'common.loading' : 'chat.states.offline.message')} />
       )}
-      <View style={styles.foot}>
-        <Text variant="caption" color="quiet" style={styles.grow}>
-          {t('common.aiLabel')}
-        </Text>
-        {opening?.info.status === 'done' && <ReplyActions session={session} message={opening} />}
-      </View>
+      {opening && opening.info.status !== 'failed' && (
+        <View style={styles.foot}>
+          <Text variant="caption" color="quiet" style={styles.grow}>
+            {t('common.aiLabel')}
+          </Text>
+          {opening.info.status === 'done' && <ReplyActions session={session} message={opening} />}
+        </View>
+      )}
     </Card>
   );
 });

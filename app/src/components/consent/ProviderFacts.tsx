@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../constants/theme';
 import { errorText } from '../../helpers/errorText';
 import { useStores } from '../../store/StoreProvider';
-import { Notice, Skeleton, Text, TextLink } from '../ui';
+import { Fact, Notice, Skeleton, Text, TextLink } from '../ui';
 
 const FACTS = ['name', 'country', 'retention'] as const;
 
@@ -27,18 +27,16 @@ export const ProviderFacts = observer(function ProviderFacts(): ReactElement {
   return (
     <View style={styles.table}>
       {FACTS.map((fact) => (
-        <View key={fact} style={styles.row}>
+        <Fact key={fact}>
           <Text variant="caption" color="quiet">
             {t(`legal.provider.${fact}`)}
           </Text>
           {provider ? (
-            <Text variant="label" align="right" style={styles.value}>
-              {provider[fact] ?? t('legal.provider.unstated')}
-            </Text>
+            <Text variant="label">{provider[fact] ?? t('legal.provider.unstated')}</Text>
           ) : (
             <Skeleton width={96} />
           )}
-        </View>
+        </Fact>
       ))}
     </View>
   );
@@ -46,6 +44,4 @@ export const ProviderFacts = observer(function ProviderFacts(): ReactElement {
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   table: { gap: spacing.sm, padding: spacing.gap, borderRadius: radius.field, backgroundColor: colors.input },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.gap },
-  value: { flex: 1 },
 }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LUCKY_SWATCHES, makeStyles } from '../../constants/theme';
 import { useLocalized } from '../../locales';
-import { Card, Icon, Text } from '../ui';
+import { Card, Fact, Icon, Text } from '../ui';
 import { hoursOf } from './fortuneWords';
 
 interface Charm {
@@ -64,15 +64,13 @@ export function CharmsCard({ fortune }: { fortune: Fortune }): ReactElement {
   return (
     <Card role="list">
       {useCharms(fortune, 20).map(({ name, mark, values }) => (
-        <View key={name} accessible role="listitem" style={styles.row}>
-          {mark}
-          <Text color="quiet" style={styles.name}>
-            {name}
-          </Text>
-          <Text variant="strong" align="right" style={styles.values}>
-            {values.map(unbroken).join(', ')}
-          </Text>
-        </View>
+        <Fact key={name} role="listitem">
+          <View style={styles.name}>
+            {mark}
+            <Text color="quiet">{name}</Text>
+          </View>
+          <Text variant="strong">{values.map(unbroken).join(', ')}</Text>
+        </Fact>
       ))}
     </Card>
   );
@@ -82,7 +80,5 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   swatch: { borderRadius: radius.pill, borderWidth: 1, borderColor: colors.quiet },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.page, rowGap: spacing.xs },
   brief: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flexShrink: 1 },
-  values: { flex: 1, minWidth: '40%' },
+  name: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

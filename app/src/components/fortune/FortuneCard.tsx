@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocalized } from '../../locales';
-import { NightCard, ScoreRing, Text } from '../ui';
+import { NightCard, ScoreRing, Text, useLargeText } from '../ui';
 import { captionOf } from './fortuneWords';
 
 interface FortuneCardProps {
@@ -14,6 +14,8 @@ interface FortuneCardProps {
 
 export function FortuneCard({ fortune, today, children }: FortuneCardProps): ReactElement {
   const localized = useLocalized();
+  const stacked = useLargeText();
+  const headline = <Text variant="headline">{localized(fortune.headline)}</Text>;
   return (
     <NightCard style={styles.card}>
       <View style={styles.summary}>
@@ -21,10 +23,11 @@ export function FortuneCard({ fortune, today, children }: FortuneCardProps): Rea
           <Text variant="caption" color="quiet">
             {captionOf(fortune, today)}
           </Text>
-          <Text variant="headline">{localized(fortune.headline)}</Text>
+          {!stacked && headline}
         </View>
         <ScoreRing score={fortune.score} />
       </View>
+      {stacked && headline}
       {children}
     </NightCard>
   );

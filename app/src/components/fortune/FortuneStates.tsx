@@ -8,11 +8,12 @@ import { spacing } from '../../constants/theme';
 import { errorText } from '../../helpers/errorText';
 import type { Resource } from '../../store/Resource';
 import { useStores } from '../../store/StoreProvider';
-import { Button, type ButtonProps, Moon, NightCard, Notice, Skeleton, Text } from '../ui';
+import { Button, type ButtonProps, Moon, NightCard, Notice, Skeleton, Text, useLargeText } from '../ui';
 
 type Loadable = Pick<Resource<unknown>, 'error' | 'loading' | 'load'>;
 
 function NightMessage(props: { title: string; message: string; action?: ButtonProps }): ReactElement {
+  const hasLargeText = useLargeText();
   return (
     <NightCard style={styles.card}>
       <View style={styles.row}>
@@ -22,7 +23,7 @@ function NightMessage(props: { title: string; message: string; action?: ButtonPr
           </Text>
           <Text color="quiet">{props.message}</Text>
         </View>
-        <Moon size={84} />
+        {!hasLargeText && <Moon size={84} />}
       </View>
       {props.action && <Button compact {...props.action} />}
     </NightCard>

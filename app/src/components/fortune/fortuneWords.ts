@@ -1,4 +1,4 @@
-import { pillarName } from '@dalmasil/saju/terms';
+import { pillarLabel } from '@dalmasil/saju/terms';
 import { type Branch, BRANCHES, type Fortune } from '@dalmasil/saju/types';
 import dayjs from 'dayjs';
 import { currentLocale, i18n } from '../../locales/i18n';
@@ -12,7 +12,7 @@ export function periodName({ scope, date }: Period, today: string): string {
 
 /** A month's name stands above its card already. */
 export function captionOf(fortune: Fortune, today: string): string {
-  const pillar = pillarName(fortune.pillar)[currentLocale()];
+  const pillar = pillarLabel(fortune.pillar)[currentLocale()];
   const name = i18n.t(`fortune.pillar.${fortune.scope}`, { pillar });
   return fortune.scope === 'month' ? name : `${periodName(fortune, today)} · ${name}`;
 }

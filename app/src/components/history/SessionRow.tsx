@@ -1,13 +1,10 @@
 import type { SessionSummary } from '@dalmasil/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { TellerAvatar, Text, Touchable } from '../ui';
+import { TellerAvatar, Text, Touchable, useLargeText } from '../ui';
 import type { TouchableProps } from '../ui/buttons/Touchable';
 import { lastLineOf } from './sessionWords';
-
-/** From this text size up, the time goes under the title, which needs the whole line. */
-const STACKED_FROM = 1.4;
 
 interface SessionRowProps extends Omit<TouchableProps, 'children'> {
   session: SessionSummary;
@@ -16,7 +13,7 @@ interface SessionRowProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function SessionRow({ session, title, time, style, ...props }: SessionRowProps): ReactElement {
-  const inline = useWindowDimensions().fontScale < STACKED_FROM;
+  const inline = !useLargeText();
   return (
     <Touchable style={[styles.row, style]} {...props}>
       <TellerAvatar tellerId={session.tellerId} size={48} />

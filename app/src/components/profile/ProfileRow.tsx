@@ -4,19 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeBirth } from '../birth/birthWords';
 import { CharacterTile } from '../chart/CharacterTile';
-import { Chip, ListRow } from '../ui';
+import { Chip, ListRow, useLargeText } from '../ui';
 
 export function ProfileRow({ profile, onPress }: { profile: Profile; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useLargeText();
   return (
     <ListRow
       title={profile.name}
       subtitle={describeBirth(profile, t)}
       onPress={onPress}
       left={
-        <View aria-hidden style={styles.dayMaster}>
-          <CharacterTile character={profile.pillars.day.stem} size="small" />
-        </View>
+        !hasLargeText && (
+          <View aria-hidden style={styles.dayMaster}>
+            <CharacterTile character={profile.pillars.day.stem} size="small" />
+          </View>
+        )
       }
       right={profile.isSelf ? <Chip label={t('profile.list.me')} /> : undefined}
     />

@@ -12,7 +12,7 @@ function Seat({ name, children }: { name: string; children: ReactNode }): ReactE
   return (
     <View style={styles.seat}>
       {children}
-      <Text variant="label" align="center" numberOfLines={1} style={styles.name}>
+      <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
         {name}
       </Text>
     </View>
@@ -58,10 +58,10 @@ export function Seats({ inviter, tellerId, vacancy }: SeatsProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  seats: { width: '100%', maxWidth: 300, alignSelf: 'center', flexDirection: 'row', alignItems: 'flex-end' },
-  seat: { flex: 1, alignItems: 'center', gap: 6 },
+  seats: { width: '100%', maxWidth: 300, alignSelf: 'center', flexDirection: 'row' },
+  seat: { flex: 1, alignItems: 'center', gap: 6, marginTop: HOST / 2 },
   name: { alignSelf: 'stretch' },
-  host: { alignItems: 'center', gap: 6, marginBottom: spacing.xxl },
+  host: { alignItems: 'center', gap: 6 },
   ring: {
     padding: spacing.xs,
     borderRadius: HOST,

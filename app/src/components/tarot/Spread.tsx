@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GOLD, spacing } from '../../constants/theme';
-import { Text, TextGrowth } from '../ui';
+import { Text, useLargeText } from '../ui';
 import { CARD_SHAPE, CardPicture } from './CardPicture';
 import { AfterFlip, FlippingCard } from './FlippingCard';
 import { useSpreadWords } from './useSpreadWords';
@@ -20,6 +20,9 @@ export function Spread({ draw, drawing }: SpreadProps): ReactElement {
   const places = useSpreadWords(draw);
   const Face = drawing ? FlippingCard : CardPicture;
   const Caption = drawing ? AfterFlip : View;
+  const stacked = useLargeText();
+  const layout = stacked ? down : across;
+  const align = stacked ? 'left' : 'center';
 
   return (
     <View style={styles.spread}>
@@ -37,37 +40,37 @@ export function Spread({ draw, drawing }: SpreadProps): ReactElement {
           {draw.question}
         </Text>
       </View>
-      <View style={styles.places}>
+      <View style={layout.places}>
         {places.map(({ name, card, label }, index) => (
-          <View key={name} accessible role="img" aria-label={label} style={styles.place}>
-            {card ? (
-              <Face card={card} />
-            ) : (
-              <View style={[styles.empty, index === draw.cards.length && styles.next]}>
-                <Text variant="title" color="primary">
-                  {index + 1}
-                </Text>
-              </View>
-            )}
-            <TextGrowth value={1.3}>
-              <View style={styles.words}>
-                <Text variant="caption" color="quiet" align="center">
-                  {name}
-                </Text>
-                {card && (
-                  <Caption>
-                    <Text variant="label" align="center">
-                      {card.name}
+          <View key={name} accessible role="img" aria-label={label} style={layout.place}>
+            <View style={layout.picture}>
+              {card ? (
+                <Face card={card} />
+              ) : (
+                <View style={[styles.empty, index === draw.cards.length && styles.next]}>
+                  <Text variant="title" color="primary">
+                    {index + 1}
+                  </Text>
+                </View>
+              )}
+            </View>
+            <View style={layout.words}>
+              <Text variant="caption" color="quiet" align={align}>
+                {name}
+              </Text>
+              {card && (
+                <Caption>
+                  <Text variant="label" align={align}>
+                    {card.name}
+                  </Text>
+                  {card.reversed && (
+                    <Text variant="small" color="primary" align={align}>
+                      {card.direction}
                     </Text>
-                    {card.reversed && (
-                      <Text variant="small" color="primary" align="center">
-                        {card.direction}
-                      </Text>
-                    )}
-                  </Caption>
-                )}
-              </View>
-            </TextGrowth>
+                  )}
+                </Caption>
+              )}
+            </View>
           </View>
         ))}
       </View>
@@ -77,8 +80,6 @@ export function Spread({ draw, drawing }: SpreadProps): ReactElement {
 
 const styles = StyleSheet.create({
   spread: { gap: spacing.page },
-  places: { flexDirection: 'row', gap: spacing.gap },
-  place: { flex: 1, gap: spacing.sm },
   empty: {
     ...CARD_SHAPE,
     alignItems: 'center',
@@ -88,5 +89,18 @@ const styles = StyleSheet.create({
     borderColor: `${GOLD}80`,
   },
   next: { borderColor: GOLD, backgroundColor: `${GOLD}14` },
+});
+
+const across = StyleSheet.create({
+  places: { flexDirection: 'row', gap: spacing.gap },
+  place: { flex: 1 },
+  picture: { marginBottom: spacing.sm },
   words: { minHeight: 54, marginHorizontal: -spacing.gap / 2 },
+});
+
+const down = StyleSheet.create({
+  places: { gap: spacing.sm },
+  place: { flexDirection: 'row', alignItems: 'center' },
+  picture: { width: 52, marginRight: spacing.gap },
+  words: { flex: 1 },
 });

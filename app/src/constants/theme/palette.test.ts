@@ -64,12 +64,17 @@ describe.each(['light', 'dark'] as const)('the %s palette', (scheme) => {
 });
 
 describe.each(NIGHT_GRADIENT)('the night palette over %s', (sky) => {
-  const { colors } = PALETTES.night;
+  const { colors, accents } = PALETTES.night;
 
   it.each(['text', 'quiet', 'danger'] as const)('keeps %s readable, on panels too', (ink) => {
     for (const ground of [sky, colors.card, colors.input, colors.tint]) {
       expect(contrast(colors[ink], ground, sky)).toBeGreaterThanOrEqual(AA);
     }
+  });
+
+  it.each(Object.entries(accents))('sets the %s tile off from the sky', (_, { text, tile }) => {
+    expect(contrast(tile, sky)).toBeGreaterThanOrEqual(AA);
+    expect(contrast(text, tile)).toBeGreaterThanOrEqual(AA);
   });
 
   it('keeps gold readable, and the text on gold', () => {

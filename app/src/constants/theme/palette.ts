@@ -138,6 +138,7 @@ const night: Palette = {
     tint: '#11153A66',
     danger: '#FFD9D3',
   },
+  accents: { ...light.accents, purple: { tile: MOONLIGHT, text: NIGHT_GRADIENT[1] } },
 };
 
 export const PALETTES = { light, dark, night };

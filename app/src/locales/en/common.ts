@@ -32,7 +32,7 @@ export const common: Translation<typeof ko> = {
   rights_one: '{{count}} right',
   balance: '{{count}} rights',
   balance_one: '{{count}} right',
-  disclaimer: 'Written by AI, for entertainment. Ask an expert about big decisions.',
+  disclaimer: 'Written by AI, for fun. Take big decisions to an expert.',
   aiLabel: 'Written by AI',
   offline: 'You’re offline. Saved readings still open.',
   loadFailed: 'This didn’t load',

@@ -27,7 +27,7 @@ export const compatibility: Translation<typeof ko> = {
   parts: { attraction: 'Attraction', home: 'Home life', balance: 'Balance', conversation: 'Conversation' },
   links: {
     title: 'Where your charts meet',
-    end: '{{name}}’s {{place}}',
+    end: '{{name}}’s {{character}}',
     hint: 'Tap one to light it up',
     none: 'Nothing in your charts binds or clashes, which leaves each of you room to be yourself.',
   },

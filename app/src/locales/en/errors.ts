@@ -41,7 +41,7 @@ export const errors: Translation<typeof ko> = {
     },
     expired: {
       title: 'Please sign in again',
-      message: 'This device was signed out. Sign in with your e-mail address to carry on.',
+      message: 'This device was signed out. Sign in to carry on where you left off.',
       confirm: 'Sign in',
     },
     later: 'Not now',

@@ -50,5 +50,10 @@ export const fortune: Translation<typeof ko> = {
     message: 'Tell us when you were born, and get a fortune of your own every day.',
     action: 'Enter my birth date',
   },
+  awaits: {
+    today: { title: 'A score every morning', subtitle: 'With your lucky colour and hours' },
+    month: { title: 'The month’s best days', subtitle: 'Its ups and downs on one calendar' },
+    date: { title: 'A look at any big day', subtitle: 'An interview, a move, a first date' },
+  },
   notSaved: { title: 'This fortune isn’t saved yet', message: 'It will show as soon as you’re back online.' },
 };

@@ -2,7 +2,7 @@ import type { onboarding as ko } from '../ko/onboarding';
 import type { Translation } from '../translation';
 
 export const onboarding: Translation<typeof ko> = {
-  tagline: 'Drop by under the moon and talk over\nyour Saju, the Korean birth chart',
+  tagline: 'A moonlit chat about your Saju,\nthe Korean birth chart',
   trySaju: 'Try Saju',
   signIn: 'Sign in',
   consent: {

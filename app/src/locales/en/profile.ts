@@ -11,7 +11,7 @@ export const profile: Translation<typeof ko> = {
   isSelfHint: 'Home and the widget show this person’s fortune',
   saved: 'Profile saved',
   name: 'Name',
-  namePlaceholder: 'A name or nickname',
+  namePlaceholder: 'Name or nickname',
   birthDate: 'Date of birth',
   datePlaceholder: 'e.g. 19900515',
   pickDate: 'Pick from a calendar',

@@ -27,7 +27,7 @@ export const rights: Translation<typeof ko> = {
     title: 'Daily check-in',
     days: '{{count}} days this month',
     days_one: '{{count}} day this month',
-    invitation: 'One free a day',
+    invitation: 'A free right daily',
     action: 'Check in for +{{count}}',
     shortAction: 'Get +{{count}}',
     done: 'Checked in today',

@@ -2,7 +2,7 @@ import type { signIn as ko } from '../ko/signIn';
 import type { Translation } from '../translation';
 
 export const signIn: Translation<typeof ko> = {
-  title: 'Continue with e-mail',
+  title: 'Start with e-mail',
   hint: 'No password: we mail you a code. If you’re new, that signs you up.',
   email: 'E-mail',
   emailPlaceholder: 'name@example.com',

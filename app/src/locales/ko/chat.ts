@@ -21,8 +21,8 @@ export const chat = {
   signature: '달마실 {{teller}} · AI가 쓴 풀이',
   input: {
     label: '질문',
-    placeholder: '궁금한 것을 물어보세요',
-    offline: '연결되면 보낼 수 있어요',
+    placeholder: '무엇이든 물어보세요',
+    offline: '연결을 기다리는 중',
     send: '보내기',
     counter: '{{used}} / {{limit}}',
     tooLong: '{{count}}자를 줄이면 보낼 수 있어요',
@@ -31,7 +31,7 @@ export const chat = {
     member: '질문마다 이용권 {{count}}개',
     guest: '무료 질문이 {{count}}번 남았어요',
     guestDone: '가입하면 계속 물어볼 수 있어요',
-    inviter: '두 사람의 질문마다 내 이용권 {{count}}개',
+    inviter: '누가 묻든 내 이용권 {{count}}개',
     partner: '질문마다 {{name, 님}}의 이용권 {{count}}개 · {{left}}번 남음',
     aside: '무료 · {{teller, 은/는}} 읽지 않아요',
   },
@@ -65,7 +65,7 @@ export const chat = {
     sent: '신고했어요. 알려 주셔서 고마워요.',
   },
   states: {
-    gone: { title: '이 대화는 더 볼 수 없어요', message: '삭제되었거나 참여하지 않은 대화예요.' },
+    gone: { title: '더 이상 볼 수 없는 대화예요', message: '삭제되었거나 참여하지 않은 대화예요.' },
     offline: { title: '이 기기에 저장되지 않은 대화예요', message: '연결되면 바로 불러올게요.' },
     home: '홈으로',
   },
@@ -77,9 +77,10 @@ export const chat = {
     audience: '누구에게 말할까요',
     ask: '{{teller}}에게 묻기',
     aside: '우리끼리 · 무료',
+    shortAside: '우리끼리',
     asideFrom: '{{name}} · 우리끼리',
-    placeholder: '두 사람 모두에게 보여요',
-    asidePlaceholder: '둘만의 이야기를 나눠요',
+    placeholder: '상대에게도 보여요',
+    asidePlaceholder: '둘만 보는 메시지',
     notices: {
       inviterOut: '이용권이 없어서 두 사람 모두 질문할 수 없어요.',
       partnerWaits: '{{name, 님}}의 이용권이 다 떨어졌어요. 채워질 때까지 우리끼리 이야기할 수 있어요.',
@@ -98,7 +99,7 @@ export const chat = {
     leave: {
       action: '방 나가기',
       title: '방을 나갈까요?',
-      message: '나가면 이 대화를 더 볼 수 없어요.',
+      message: '나가면 이 대화를 다시 볼 수 없어요.',
       confirm: '나가기',
     },
     delete: {

@@ -23,7 +23,7 @@ export const compatibility = {
   parts: { attraction: '끌림', home: '함께하는 생활', balance: '기운의 균형', conversation: '대화' },
   links: {
     title: '두 사주가 만나는 곳',
-    end: '{{name, 님}}의 {{place}}',
+    end: '{{name, 님}}의 {{character}}',
     hint: '누르면 글자를 짚어 드려요',
     none: '서로 묶이거나 부딪치는 글자가 없어요. 각자의 속도를 지키기 좋은 사이예요.',
   },

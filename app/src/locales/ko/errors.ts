@@ -1,6 +1,6 @@
 export const errors = {
   codes: {
-    unreachable: '연결이 고르지 않아요. 확인한 뒤 다시 시도해 주세요.',
+    unreachable: '인터넷 연결이 불안정해요. 확인한 뒤 다시 시도해 주세요.',
     invalid_input: '입력한 내용을 다시 확인해 주세요.',
     wrong_code: '인증번호가 맞지 않아요. 메일을 다시 확인해 주세요.',
     code_expired: '만료된 인증번호예요. 새 번호를 받아 주세요.',
@@ -48,7 +48,7 @@ export const errors = {
   },
   update: {
     title: '새 달마실이 나왔어요',
-    message: '지금 버전은 더 쓸 수 없어요. 업데이트해도 풀이와 이용권은 그대로 있어요.',
+    message: '지금 버전은 더 이상 쓸 수 없어요. 업데이트해도 풀이와 이용권은 그대로 있어요.',
     action: '업데이트',
   },
 } as const;

@@ -20,7 +20,7 @@ export const fortune = {
   changeProfile: '다른 사람 운세 보기, 지금은 {{name}}',
   somebodyNew: '다른 사람 추가',
   advice: { day: '이날의 조언', month: '이달의 조언', today: '오늘의 조언' },
-  reasons: '이 점수가 나온 까닭',
+  reasons: '이 점수가 나온 이유',
   calendar: {
     day: '{{date}}, {{score}}점',
     bestDay: '{{date}}, {{score}}점, 가장 좋은 날',
@@ -50,6 +50,11 @@ export const fortune = {
     title: '오늘은 어떤 날일까요?',
     message: '생년월일을 알려 주시면 날마다 나만의 운세를 봐 드려요.',
     action: '생년월일 입력하기',
+  },
+  awaits: {
+    today: { title: '매일 아침, 오늘의 점수', subtitle: '행운의 색과 방향, 좋은 시간까지' },
+    month: { title: '이달의 좋은 날', subtitle: '한 달의 흐름을 달력으로 한눈에' },
+    date: { title: '중요한 날 미리 보기', subtitle: '면접, 이사, 첫 만남을 앞두고' },
   },
   notSaved: { title: '아직 받아 두지 못한 운세예요', message: '다시 연결되면 바로 보여 드릴게요.' },
 } as const;

@@ -51,7 +51,7 @@ export const history = {
   },
   noMatch: {
     title: '찾는 기록이 없어요',
-    message: '다른 말로 찾거나 조건을 풀어 보세요.',
+    message: '다른 검색어나 조건으로 찾아보세요.',
     action: '전체 기록 보기',
   },
   notSaved: { title: '이 기기에 저장된 기록이 없어요', message: '다시 연결되면 바로 불러올게요.' },

@@ -59,7 +59,7 @@ export const rights = {
     message: '달마실에서 같이 사주 봐요. 가입할 때 쓰는 초대 코드: {{code}}\n{{url}}',
   },
   packs: {
-    title: '이용권 묶음',
+    title: '이용권 패키지',
     each: '개당 {{price}}원',
     buy: '이용권 {{count}}개 구매, {{price}}',
     loadFailed: '스토어에서 가격을 불러오지 못했어요.',

@@ -18,12 +18,12 @@ export const room = {
   cancel: {
     action: '초대 취소',
     title: '초대를 취소할까요?',
-    message: '보낸 링크는 더 쓸 수 없고, 이용권 {{count}}개는 바로 돌려드려요.',
+    message: '보낸 링크는 더 이상 쓸 수 없고, 이용권 {{count}}개는 바로 돌려드려요.',
     confirm: '취소하고 돌려받기',
     keep: '계속 기다리기',
   },
   closed: {
-    title: '초대가 닫혔어요',
+    title: '초대가 종료되었어요',
     refunded: '아무도 들어오지 않아 이용권 {{count}}개를 돌려드렸어요.',
     again: '새로 초대하기',
   },
@@ -43,14 +43,14 @@ export const room = {
     own: { title: '내가 만든 초대 링크예요', message: '함께 볼 사람에게 이 링크를 보내 주세요.' },
     full: {
       title: '방이 가득 찼어요',
-      message: '한 방에는 두 사람만 들어갈 수 있어요.\n새 초대를 부탁해 보세요.',
+      message: '한 방에는 두 사람만 들어갈 수 있어요.\n새 초대를 요청해 보세요.',
     },
     expired: {
       title: '초대가 만료되었어요',
-      message: '초대 링크는 {{hours}}시간 동안만 쓸 수 있어요.\n새 링크를 부탁해 보세요.',
+      message: '초대 링크는 {{hours}}시간 동안만 쓸 수 있어요.\n새 링크를 요청해 보세요.',
     },
-    closed: { title: '취소된 초대예요', message: '보낸 사람이 초대를 취소했어요.\n새 링크를 부탁해 보세요.' },
-    deleted: { title: '삭제된 방이에요', message: '이 링크의 방은 이제 없어요.\n새 링크를 부탁해 보세요.' },
+    closed: { title: '취소된 초대예요', message: '보낸 사람이 초대를 취소했어요.\n새 링크를 요청해 보세요.' },
+    deleted: { title: '삭제된 방이에요', message: '이 링크의 방은 이제 없어요.\n새 링크를 요청해 보세요.' },
     malformed: {
       title: '링크가 중간에 잘렸어요',
       message: '받은 메시지에서 링크를 다시 누르거나, 끝까지 복사해 주세요.',

@@ -24,7 +24,7 @@ export const saju = {
     elementCount: '{{element}} {{count}}개',
   },
   findings: {
-    title: '사주에서 찾은 것',
+    title: '사주의 특징',
     hint: '누르면 근거가 된 글자가 보여요',
     tones: { good: '좋은 기운', mixed: '쓰기 나름', hard: '살펴볼 점' },
     good: '좋은 때',
@@ -61,7 +61,7 @@ export const saju = {
     tones: { good: '순한 흐름', mixed: '무난한 흐름', hard: '힘이 드는 흐름' },
   },
   time: {
-    title: '시각을 읽은 방법',
+    title: '사주를 세운 기준',
     solar: '양력',
     lunar: '음력',
     lunarDate: '{{year}}년 {{month}}월 {{day}}일',

@@ -13,7 +13,7 @@ export const share = {
   sendFailed: '공유 창을 열지 못했어요. 다시 시도해 주세요.',
   tagline: '재미로 보는 AI 사주 상담',
   chart: {
-    named: '{{name}}의 일주',
+    named: '{{name, 님}}의 일주',
     unnamed: '나의 일주',
     title: '{{kind}} {{animal}}',
     kinds: { wood: '푸른', fire: '붉은', earth: '황금', metal: '하얀', water: '검은' },
@@ -46,6 +46,6 @@ export const share = {
   },
   match: { title: '우리 둘의 궁합', people: { first: '나', second: '그 사람' } },
   tarot: { title: '내가 뽑은 세 장' },
-  fortune: { named: '{{name}}의 운세', unnamed: '나의 운세' },
+  fortune: { named: '{{name, 님}}의 운세', unnamed: '나의 운세' },
   outOf: '100점 만점',
 } as const;

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { EvidenceSheet } from '../../components/chart/EvidenceSheet';
 import { ConversationFallback } from '../../components/chat';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
-import { Deferred, IconButton, Screen } from '../../components/ui';
+import { Deferred, IconButton, Screen, Text, useLargeText } from '../../components/ui';
+import { spacing } from '../../constants/theme';
 import { useConversation } from '../../helpers/hooks/useConversation';
 import type { ScreenProps } from '../../navigation/types';
 import { useStores } from '../../store/StoreProvider';
@@ -21,7 +22,7 @@ import { useReplyAnnouncement } from './useReplyAnnouncement';
 import { Wallpaper } from './Wallpaper';
 
 /** With less height than this, as above a keyboard, the result card gives way to the messages. */
-const ROOMY = 340;
+const ROOMY = 300;
 
 export const ChatScreen = observer(function ChatScreen({
   route,
@@ -35,6 +36,7 @@ export const ChatScreen = observer(function ChatScreen({
   const [cited, setCited] = useState<Finding | null>(null);
   const [menuOpen, setMenuOpen] = useState(false);
   const [roomy, setRoomy] = useState(true);
+  const hasLargeText = useLargeText();
   useReplyAnnouncement(conversation);
 
   const unopened = session !== null && session.status !== 'open';
@@ -67,6 +69,12 @@ export const ChatScreen = observer(function ChatScreen({
     </>
   );
 
+  const disclaimer = (
+    <Text variant="small" color="quiet" align="center" style={styles.disclaimer}>
+      {t('common.disclaimer')}
+    </Text>
+  );
+
   return (
     <Screen ground="card" scroll={false} title={<ChatTitle session={session} room={room} />} right={controls}>
       <Deferred>
@@ -78,10 +86,13 @@ export const ChatScreen = observer(function ChatScreen({
           {roomy && !conversation.endsInCare && session.facts && (
             <ResultCard session={session} facts={session.facts} />
           )}
-          <MessageList conversation={conversation} session={session} onCitation={setCited} />
+          <MessageList conversation={conversation} session={session} onCitation={setCited}>
+            {room && <RoomNotice room={room} onMenu={openMenu} />}
+            {hasLargeText && !conversation.endsInCare && disclaimer}
+          </MessageList>
         </View>
-        {room && <RoomNotice room={room} onMenu={openMenu} />}
         <Composer session={session} room={room} outbox={conversation.outbox} />
+        {!hasLargeText && disclaimer}
         <EvidenceSheet finding={cited} facts={session.facts} onClose={() => setCited(null)} />
       </Deferred>
       {room && menuOpen && <RoomMenu sessionId={sessionId} room={room} onClose={() => setMenuOpen(false)} />}
@@ -89,4 +100,8 @@ export const ChatScreen = observer(function ChatScreen({
   );
 });
 
-const styles = StyleSheet.create({ wall: { flex: 1 }, menu: { marginRight: -8 } });
+const styles = StyleSheet.create({
+  wall: { flex: 1 },
+  menu: { marginRight: -8 },
+  disclaimer: { paddingHorizontal: spacing.gap, paddingBottom: spacing.sm },
+});

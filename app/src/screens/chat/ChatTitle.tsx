@@ -2,19 +2,20 @@ import type { Session } from '@dalmasil/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TellerAvatar, Text } from '../../components/ui';
+import { TellerAvatar, Text, useLargeText } from '../../components/ui';
 import { makeStyles } from '../../constants/theme';
 import type { RoomView } from './roomView';
 
 export function ChatTitle({ session, room }: { session: Session; room: RoomView | null }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useLargeText();
   const { tellerId, topic, type, names } = session;
   const subject = topic ? t(`common.topics.${topic}`) : t(`common.sessionTypes.${type}`);
 
   return (
     <View style={styles.title}>
-      <TellerAvatar tellerId={tellerId} size={38} />
+      {!hasLargeText && <TellerAvatar tellerId={tellerId} size={38} />}
       <View style={styles.shrink}>
         <Text role="heading" variant="subtitle" numberOfLines={1}>
           {room ? names.join(' · ') : t(`tellers.${tellerId}.name`)}

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputKeyPressEvent, type TextStyle, View } from 'react-native';
-import { IconButton, SegmentedControl, Text } from '../../components/ui';
+import { IconButton, SegmentedControl, useLargeText } from '../../components/ui';
 import { makeStyles, useTheme } from '../../constants/theme';
 import type { Outbox } from '../../store/conversation/Outbox';
 import { useStores } from '../../store/StoreProvider';
@@ -12,7 +12,7 @@ import type { RoomView } from './roomView';
 import { useAsking } from './useAsking';
 
 /** A phone's field grows with its text by itself. */
-const GROWING = Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle);
+const GROWING = Platform.OS === 'web' && ({ fieldSizing: 'content', wordBreak: 'keep-all' } as TextStyle);
 
 /** The Enter that ends a Hangul syllable is not a request to send. */
 function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
@@ -35,6 +35,7 @@ export const Composer = observer(function Composer({ session, room, outbox }: Co
   const [audience, setAudience] = useState<'teller' | 'partner'>('teller');
   const aside = audience === 'partner';
   const teller = t(`tellers.${session.tellerId}.name`);
+  const asideLabel = t(useLargeText() ? 'chat.room.shortAside' : 'chat.room.aside');
   const characters = countCharacters(outbox.draft);
   // Balances and allowances never grey this out: a call for help must reach the server.
   const sendable = online && !busy && characters > 0 && characters <= LIMITS.questionCharacters;
@@ -62,7 +63,7 @@ export const Composer = observer(function Composer({ session, room, outbox }: Co
           label={t('chat.room.audience')}
           options={[
             { value: 'teller', label: t('chat.room.ask', { teller }) },
-            { value: 'partner', label: t('chat.room.aside') },
+            { value: 'partner', label: asideLabel },
           ]}
           value={audience}
           onChange={setAudience}
@@ -86,15 +87,12 @@ export const Composer = observer(function Composer({ session, room, outbox }: Co
         <IconButton filled icon="arrow-up" label={t('chat.input.send')} disabled={!sendable} onPress={send} />
       </View>
       <CostLine teller={teller} room={room} aside={aside} characters={characters} />
-      <Text variant="small" color="quiet" align="center" maxFontSizeMultiplier={1.5}>
-        {t('common.disclaimer')}
-      </Text>
     </View>
   );
 });
 
 const useStyles = makeStyles(({ colors, fonts, spacing, sizes }) => ({
-  composer: { gap: 6, paddingHorizontal: spacing.gap, paddingVertical: spacing.sm },
+  composer: { gap: 6, paddingHorizontal: spacing.gap, paddingTop: spacing.sm, paddingBottom: 6 },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   input: {
     flex: 1,

@@ -3,10 +3,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Coin, Text } from '../../components/ui';
+import { Coin, Text, useLargeText } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useStores } from '../../store/StoreProvider';
 import type { RoomView } from './roomView';
+
+/** With large text, the counter takes its room only this near the limit. */
+const NEARLY_FULL = 100;
 
 interface CostLineProps {
   teller: string;
@@ -26,6 +29,7 @@ export const CostLine = observer(function CostLine({
   const allowance = useStores().account.user?.guestAllowance;
   const excess = characters - LIMITS.questionCharacters;
   const color = excess > 0 ? 'danger' : 'quiet';
+  const showsCounter = !useLargeText() || excess > -NEARLY_FULL;
 
   function cost(): string {
     const count = COSTS.question;
@@ -47,9 +51,11 @@ export const CostLine = observer(function CostLine({
       <Text aria-live="polite" variant="caption" color={color} style={styles.cost}>
         {excess > 0 ? t('chat.input.tooLong', { count: excess }) : cost()}
       </Text>
-      <Text variant="caption" color={color}>
-        {t('chat.input.counter', { used: characters, limit: LIMITS.questionCharacters })}
-      </Text>
+      {showsCounter && (
+        <Text variant="caption" color={color}>
+          {t('chat.input.counter', { used: characters, limit: LIMITS.questionCharacters })}
+        </Text>
+      )}
     </View>
   );
 });

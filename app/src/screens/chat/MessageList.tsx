@@ -2,7 +2,7 @@ import type { Session } from '@dalmasil/contract';
 import type { Finding } from '@dalmasil/saju/types';
 import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, View, type ViewStyle } from 'react-native';
 import { Button, IconButton } from '../../components/ui';
@@ -21,12 +21,15 @@ interface MessageListProps {
   conversation: Conversation;
   session: Session;
   onCitation: (finding: Finding) => void;
+  /** Notes that follow the last message. */
+  children: ReactNode;
 }
 
 export const MessageList = observer(function MessageList({
   conversation,
   session,
   onCitation,
+  children,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -82,7 +85,12 @@ export const MessageList = observer(function MessageList({
             onHeight={onHeight}
           />
         )}
-        ListHeaderComponent={<ListEnd conversation={conversation} session={session} />}
+        ListHeaderComponent={
+          <>
+            <ListEnd conversation={conversation} session={session} />
+            {children}
+          </>
+        }
         ListFooterComponent={hasOlder ? older : null}
         onEndReached={loadOlder}
         onScroll={onScroll}

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, NightCard, ScoreRing, Text, Touchable } from '../../components/ui';
-import { GOLD, radius, spacing } from '../../constants/theme';
+import { Icon, NightCard, ScoreRing, Text, Touchable, useLargeText } from '../../components/ui';
+import { GOLD, radius, sizes, spacing } from '../../constants/theme';
 import { useLocalized } from '../../locales';
 import type { AppNavigation } from '../../navigation/types';
 import { RESULT_SCREENS } from '../../navigation/useOpenSession';
@@ -30,6 +30,7 @@ export function ResultCard({ session, facts }: { session: Session; facts: Facts 
   const { t } = useTranslation();
   const localized = useLocalized();
   const navigation = useNavigation<AppNavigation>();
+  const oneLine = useLargeText();
 
   function headline(): string {
     if (facts.kind === 'saju') return localized(facts.headline);
@@ -58,13 +59,15 @@ export function ResultCard({ session, facts }: { session: Session; facts: Facts 
 
   return (
     <Touchable onPress={open} style={styles.target}>
-      <NightCard style={styles.card}>
-        <Emblem facts={facts} />
+      <NightCard style={[styles.card, oneLine && styles.low]}>
+        {!oneLine && <Emblem facts={facts} />}
         <View style={styles.words}>
-          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.headline}>
-            {headline()}
-          </Text>
-          <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.3}>
+          {!oneLine && (
+            <Text variant="heading" numberOfLines={2} style={styles.headline}>
+              {headline()}
+            </Text>
+          )}
+          <Text variant="caption" color="quiet">
             {t(`chat.result.${facts.kind}`)}
           </Text>
         </View>
@@ -78,6 +81,7 @@ const styles = StyleSheet.create({
   // The messages slide under its lower corners.
   target: { zIndex: 1, margin: spacing.sm, marginBottom: -radius.card },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.gap },
+  low: { minHeight: sizes.touch, paddingVertical: spacing.xs },
   words: { flex: 1 },
   headline: { fontSize: 16, lineHeight: 22 },
   emblem: {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice, TextLink } from '../../components/ui';
+import { Notice, TextLink, useLargeText } from '../../components/ui';
 import { makeStyles } from '../../constants/theme';
 import type { RoomView } from './roomView';
 
@@ -12,17 +12,18 @@ export function RoomNotice({ room, onMenu }: { room: RoomView; onMenu: () => voi
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const stacked = useLargeText();
   if (!room.notice) return null;
 
   const openStore = (): void =>
     navigation.navigate('RightsStore', { item: 'question', cost: COSTS.question });
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, !stacked && styles.row]}>
       <Notice
         tone="warning"
         icon="info"
         message={t(`chat.room.notices.${room.notice}`, { name: room.otherName })}
-        style={styles.notice}
+        style={stacked ? styles.above : styles.beside}
       />
       {room.notice === 'inviterOut' && (
         <TextLink color="warning" label={t('chat.room.notices.getRights')} onPress={openStore} />
@@ -34,12 +35,14 @@ export function RoomNotice({ room, onMenu }: { room: RoomView; onMenu: () => voi
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   strip: {
-    flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: spacing.gap,
+    marginBottom: spacing.sm,
+    borderRadius: radius.field,
     backgroundColor: colors.warningTint,
   },
-  notice: { flex: 1 },
+  row: { flexDirection: 'row', paddingRight: spacing.gap },
+  beside: { flex: 1 },
+  above: { alignSelf: 'stretch' },
 }));

@@ -1,12 +1,12 @@
 import type { FactsOf } from '@dalmasil/contract';
 import { partOf } from '@dalmasil/saju';
-import { placeName } from '@dalmasil/saju/terms';
+import { characterName } from '@dalmasil/saju/terms';
 import type { CharacterRef } from '@dalmasil/saju/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PillarGrid } from '../../components/chart/PillarGrid';
-import { Card, ListRow, SectionHeading, Text } from '../../components/ui';
+import { Card, ListRow, SectionHeading, Text, useLargeText } from '../../components/ui';
 import { makeStyles } from '../../constants/theme';
 import { useLocalized } from '../../locales';
 import { Knot, LinkThreads, MAX_THREADS, type Link } from './LinkThreads';
@@ -27,16 +27,17 @@ export function ChartLinks({
   const styles = useStyles();
   const [chosen, setChosen] = useState<number | null>(null);
   const links = compatibility.links.slice(0, MAX_THREADS);
+  const hasThreads = !useLargeText() && links.length > 0;
 
   function chartOf(person: 0 | 1): ReactElement {
     const { name, pillars } = people[person];
     return (
-      <View role="group" aria-label={name} style={person === 0 ? styles.upper : styles.lower}>
+      <View role="group" aria-label={name} style={hasThreads && person === 1 ? styles.lower : styles.upper}>
         <Text variant="heading">{name}</Text>
         <PillarGrid
           pillars={pillars}
           size="small"
-          lit={chosen === null ? [] : [endsOf(links[chosen])[person]]}
+          lit={chosen === null ? undefined : [endsOf(links[chosen])[person]]}
         />
       </View>
     );
@@ -44,17 +45,22 @@ export function ChartLinks({
 
   function describe(link: Link): string {
     return endsOf(link)
-      .map((end, person) =>
-        t('compatibility.links.end', { name: people[person].name, place: localized(placeName(end)) }),
-      )
+      .map((end, person) => {
+        const { name, pillars } = people[person];
+        const character = pillars[end.position]?.[end.part];
+        return t('compatibility.links.end', {
+          name,
+          character: character ? localized(characterName(character)) : '',
+        });
+      })
       .join(' · ');
   }
 
   return (
     <Card>
-      <View style={styles.upper}>
+      <View style={hasThreads ? styles.upper : styles.apart}>
         {chartOf(0)}
-        {links.length > 0 && <LinkThreads links={links} chosen={chosen} />}
+        {hasThreads && <LinkThreads links={links} chosen={chosen} />}
         {chartOf(1)}
       </View>
       <View style={styles.legend}>
@@ -82,6 +88,7 @@ export function ChartLinks({
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   upper: { gap: spacing.xs },
+  apart: { gap: spacing.lg },
   lower: { gap: spacing.xs, flexDirection: 'column-reverse' },
   legend: { gap: 2, paddingTop: spacing.gap, borderTopWidth: 1, borderTopColor: colors.border },
   link: {

@@ -2,7 +2,7 @@ import type { FactsOf } from '@dalmasil/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NightCard, ScoreRing, Text } from '../../components/ui';
+import { NightCard, ScoreRing, Text, useLargeText } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useLocalized } from '../../locales';
 
@@ -13,8 +13,9 @@ export function MatchScore({
 }): ReactElement {
   const { t } = useTranslation();
   const localized = useLocalized();
+  const stacked = useLargeText();
   return (
-    <NightCard style={styles.card}>
+    <NightCard style={[styles.card, !stacked && styles.row]}>
       <ScoreRing score={compatibility.score} size={80} />
       <View style={styles.words}>
         <Text variant="caption" color="quiet">
@@ -29,6 +30,7 @@ export function MatchScore({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.page },
-  words: { flex: 1, gap: 2 },
+  card: { gap: spacing.page },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flexShrink: 1, gap: 2 },
 });

@@ -1,10 +1,10 @@
-import { openSettings } from 'expo-linking';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
-import { Dialog, NightCard, Screen } from '../../components/ui';
+import { NightCard, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
+import { AccessDenied } from './AccessDenied';
 import type { PhotoSource } from './photo/pickPhoto';
 import { PhotoActions } from './PhotoActions';
 import { PhotoStage } from './PhotoStage';
@@ -22,11 +22,6 @@ export function FaceScreen({ route }: ScreenProps<'Face'>): ReactElement {
   // The news of each step is at the top, and the user may have scrolled down to the terms.
   const page = useRef<ScrollView>(null);
   useEffect(() => void page.current?.scrollTo({ y: 0, animated: false }), [shown.step]);
-
-  function goToSettings(): void {
-    setDenied(null);
-    void openSettings();
-  }
 
   return (
     <Screen
@@ -47,16 +42,7 @@ export function FaceScreen({ route }: ScreenProps<'Face'>): ReactElement {
         <PhotoStage photo={shown} progress={progress} />
       </NightCard>
       <PhotoTerms />
-      {denied && (
-        <Dialog
-          visible
-          icon="camera-off"
-          title={t(`face.denied.${denied}.title`)}
-          message={t(`face.denied.${denied}.message`)}
-          action={{ label: t('face.openSettings'), onPress: goToSettings }}
-          onClose={() => setDenied(null)}
-        />
-      )}
+      {denied && <AccessDenied to={denied} onClose={() => setDenied(null)} />}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { DateChooser } from './DateChooser';
 import { FortuneDetails } from './FortuneDetails';
 import { MonthStepper } from './MonthStepper';
 import { ProfileSwitch } from './ProfileSwitch';
+import { WhatAwaits } from './WhatAwaits';
 import { readTypedDate } from './typedDate';
 
 const VIEWS = ['today', 'month', 'date'] as const;
@@ -59,6 +60,7 @@ export const FortuneScreen = observer(function FortuneScreen({
     return (
       <Screen tab title={t('common.tabs.fortune')}>
         <NoProfile />
+        {profiles.list.value && <WhatAwaits />}
       </Screen>
     );
   }

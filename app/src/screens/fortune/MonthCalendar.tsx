@@ -38,12 +38,12 @@ function Day({ date, score, fortune, today, onPick }: MonthProps & Fortune['days
       style={styles.target}
     >
       <View style={[styles.day, styles[shade], date === today && styles.today]}>
-        <Text variant="strong" color={ink} maxFontSizeMultiplier={1.4}>
+        <Text variant="strong" color={ink} maxFontSizeMultiplier={1.8}>
           {dayjs(date).date()}
         </Text>
         <View style={styles.score}>
           {best && <Icon name="star" size={9} color={ink} />}
-          <Text variant="small" color={shade === 'low' ? 'quiet' : ink} maxFontSizeMultiplier={1.3}>
+          <Text variant="small" color={shade === 'low' ? 'quiet' : ink} maxFontSizeMultiplier={1.8}>
             {score}
           </Text>
         </View>

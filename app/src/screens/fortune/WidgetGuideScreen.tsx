@@ -32,6 +32,7 @@ function Steps(): ReactElement {
     <Card>
       {inBrowser && (
         <SegmentedControl
+          inForm
           label={t('widget.guide.phone')}
           options={PHONES.map((value) => ({ value, label: t(`widget.guide.${value}.name`) }))}
           value={phone}

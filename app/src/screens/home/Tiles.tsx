@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProfileSheet } from '../../components/profile/ProfileSheet';
-import { Card, type IconName, IconTile, Text } from '../../components/ui';
+import { Card, type IconName, IconTile, Text, useLargeText } from '../../components/ui';
 import { type Accent, spacing } from '../../constants/theme';
 import { useLocale } from '../../locales';
 import { useFlow } from '../../navigation/useFlow';
@@ -31,12 +31,13 @@ interface TileProps {
 function Tile({ feature, ...props }: TileProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const minWidth = TEXT_WIDTHS[useLocale()] * Math.min(fontScale, 2) + spacing.gap + spacing.xs;
+  const asRow = useLargeText();
+  const minWidth = TEXT_WIDTHS[useLocale()] * fontScale + spacing.gap + spacing.xs;
 
   return (
-    <Card style={[styles.tile, { minWidth }]} {...props}>
+    <Card style={[styles.tile, asRow ? styles.row : { minWidth }]} {...props}>
       <IconTile {...LOOKS[feature]} />
-      <View>
+      <View style={styles.words}>
         <Text variant="strong">{t(`home.tiles.${feature}.title`)}</Text>
         <Text variant="caption" color="quiet" style={styles.hint}>
           {t(`home.tiles.${feature}.hint`)}
@@ -82,5 +83,7 @@ export const Tiles = observer(function Tiles(): ReactElement {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   tile: { flexGrow: 1, flexBasis: '30%', padding: spacing.gap, paddingRight: spacing.xs },
+  row: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center' },
+  words: { flexShrink: 1 },
   hint: { fontSize: 12 },
 });

@@ -35,7 +35,7 @@ export const OnboardingScreen = observer(function OnboardingScreen(): ReactEleme
     <Screen ground="night" header={false}>
       <View style={styles.hero}>
         <TellerFan size={fanSize} />
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="display">
           {t('common.appName')}
         </Text>
         <Text color="quiet" align="center">

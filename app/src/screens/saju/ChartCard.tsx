@@ -1,5 +1,5 @@
 import type { FactsOf } from '@dalmasil/contract';
-import { type TermId, ZODIAC_NAMES, pillarName } from '@dalmasil/saju/terms';
+import { type TermId, ZODIAC_NAMES, pillarLabel } from '@dalmasil/saju/terms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,11 +25,11 @@ export function ChartCard({ facts, brief, onTerms, onOtherReading }: ChartCardPr
 
   return (
     <Card flush>
-      <NightSky style={styles.band}>
+      <NightSky stars={9} starsAside style={styles.band}>
         <View style={styles.words}>
           <Text variant="label" color="primary">
             {t('saju.identity', {
-              pillar: localized(pillarName(chart.day)),
+              pillar: localized(pillarLabel(chart.day)),
               animal: localized(ZODIAC_NAMES[chart.year.branch]),
             })}
           </Text>
@@ -40,8 +40,9 @@ export function ChartCard({ facts, brief, onTerms, onOtherReading }: ChartCardPr
         <Moon size={40} />
       </NightSky>
       <View style={styles.body}>
-        <PillarGrid pillars={chart} size={brief ? 'small' : 'large'} turnOver onTerms={onTerms} />
-        {!brief && <PillarDetails chart={chart} onTerms={onTerms} />}
+        <PillarGrid pillars={chart} size={brief ? 'small' : 'large'} turnOver onTerms={onTerms}>
+          {!brief && <PillarDetails chart={chart} onTerms={onTerms} />}
+        </PillarGrid>
         <ElementsBar counts={chart.elements} onTerms={onTerms} />
         {!chart.hour && (
           <Chip icon="info" label={t('saju.chart.threePillars')} onPress={() => onTerms(['threePillars'])} />

@@ -10,7 +10,7 @@ import { CharacterTile } from '../../components/chart/CharacterTile';
 import { TermChips } from '../../components/chart/TermChips';
 import { ToneTag } from '../../components/chart/ToneTag';
 import { Card, SectionHeading, SegmentedControl, Text, Touchable } from '../../components/ui';
-import { makeStyles } from '../../constants/theme';
+import { makeStyles, sizes, spacing } from '../../constants/theme';
 import { useLocalized } from '../../locales';
 import { CURVE_HEIGHT, LuckCurve } from './LuckCurve';
 
@@ -20,7 +20,9 @@ function Periods({ chart, span }: { chart: Chart; span: Span }): ReactElement {
   const { t } = useTranslation();
   const localized = useLocalized();
   const styles = useStyles();
-  const width = COLUMN_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
+  const screen = useWindowDimensions();
+  const width = COLUMN_WIDTH * Math.min(Math.max(screen.fontScale, 1), 2);
+  const middle = Math.min(screen.width, sizes.column) / 2 - spacing.page - spacing.gap;
   const [today] = useState(() => koreaDay(new Date()));
   const { periods, now } = useMemo(() => timelineOf(chart, span, today), [chart, span, today]);
   const [chosen, setChosen] = useState(Math.max(now, 0));
@@ -38,7 +40,7 @@ function Periods({ chart, span }: { chart: Chart; span: Span }): ReactElement {
         ref={scroller}
         horizontal
         onContentSizeChange={() =>
-          scroller.current?.scrollTo({ x: Math.max(chosen - 1.5, 0) * width, animated: false })
+          scroller.current?.scrollTo({ x: Math.max((chosen + 0.5) * width - middle, 0), animated: false })
         }
         style={styles.scroller}
         contentContainerStyle={styles.content}
@@ -114,7 +116,7 @@ export function LuckTimeline({ chart }: { chart: Chart }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+const useStyles = makeStyles(({ colors, radius }) => ({
   scroller: { marginHorizontal: -spacing.page },
   content: { paddingHorizontal: spacing.gap },
   columns: { flexDirection: 'row' },

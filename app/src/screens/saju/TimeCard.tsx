@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PillarGrid } from '../../components/chart/PillarGrid';
-import { Card, Chip, SectionHeading, Text } from '../../components/ui';
+import { Card, Chip, Fact, SectionHeading, Text } from '../../components/ui';
 import { makeStyles } from '../../constants/theme';
 
 interface TimeCardProps {
@@ -23,14 +23,11 @@ function differences(ours: FourPillars, other: FourPillars): CharacterRef[] {
 }
 
 function Row({ title, value }: { title: string; value: string }): ReactElement {
-  const styles = useStyles();
   return (
-    <View accessible style={styles.row}>
+    <Fact>
       <Text color="quiet">{title}</Text>
-      <Text align="right" style={styles.value}>
-        {value}
-      </Text>
-    </View>
+      <Text>{value}</Text>
+    </Fact>
   );
 }
 
@@ -88,7 +85,5 @@ export function TimeCard({ facts: { chart, timeReading }, onTerms }: TimeCardPro
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   rows: { gap: 6 },
-  row: { flexDirection: 'row', gap: spacing.gap },
-  value: { flex: 1 },
   alternative: { gap: spacing.sm, paddingTop: spacing.gap, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
 import { CardPicture } from '../../components/tarot/CardPicture';
 import { Button, Chip, Screen, Text } from '../../components/ui';
@@ -16,6 +16,9 @@ import { TellerSays } from './TellerSays';
 import type { TarotDrawing } from './useTarotDraw';
 
 const [STAR, MOON, SUN] = [17, 18, 19].map((cardId) => ({ cardId, reversed: false }));
+
+/** On a lower screen, or with larger text, the three cards would push the field or its examples out of sight. */
+const ROOM_FOR_CARDS = 660;
 
 interface QuestionStepProps {
   tellerId: TellerId;
@@ -31,6 +34,7 @@ export const QuestionStep = observer(function QuestionStep({
   const { t } = useTranslation();
   const localized = useLocalized();
   const { online } = useStores().connectivity;
+  const { height, fontScale } = useWindowDimensions();
   const question = cleanText(useWatch({ control: form.control, name: 'question' }));
   const spread = spreadFor(question);
   const places = spread.positions.map(({ name }) => localized(name)).join(' · ');
@@ -62,11 +66,13 @@ export const QuestionStep = observer(function QuestionStep({
         </>
       }
     >
-      <View style={styles.hand}>
-        <CardPicture card={STAR} style={[styles.card, styles.leftCard]} />
-        <CardPicture card={MOON} style={[styles.card, styles.middleCard]} />
-        <CardPicture card={SUN} style={[styles.card, styles.rightCard]} />
-      </View>
+      {height >= ROOM_FOR_CARDS * fontScale && (
+        <View style={styles.hand}>
+          <CardPicture card={STAR} style={[styles.card, styles.leftCard]} />
+          <CardPicture card={MOON} style={[styles.card, styles.middleCard]} />
+          <CardPicture card={SUN} style={[styles.card, styles.rightCard]} />
+        </View>
+      )}
       <Text role="heading" aria-level={2} variant="title" align="center">
         {t('tarot.heading')}
       </Text>

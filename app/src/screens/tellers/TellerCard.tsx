@@ -4,7 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, Icon, Text, Touchable } from '../../components/ui';
+import { Chip, Icon, Text, Touchable, useLargeText } from '../../components/ui';
 import { TELLER_ART } from '../../constants/tellers';
 import { makeStyles, ThemeProvider } from '../../constants/theme';
 
@@ -21,6 +21,7 @@ interface TellerCardProps {
 export function TellerCard({ tellerId, chosen, hasRead, onPress }: TellerCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fillsRow = useLargeText();
   const { name, specialty, tone } = t(`tellers.${tellerId}`, { returnObjects: true });
   const label = [name, specialty, tone, hasRead && t('tellers.picker.read')].filter(Boolean).join(', ');
 
@@ -30,7 +31,7 @@ export function TellerCard({ tellerId, chosen, hasRead, onPress }: TellerCardPro
       aria-checked={chosen}
       aria-label={label}
       onPress={onPress}
-      style={[styles.ring, chosen && styles.chosen]}
+      style={[styles.ring, fillsRow && styles.wide, chosen && styles.chosen]}
     >
       <View style={styles.card}>
         <Image
@@ -47,9 +48,7 @@ export function TellerCard({ tellerId, chosen, hasRead, onPress }: TellerCardPro
         </View>
         <LinearGradient colors={SHADE} locations={[0, 0.4, 1]} style={styles.words}>
           <ThemeProvider scheme="night">
-            <Text variant="headline" maxFontSizeMultiplier={1.2}>
-              {name}
-            </Text>
+            <Text variant="headline">{name}</Text>
             <Text variant="label">{specialty}</Text>
             <Text variant="caption" color="quiet">
               {tone}
@@ -69,6 +68,7 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
     borderColor: 'transparent',
     borderRadius: radius.button + 6,
   },
+  wide: { width: '100%' },
   chosen: { borderColor: colors.primary },
   card: {
     flexGrow: 1,

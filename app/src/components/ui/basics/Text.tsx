@@ -1,4 +1,4 @@
-import { Children, createContext, use, type ReactElement, type ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
   Text as NativeText,
@@ -17,6 +17,8 @@ export interface TextProps extends NativeTextProps {
 const KEEP_WORDS =
   Platform.OS === 'web' && ({ wordBreak: 'keep-all', overflowWrap: 'anywhere' } as TextStyle);
 
+const EVEN_LINES = Platform.OS === 'web' && ({ textWrapStyle: 'balance' } as TextStyle);
+
 function keepWordsOnAndroid(children: ReactNode): ReactNode {
   if (Platform.OS !== 'android') return children;
   return Children.map(children, (child) => (typeof child === 'string' ? joinSyllables(child) : child));
@@ -24,12 +26,9 @@ function keepWordsOnAndroid(children: ReactNode): ReactNode {
 
 const MOST_POINTS_ADDED = 15;
 
-/** How far the phone's text size may enlarge text. Columns that cannot widen set less. */
-export const TextGrowth = createContext(2);
-
-/** Headings grow less, as the systems' own do, so that a long word still fits a line. */
-function mostGrowth(fontSize: number, limit: number): number {
-  return Math.min(limit, 1 + MOST_POINTS_ADDED / fontSize);
+/** Text grows to 200%. Headings grow less, as the systems' own do, so that a long word still fits a line. */
+function mostGrowth(fontSize: number): number {
+  return Math.min(2, 1 + MOST_POINTS_ADDED / fontSize);
 }
 
 export function Text({
@@ -41,24 +40,28 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors, fonts, type } = useTheme();
-  const growth = use(TextGrowth);
+  const isHeading = type[variant].fontFamily === fonts.heading;
   // A heading with a rare syllable changes font as a whole, which looks better than one odd letter.
-  const lacksGlyph =
-    type[variant].fontFamily === fonts.heading && typeof children === 'string' && !fitsHeadingFont(children);
+  const lacksGlyph = isHeading && typeof children === 'string' && !fitsHeadingFont(children);
+  const font = lacksGlyph ? fonts.bold : type[variant].fontFamily;
+  // Every phone has a font for Hanja in running text, but not every computer.
+  const fontFamily = Platform.OS === 'web' ? `${font}, ${fonts.hanja}` : font;
+  const hasEvenLines = isHeading || align === 'center';
 
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
+      textBreakStrategy={hasEvenLines ? 'balanced' : undefined}
       // React Native reads aria-live on a View only.
       accessibilityLiveRegion={
         Platform.OS === 'android' && props['aria-live'] === 'polite' ? 'polite' : undefined
       }
-      maxFontSizeMultiplier={mostGrowth(type[variant].fontSize, growth)}
+      maxFontSizeMultiplier={mostGrowth(type[variant].fontSize)}
       style={[
         type[variant],
         KEEP_WORDS,
-        { color: colors[color], textAlign: align },
-        lacksGlyph && { fontFamily: fonts.bold },
+        hasEvenLines && EVEN_LINES,
+        { fontFamily, color: colors[color], textAlign: align },
         style,
       ]}
       {...props}

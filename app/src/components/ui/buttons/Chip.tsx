@@ -52,7 +52,13 @@ export function Chip({
 }
 
 const useStyles = makeStyles(({ colors, spacing, radius, sizes }) => ({
-  target: { minHeight: sizes.touch, minWidth: sizes.touch, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   pill: {
     minHeight: 34,
     maxWidth: '100%',

@@ -19,7 +19,7 @@ export function MonthLead({ month }: { month: YearMonth }): ReactElement {
           variant="caption"
           color="quiet"
           align="center"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.8}
           style={styles.weekday}
         >
           {dayjs().day(weekday).format('dd')}

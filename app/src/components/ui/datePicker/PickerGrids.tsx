@@ -31,7 +31,7 @@ function Cell({
       <Text
         variant={chosen ? 'strong' : 'body'}
         color={chosen ? 'onPrimary' : 'text'}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.8}
       >
         {text}
       </Text>

@@ -26,9 +26,7 @@ export function CodeInput({ label, length, value, onChange, invalid }: CodeInput
             key={index}
             style={[styles.box, invalid && styles.invalid, index === current && styles.current]}
           >
-            <Text variant="figure" maxFontSizeMultiplier={1.4}>
-              {value[index]}
-            </Text>
+            <Text variant="figure">{value[index]}</Text>
           </View>
         ))}
       </View>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '../../../constants/theme';
 import { Text } from '../basics/Text';
+import { useLargeText } from '../basics/useLargeText';
 import { Touchable } from '../buttons/Touchable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -22,7 +23,7 @@ export function SegmentedControl<Value extends string>({
   inForm,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const hasLargeText = useLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, inForm && styles.inForm]}>
       {options.map((option) => {
@@ -37,7 +38,10 @@ export function SegmentedControl<Value extends string>({
             style={[styles.target, hasLargeText ? styles.asWideAsItsWords : styles.equal]}
           >
             {/* Android loses the corners of a view that it first left out for having nothing to draw. */}
-            <View collapsable={false} style={[styles.segment, chosen && styles.chosen]}>
+            <View
+              collapsable={false}
+              style={[styles.segment, hasLargeText && styles.spaced, chosen && styles.chosen]}
+            >
               <Text
                 variant={chosen ? 'strong' : 'body'}
                 color={chosen ? 'primary' : 'quiet'}
@@ -67,6 +71,7 @@ const useStyles = makeStyles(({ colors, scheme, spacing, radius, sizes }) => ({
   asWideAsItsWords: { flexGrow: 1, maxWidth: '100%' },
   target: { minHeight: sizes.field, paddingVertical: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.sm },
+  spaced: { paddingHorizontal: spacing.sm },
   chosen:
     scheme === 'light'
       ? { backgroundColor: colors.card, boxShadow: '0 1px 3px rgba(23, 21, 31, 0.14)' }

@@ -40,6 +40,13 @@ export function SectionHeading({ title, hint, right }: HeadingProps & { right?: 
 
 const styles = StyleSheet.create({
   page: { gap: spacing.xs, marginBottom: spacing.xs },
-  section: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  section: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  words: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
 });

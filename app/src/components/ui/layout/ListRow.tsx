@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { Icon, IconTile, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { useLargeText } from '../basics/useLargeText';
 import { Touchable, type TouchableProps } from '../buttons/Touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
@@ -25,9 +26,10 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps): ReactElement {
+  const hasLargeText = useLargeText();
   const content = (
     <>
-      {icon ? <IconTile name={icon} size={36} accent={danger ? 'rose' : 'purple'} /> : left}
+      {icon && !hasLargeText ? <IconTile name={icon} size={36} accent={danger ? 'rose' : 'purple'} /> : left}
       <View style={styles.words}>
         <Text variant="strong" color={danger ? 'danger' : 'text'}>
           {title}

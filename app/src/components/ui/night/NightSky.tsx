@@ -9,13 +9,14 @@ function scatter(index: number, salt: number): number {
   return Math.abs(Math.sin(index * salt + salt) * 10_000) % 1;
 }
 
-const Stars = memo(function Stars({ count }: { count: number }): ReactElement {
+const Stars = memo(function Stars({ count, aside }: { count: number; aside?: boolean }): ReactElement {
+  const spread = aside ? 28 : 100;
   return (
     <Svg width="100%" height="100%">
       {Array.from({ length: count }, (_, index) => (
         <Circle
           key={index}
-          cx={`${scatter(index, 13) * 100}%`}
+          cx={`${100 - spread + scatter(index, 13) * spread}%`}
           cy={`${scatter(index, 29) ** 1.6 * 100}%`}
           r={0.5 + scatter(index, 47) * 0.8}
           opacity={0.2 + scatter(index, 71) * 0.4}
@@ -28,10 +29,12 @@ const Stars = memo(function Stars({ count }: { count: number }): ReactElement {
 
 interface NightSkyProps extends ViewProps {
   stars?: number;
+  /** Keeps the stars to the right: among small words, a star reads as a stroke or a full stop. */
+  starsAside?: boolean;
 }
 
 /** The gradient and its stars. Children get the night theme: white text, and gold as the primary colour. */
-export function NightSky({ stars = 56, style, children, ...props }: NightSkyProps): ReactElement {
+export function NightSky({ stars = 56, starsAside, style, children, ...props }: NightSkyProps): ReactElement {
   return (
     <View style={[styles.sky, style]} {...props}>
       <View aria-hidden style={styles.backdrop}>
@@ -42,7 +45,7 @@ export function NightSky({ stars = 56, style, children, ...props }: NightSkyProp
           end={{ x: 0.7, y: 1 }}
           style={styles.gradient}
         >
-          <Stars count={stars} />
+          <Stars count={stars} aside={starsAside} />
         </LinearGradient>
       </View>
       <ThemeProvider scheme="night">{children}</ThemeProvider>
@@ -51,7 +54,7 @@ export function NightSky({ stars = 56, style, children, ...props }: NightSkyProp
 }
 
 export function NightCard({ style, ...props }: ViewProps): ReactElement {
-  return <NightSky stars={14} style={[styles.card, style]} {...props} />;
+  return <NightSky stars={9} starsAside style={[styles.card, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../../../constants/theme';
 import { IconTile, type IconName } from '../basics/Icon';
 import { Rise } from '../basics/Rise';
+import { useLargeText } from '../basics/useLargeText';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { Statement } from '../feedback/Statement';
 import { Overlay } from './Overlay';
@@ -22,12 +23,13 @@ interface DialogProps {
 function Panel({ title, message, icon, action, cancelLabel, onClose, children }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useLargeText();
 
   return (
-    <Rise distance={12} style={styles.panel}>
+    <Rise distance={12} style={[styles.panel, hasLargeText && styles.wide]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         <View style={styles.words}>
-          {icon && (
+          {icon && !hasLargeText && (
             <IconTile name={icon} size={52} accent={action.variant === 'danger' ? 'rose' : 'purple'} />
           )}
           <Statement title={title} message={message} />
@@ -52,6 +54,7 @@ export function Dialog(props: DialogProps): ReactElement {
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   panel: { flexShrink: 1, margin: spacing.xl, borderRadius: radius.sheet, backgroundColor: colors.card },
+  wide: { marginHorizontal: spacing.sm },
   body: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.gap },
   words: { alignItems: 'center', gap: spacing.gap },
   buttons: { gap: spacing.xs },
