@@ -5,6 +5,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { CommerceOverlay } from './commerce/CommerceOverlay';
 import { createLocalCommerce } from './commerce/services';
+import { PhoneOnlyScene } from './PhoneOnlyScene';
 import { StandInMark } from './StandInMark';
 
 /** Servers run on the machine that served the bundle, which a phone knows by its address on the LAN. */
@@ -22,5 +23,6 @@ const notice = process.env.EXPO_PUBLIC_STAND_IN_MODEL === '1' ? <StandInMark /> 
 registerRootComponent(() => (
   <App services={services} notice={notice}>
     <CommerceOverlay />
+    <PhoneOnlyScene />
   </App>
 ));

@@ -39,7 +39,8 @@ function turnTo(page: Page, number: number) {
   }, number);
 }
 
-export async function photograph({ page, name, whole }: Scene): Promise<Frame[]> {
+export async function photograph({ page, name, whole, from }: Scene): Promise<Frame[]> {
+  await from?.evaluate((element) => element.scrollIntoView());
   if (!whole) return [{ label: name, png: await page.screenshot() }];
   const frames = [];
   for (let number = 0; number < MOST_PAGES && (await turnTo(page, number)); number++) {

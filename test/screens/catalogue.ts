@@ -11,7 +11,9 @@ import { onboarding, profiles, settings, signIn } from './tours/account';
 import { chat, chatTrouble, room } from './tours/chat';
 import { compatibility, invitation } from './tours/compatibility';
 import { fortune, history, home } from './tours/everyDay';
+import { phoneOnly } from './tours/phoneOnly';
 import { face, saju, tarot } from './tours/readings';
+import { store } from './tours/store';
 
 /** Every screen, sheet and dialog, in each of its states. */
 export const TOURS: Record<string, Tour> = {
@@ -32,11 +34,11 @@ export const TOURS: Record<string, Tour> = {
   settings,
 };
 
-/** This one needs the dev entry's ads and billing. */
-export { store as STORE_TOUR } from './tours/store';
+/** These need the dev entry, for its ads and billing and for what only a phone comes to. */
+export const DEV_TOURS: Record<string, Tour> = { store, 'phone-only': phoneOnly };
 
 /** Fortunes and findings change with the day, and a tour must show the same ones each time. */
-const TOUR_DAY = '2027-01-07T10:00:00+09:00';
+const TOUR_DAY = '2027-01-06T10:00:00+09:00';
 
 interface Walk {
   stack: Stack;

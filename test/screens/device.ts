@@ -1,4 +1,4 @@
-import type { Route } from '@dalmasil/contract';
+import { type Config, type Route, routes } from '@dalmasil/contract';
 import type { Locale } from '@dalmasil/saju/types';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { worded } from './wording';
@@ -7,7 +7,9 @@ export interface Scene {
   name: string;
   page: Page;
   /** What lies below the fold is worth seeing too. */
-  whole: boolean;
+  whole?: boolean;
+  /** What to scroll to the top for the picture. */
+  from?: Locator;
 }
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -43,12 +45,25 @@ export class Device {
     return this.find('textbox', name).fill(text);
   }
 
+  /** From the next page on, the server's public settings come with these changes. */
+  async configure(changes: Partial<Config>) {
+    const config = await (await this.page.request.get(routes.config.path)).json();
+    await this.page.route(routes.config.path, (request) =>
+      request.fulfill({ json: { ...config, ...changes } }),
+    );
+  }
+
   /** A scene, once `sign` shows that it has arrived. */
-  async show(name: string, sign: Name | Locator, { whole = false } = {}) {
+  async show(name: string, sign: Name | Locator, view: Pick<Scene, 'whole' | 'from'> = {}) {
     const isText = typeof sign === 'string' || sign instanceof RegExp;
     await expect(isText ? this.text(sign) : sign, name).toBeVisible();
     await this.comeToRest(name);
-    await this.visit({ name, page: this.page, whole });
+    await this.visit({ name, page: this.page, ...view });
+  }
+
+  /** A card that lies too far down for `whole` to reach on a small phone. */
+  async showBelow(name: string, heading: Name) {
+    await this.show(name, this.find('heading', heading), { from: this.find('heading', heading) });
   }
 
   /** A sheet or dialog that a button opens. It is closed afterwards. */

@@ -2,6 +2,8 @@
 export function layoutFaults(keys: string[]) {
   const TARGET = 44;
   const CONTROLS = `a, button, input, textarea, ${['button', 'link', 'tab', 'radio', 'checkbox', 'switch'].map((role) => `[role=${role}]`)}`;
+  // Links, addresses and the longest names have to break somewhere.
+  const WORDS = /(?<![/@]\S*)[a-z\d]{2,}(?!\S*[/@])|(?<![가-힣])[가-힣]{2,9}(?![가-힣])/gi;
   const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const isShown = (element: Element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
   const faults = new Set<string>();
@@ -37,8 +39,7 @@ export function layoutFaults(keys: string[]) {
     const range = new Range();
     range.selectNode(text);
     check(text.textContent!, range.getBoundingClientRect(), text.parentElement);
-    // Links and addresses have to break somewhere.
-    for (const word of text.textContent!.matchAll(/(?<![/@]\S*)[a-z\d]{2,}(?!\S*[/@])/gi)) {
+    for (const word of text.textContent!.matchAll(WORDS)) {
       range.setStart(text, word.index);
       range.setEnd(text, word.index + word[0].length);
       const lines = new Set(Array.from(range.getClientRects(), ({ top }) => top));
@@ -46,6 +47,8 @@ export function layoutFaults(keys: string[]) {
     }
   }
 
+  const messages = front.querySelector('[role=log]')?.clientHeight;
+  if (messages && messages < 0.4 * innerHeight) faults.add(`The messages have only ${messages} points`);
   if (document.documentElement.scrollWidth > innerWidth) faults.add('The page scrolls sideways');
   return [...faults];
 }

@@ -2,11 +2,11 @@ import { mkdir } from 'node:fs/promises';
 import { LOCALES } from '@dalmasil/saju/types';
 import { commerceTest as test } from '../browser/commerceFixtures';
 import { type Look, LOOKS, photograph, wear } from './camera';
-import { STORE_TOUR, TOURS, walk } from './catalogue';
+import { DEV_TOURS, TOURS, walk } from './catalogue';
 import { contactSheet, type Frame } from './contactSheet';
 import { keepForReadme } from './readmeSheets';
 
-for (const [name, tour] of Object.entries({ ...TOURS, store: STORE_TOUR })) {
+for (const [name, tour] of Object.entries({ ...TOURS, ...DEV_TOURS })) {
   for (const locale of LOCALES) {
     test(`${name}.${locale}`, async ({ stack, shopper }, { project }) => {
       const sheets = new Map(Object.keys(LOOKS).map((look) => [look as Look, [] as Frame[]]));

@@ -10,6 +10,7 @@ export const compatibility: Tour = async ({ stack, locale, open }) => {
   await app.show('Together', 'compatibility.together.title', { whole: true });
   await app.showOffline('Together');
 
+  await app.configure({ publicUrl: 'https://dalmasil.example' });
   await app.page.goto(`/compatibility/${(await me.match()).id}`);
   await app.show('Compatibility', 'compatibility.findings', { whole: true });
   await app.showOverlay('Match card', 'share.open', app.find('img', 'share.preview'));

@@ -11,6 +11,7 @@ export const home: Tour = async ({ stack, locale, open }) => {
   await me.consult();
   await me.person.addProfile({ ...STAR, name: LINES[locale].partner, isSelf: false });
   const app = await open(me.person);
+  await app.configure({ ads: false });
   await app.showWaitAndFailure('Home', '/', routes.getFortune);
   await app.text('home.resume').waitFor();
   await app.show('Home', app.find('img', 'common.score'), { whole: true });

@@ -9,6 +9,9 @@ export const saju: Tour = async ({ stack, locale, open }) => {
   const app = await open(me.person);
   await app.showWaitAndFailure('Saju', `/saju/${(await me.consult()).id}`, routes.getSession);
   await app.show('Saju', app.find('button', 'chat.evidence'), { whole: true });
+  await app.showBelow('Luck', 'saju.luck.title');
+  await app.showBelow('Balance', 'saju.balance.title');
+  await app.showBelow('Time', 'saju.time.title');
   await app.showOverlay('Chart card', 'share.open', app.find('img', 'share.preview'));
   await app.showOverlay('Evidence', 'chat.evidence');
   await app.showOverlay('Glossary', 'saju.time.why');

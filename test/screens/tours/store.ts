@@ -4,7 +4,7 @@ import type { Tour } from '../tour';
 
 export const store: Tour = async ({ stack, locale, open }) => {
   const guest = await open(await stack.guest(locale), '/store');
-  await guest.show('Store, guest', 'rights.signUp');
+  await guest.show('Store, guest', 'rights.invite.title');
 
   const me = await regular(stack, locale, { rights: 0 });
   const app = await open(me.person);
