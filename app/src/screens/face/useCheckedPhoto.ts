@@ -1,7 +1,7 @@
 import { countFaces } from '@dalmasil/face-check';
 import { useEffect, useRef, useState } from 'react';
-import { dropCopies } from '../../services/photoCopies';
 import { Animated } from 'react-native';
+import { dropCopies } from '../../services/photoCopies';
 import { askForAccess, type PhotoSource, pickPhoto } from './photo/pickPhoto';
 import { preparePhoto } from './photo/preparePhoto';
 

@@ -5,7 +5,7 @@ interface DeferredProps {
   children: ReactNode;
 }
 
-/** Mounts a large part of a screen in the background, where React pauses for touches and frames. */
-export function Deferred({ fallback, children }: DeferredProps): ReactNode {
-  return useDeferredValue(true, false) ? children : fallback;
+/** Mounts and changes a large part of a screen in the background, where React pauses for touches and frames. */
+export function Deferred({ fallback = null, children }: DeferredProps): ReactNode {
+  return useDeferredValue(children, fallback);
 }
