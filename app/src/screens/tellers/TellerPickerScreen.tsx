@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BalanceButton } from '../../components/layouts/BalanceButton';
 import { ProfilesFallback } from '../../components/profile/ProfilesFallback';
-import { Button, Card, PageHeading, Screen, TellerAvatar, Text } from '../../components/ui';
+import { Button, Card, Deferred, PageHeading, Screen, TellerAvatar, Text } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { useFlow } from '../../navigation/useFlow';
@@ -86,21 +86,23 @@ export const TellerPickerScreen = observer(function TellerPickerScreen({
       }
     >
       <PageHeading title={t('tellers.picker.title')} hint={t('tellers.picker.hint')} />
-      <View role="radiogroup" aria-label={t('tellers.picker.title')} style={styles.cards}>
-        {TELLER_IDS.map((id) => (
-          <TellerCard
-            key={id}
-            tellerId={id}
-            chosen={id === tellerId}
-            hasRead={readings.some((reading) => reading.tellerId === id)}
-            onPress={() => !busy && setPicked(id)}
-          />
-        ))}
-      </View>
-      <Card style={styles.greeting}>
-        <TellerAvatar tellerId={tellerId} size={32} />
-        <Text style={styles.words}>{t(`tellers.${tellerId}.greeting`)}</Text>
-      </Card>
+      <Deferred>
+        <View role="radiogroup" aria-label={t('tellers.picker.title')} style={styles.cards}>
+          {TELLER_IDS.map((id) => (
+            <TellerCard
+              key={id}
+              tellerId={id}
+              chosen={id === tellerId}
+              hasRead={readings.some((reading) => reading.tellerId === id)}
+              onPress={() => !busy && setPicked(id)}
+            />
+          ))}
+        </View>
+        <Card style={styles.greeting}>
+          <TellerAvatar tellerId={tellerId} size={32} />
+          <Text style={styles.words}>{t(`tellers.${tellerId}.greeting`)}</Text>
+        </Card>
+      </Deferred>
     </Screen>
   );
 });
