@@ -19,13 +19,18 @@ const BIRTH_TIME = new RegExp(
   String.raw`(?<=born (?:at|around) |birth time is |(?:태어난|출생) ?시[간각]?[은는이]? )${TIME}|${TIME}(?=(?:쯤|경)?에? ?(?:태어|출생|생(?!각)))`,
   'gi',
 );
+const BIRTH_YEAR = /(?<!\d)\d{2,4}(?= ?년(?:생|에 태어))|(?<=born in )\d{4}/gi;
+const DAY_OF_MONTH = new RegExp(
+  String.raw`\d ?월 ?\d{1,2} ?일|${MONTH_NAME} ${DAY}\b|${DAY} (?:of )?${MONTH_NAME}`,
+  'i',
+);
 const BIRTH_WORD = /born|birth|\bdob\b|생일|생년|태어|출생|\d ?일? ?생(?!각)/i;
 
 /** Nobody asks about the luck of a day this long ago, so such a date is taken for a birthday. */
 const RECENT_YEARS = 5;
 
 const FULL_WIDTH = /[！-～]+/g;
-const MARKER_OPENING = /[[(【][[(【^ ]*(?=F ?\d|Q ?\d?[\]】:])/gi;
+const MARKER_OPENING = /[[(【][[(【^ ]*(?=F ?\d|Q ?\d?[\]】:]|CARE\])/gi;
 
 /** The day that a typed date names. Its year is the number too large for a day, or else the first. */
 function dayOf(date: string, thisYear: number): number {
@@ -44,11 +49,13 @@ function dayOf(date: string, thisYear: number): number {
 function withoutBirths(text: string, today: string): string {
   const thisYear = Number(today.slice(0, 4));
   const lastBirthday = BIRTH_WORD.test(text) ? Date.parse(today) : Date.UTC(thisYear - RECENT_YEARS, 11, 31);
-  return text
+  const rest = text
     .replace(DATE_AND_TIME, (whole, date: string) =>
       dayOf(date, thisYear) <= lastBirthday ? '(date hidden)' : whole,
     )
     .replace(BIRTH_TIME, '(time hidden)');
+  // A birthday can be told in two parts.
+  return DAY_OF_MONTH.test(rest) ? rest.replace(BIRTH_YEAR, '(year hidden)') : rest;
 }
 
 /** Typed text with no address or birth date in it, and nothing that reads as a tag or a marker of ours. */
