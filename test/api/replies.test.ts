@@ -168,6 +168,14 @@ test('a risk of self-harm that only the model sees gets our caring reply, free, 
   expect(stack.model.requests.at(-1)?.prompt).not.toContain('my cat');
 });
 
+test("so does one in a tarot's question", async () => {
+  const member = await stack.member({ rights: 2 });
+  stack.model.next(says('[CARE]'));
+  const { id } = await member.consult({ type: 'tarot', question: 'Who will feed my cat?', profileIds: [] });
+  expect(await member.messages(id)).toMatchObject([{ status: 'done', text: expect.stringContaining('109') }]);
+  expect(await member.rights()).toBe(2);
+});
+
 test('an answer is whole at [DONE], though the model server keeps the response open', async () => {
   const { member, id } = await consulting();
   stack.model.next((res) => res.write(textFrame('Soon.') + endFrames()));

@@ -32,7 +32,7 @@ const END = `
   ), written as (
     update messages m set revision = turn.revision, text = $2, citations = $3, suggestions = $4, failure = $5::text,
       status = case when $5::text is null then 'done' else 'failed' end,
-      kind = case when $8 then 'care' else m.kind end,
+      kind = case when $8 and m.kind = 'answer' then 'care' else m.kind end,
       rights_charged = case when $5::text is null and not $8 then m.rights_charged else 0 end
     from ended, turn where m.session_id = ended.session_id and m.id = ended.message_id and m.try_id = ended.id
     returning m.status, ${MESSAGE} as message

@@ -25,3 +25,8 @@ export interface ReplyBrief {
   question: Turn | null;
   photo?: { bytes: Buffer; mediaType: string };
 }
+
+/** Whether the reply is to words that a user typed. */
+export function answersTypedWords({ question, type }: ReplyBrief): boolean {
+  return question !== null || type === 'tarot';
+}

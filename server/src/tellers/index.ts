@@ -1,5 +1,5 @@
 import type { ModelMessage } from '../platform/model';
-import type { ReplyBrief } from './brief';
+import { answersTypedWords, type ReplyBrief } from './brief';
 import { CARE_REPLY } from './care/careReply';
 import { citableFindings } from './citable';
 import { Draft, type ReplyDraft } from './draft/replyDraft';
@@ -18,7 +18,7 @@ export function prepareReply(brief: ReplyBrief): { prompt: ModelMessage[]; draft
     draft: new Draft({
       findings: groups.flatMap(({ findings }) => findings),
       check: factCheckFor(brief),
-      careReply: brief.question && CARE_REPLY[brief.locale],
+      careReply: answersTypedWords(brief) ? CARE_REPLY[brief.locale] : null,
       completeSuggestions: (given) => completeSuggestions(given, brief),
     }),
   };

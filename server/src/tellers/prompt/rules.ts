@@ -1,4 +1,4 @@
-import type { ReplyBrief } from '../brief';
+import { answersTypedWords, type ReplyBrief } from '../brief';
 
 const ALWAYS = [
   'Answer in your first sentence, show the facts behind the answer, and end with one thing to do. Never sell fear, and never hedge into nothing.',
@@ -15,17 +15,18 @@ const IN_A_ROOM =
 const ON_FACES =
   "Never infer health, ethnicity, age, sexuality or character faults from a face, never rate its looks, and never say whose it is. The photo is deleted after the first reading: answer later questions from that reading's text.";
 const CARING =
-  'If the last message shows, even indirectly, that its writer may end their life or hurt themselves, write only [CARE]. They then get a caring message with the help line. Figures of speech and ordinary sadness get a reading.';
+  'If the message that you are answering shows, even indirectly, that its writer may end their life or hurt themselves, write only [CARE]. They then get a caring message with the help line. Figures of speech and ordinary sadness get a reading.';
 const SUGGESTING =
   'After the reply, write three short questions that the user might ask you next, in their words, each on its own line that starts with [Q]. Put nothing before or after them.';
 
-export function rulesFor({ type, facts, question }: ReplyBrief, hasFindings: boolean): string[] {
+export function rulesFor(brief: ReplyBrief, hasFindings: boolean): string[] {
+  const { type, facts } = brief;
   return [
     ...ALWAYS,
     ...(type === 'compatRoom' && facts ? [IN_A_ROOM] : []),
     ...(type === 'face' ? [ON_FACES] : []),
     ...(hasFindings ? [CITING] : []),
     SUGGESTING,
-    ...(question ? [CARING] : []),
+    ...(answersTypedWords(brief) ? [CARING] : []),
   ];
 }
