@@ -20,8 +20,8 @@ export const home: Tour = async ({ stack, locale, open }) => {
   await app.tap(/\+1/);
   await app.show('Checked in', 'rights.checkIn.shortDone');
 
-  await app.page.route(/TarotScreen/, (script) => script.abort());
-  await app.page.goto('/tarot/with/daily');
+  await app.page.route(/FaceScreen/, (script) => script.abort());
+  await app.page.goto('/face-reading/with/daily');
   await app.show('Crashed screen', 'errors.crash.title');
 };
 
