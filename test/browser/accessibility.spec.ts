@@ -15,7 +15,9 @@ import { expect, test } from './fixtures';
 const LOOK_OF = { ko: '320-dark', en: '320-light' } as const;
 
 async function seriousViolations(page: Page) {
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  // The builder would load all of axe again for each scene of a page.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? '// Loaded' : undefined;
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
   return (await axe.analyze()).violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));

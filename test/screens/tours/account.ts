@@ -79,7 +79,7 @@ export const settings: Tour = async ({ stack, locale, open }) => {
   await guest.show('Settings, guest', 'settings.guest.title');
 
   const app = await open((await regular(stack, locale)).person, '/settings');
-  await app.show('Settings', 'settings.member', { whole: true });
+  await app.show('Settings', 'settings.profiles', { whole: true });
   await app.showOverlay('Sign out', 'settings.signOut.action');
   await app.showOverlay('Delete my data', 'settings.deletion.action');
   await app.showOffline('Settings');
