@@ -259,6 +259,32 @@ describe('a face reading', async () => {
   });
 });
 
+test("a question on a later day gets that day's findings, and a reused id gets its new chart", async () => {
+  stack.clock.set('2027-03-10T03:00:00Z');
+  const member = await stack.member({ rights: 5 });
+  const { id } = await member.consult();
+  const findingsAsked = async (asker: typeof member) => {
+    await asker.ask(id, 'When will I find a job?');
+    return stack.model.requests
+      .at(-1)
+      ?.prompt.match(/^\[F.*/gm)
+      ?.join('\n');
+  };
+  const first = await findingsAsked(member);
+  expect(first).toContain('2027-');
+  expect(await findingsAsked(member)).toBe(first);
+
+  stack.clock.set('2027-08-20T03:00:00Z');
+  const returned = await member.refreshed();
+  const later = await findingsAsked(returned);
+  expect(later).not.toBe(first);
+  expect(later).not.toMatch(/2027-0[3-7]/);
+
+  await returned.call(routes.deleteSession, { params: { id } });
+  await returned.consult({ id, profileIds: [(await returned.addProfile({ birthDate: '1975-11-02' })).id] });
+  expect(await findingsAsked(returned)).not.toBe(later);
+});
+
 test('history pages, filters and searches, newest first', async () => {
   const member = await stack.member({ rights: 10 });
   const saju = await member.consult();

@@ -56,7 +56,7 @@ export class Desk {
     readonly writer: ReplyWriter,
   ) {
     this.limitFreeMessages = platform.limits.shared('messages', { times: 120, seconds: 60 });
-    this.inTurn = pLimit(4 * platform.settings.DATABASE_CONNECTIONS);
+    this.inTurn = pLimit(3 * platform.settings.DATABASE_CONNECTIONS);
   }
 
   /**

@@ -4,6 +4,7 @@ import type { Sql } from '../platform/database';
 import type { AllowanceUse } from './allowances';
 import type { Counter } from './freeCalls';
 import { MESSAGE } from './messages';
+import { parseFacts } from './recentFacts';
 import { CONSULTATION, GIVEN_SESSION } from './sessions';
 
 /** The prompt holds the last 20 messages: ten questions with their answers. */
@@ -68,7 +69,7 @@ const FOUND = `(
     and (m.id in (wanted.id, wanted.reply_to) or m.reply_to = wanted.id))`;
 
 const SITUATIONS = `
-  select n, ${CONSULTATION}, s.facts, s.revision, s.last_seq as "lastSeq",
+  select n, ${CONSULTATION}, s.facts::text, s.revision, s.last_seq as "lastSeq",
     ${standingOf('array[given.user_id, s.id, s.profile_ids[1]]')},
     (select text from messages where session_id = s.id and seq = 1 and kind = 'opening' and status = 'done') as opening,
     ${EXCHANGES} as exchanges, ${FOUND} as found,
@@ -77,8 +78,9 @@ const SITUATIONS = `
   from rows from (json_to_recordset($1) as (id uuid, user_id uuid, wanted text, day date, key text, cap bigint))
     with ordinality given (id, user_id, wanted, day, key, cap, n), ${GIVEN_SESSION}`;
 
-/** Null if the user has no such session. */
-export const readSituation = batched<Lookup, Situation>((sql, lookups) => {
+type SituationRow = Omit<Situation, 'facts'> & { facts: string | null };
+
+const findSituation = batched<Lookup, SituationRow>((sql, lookups) => {
   const given = lookups.map(({ sessionId, userId, refunded, wanted }) => ({
     id: sessionId,
     user_id: userId,
@@ -87,6 +89,12 @@ export const readSituation = batched<Lookup, Situation>((sql, lookups) => {
   }));
   return sql.query(SITUATIONS, [JSON.stringify(given)]);
 }, SMALL_BATCH);
+
+/** Null if the user has no such session. */
+export async function readSituation(sql: Sql, lookup: Lookup): Promise<Situation | null> {
+  const row = await findSituation(sql, lookup);
+  return row && { ...row, facts: row.facts === null ? null : parseFacts(row.facts) };
+}
 
 /** What a request says of the session that it opens. */
 export type Heading = Pick<SessionSummary, 'id' | 'type' | 'tellerId'> &

@@ -7,7 +7,7 @@ interface Numbered {
 }
 
 /** For large rows. PostgreSQL works on the next batches while the first is being acted on. */
-export const SMALL_BATCH = 16;
+export const SMALL_BATCH = 8;
 
 /**
  * A statement whose calls in one turn of the event loop run as one. Nothing is cached. If PostgreSQL

@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, createSecretKey } from 'node:crypto';
 import { connectDatabase, type Database } from './database';
 import { Jobs } from './jobs';
 import type { Logger } from './log';
@@ -26,8 +26,8 @@ export function createPlatform(given: Pick<Platform, 'settings' | 'publicUrl' | 
   const { settings, log } = given;
   // One of the connections is the bus's.
   const db = connectDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS - 1, log);
-  const hash = (text: string): string =>
-    createHmac('sha256', settings.AUTH_SECRET).update(text).digest('base64url');
+  const key = createSecretKey(settings.AUTH_SECRET, 'utf8');
+  const hash = (text: string): string => createHmac('sha256', key).update(text).digest('base64url');
   const limits = createRateLimits(db, hash, settings.RATE_LIMIT_FACTOR);
   return { ...given, db, hash, limits, jobs: new Jobs(log), metrics: new Metrics() };
 }

@@ -12,8 +12,21 @@ export interface FindingGroup {
 const ON_TOPICS = 4;
 const ON_THE_PERSON = { besideATopic: 2, alone: 5 };
 
+const workedOut = new WeakMap<Chart, Record<string, Finding[] | undefined>>();
+
+/** A conversation's questions keep asking for the same findings of one chart. */
+function once(chart: Chart, key: string, workOut: () => Finding[]): Finding[] {
+  const known = workedOut.get(chart) ?? {};
+  workedOut.set(chart, known);
+  return (known[key] ??= workOut());
+}
+
+function topFindings(chart: Chart, topic: Topic | 'basic', today: string, most: number): Finding[] {
+  return once(chart, `${today} ${topic} ${most}`, () => findingsFor(chart, topic, today, most));
+}
+
 function presentTime(chart: Chart, today: string): FindingGroup {
-  return { about: 'the present time', findings: periodFindings(chart, today) };
+  return { about: 'the present time', findings: once(chart, today, () => periodFindings(chart, today)) };
 }
 
 /** A question may come months after the reading and be on another topic, so these are worked out afresh. */
@@ -22,14 +35,14 @@ function onAskedTopics(chart: Chart, brief: ReplyBrief): FindingGroup[] {
   const each = Math.ceil(ON_TOPICS / topics.length);
   return topics.map((topic) => ({
     about: topic,
-    findings: findingsFor(chart, topic, brief.today, each),
+    findings: topFindings(chart, topic, brief.today, each),
   }));
 }
 
 function forSajuQuestion(chart: Chart, brief: ReplyBrief): FindingGroup[] {
   const topics = onAskedTopics(chart, brief);
   const most = topics.length > 0 ? ON_THE_PERSON.besideATopic : ON_THE_PERSON.alone;
-  const findings = findingsFor(chart, 'basic', brief.today, most);
+  const findings = topFindings(chart, 'basic', brief.today, most);
   return [...topics, { about: 'the person', findings }, presentTime(chart, brief.today)];
 }
 
