@@ -1,5 +1,5 @@
 import { routes } from '@dalmasil/contract';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { fails } from '../support/modelServer';
 import { button, consentBox, field, fillBirth, signInByMail } from './accountSteps';
 import { commerceTest } from './commerceFixtures';
@@ -107,8 +107,12 @@ test('a friend who tries the app as a guest before signing up still earns the +3
   phone,
 }) => {
   const member = await stack.member();
-  const friend = await phone({ path: `/sign-in?inviteCode=${member.tokens.user.inviteCode}` });
+  const friend = await phone({ path: '/health' });
+  // They turn back before the sign-in screen's script has arrived.
+  const script = new Promise<Route>((hold) => void friend.route(/laterScreens/, hold, { times: 1 }));
+  await friend.goto(`/sign-in?inviteCode=${member.tokens.user.inviteCode}`, { waitUntil: 'commit' });
   await button(friend, '뒤로').click();
+  await (await script).continue();
   await consentBox(friend).click();
   await button(friend, /사주/).click();
   await fillBirth(friend);

@@ -10,6 +10,7 @@ import { JoinScreen } from '../screens/room/JoinScreen';
 import { useStores } from '../store/StoreProvider';
 import { later, loadLaterScreens } from './later';
 import { linking } from './linking';
+import { SignInLayout } from './SignInLayout';
 import { SignInPrompt } from './SignInPrompt';
 import { TabsNavigator } from './TabsNavigator';
 import type { StackParams } from './types';
@@ -43,7 +44,13 @@ export const AppNavigator = observer(function AppNavigator(): ReactElement {
         screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       >
         <Stack.Screen name="Tabs">{() => (signedIn ? <TabsNavigator /> : <OnboardingScreen />)}</Stack.Screen>
-        <Stack.Screen name="SignIn" component={later('SignInScreen')} />
+        <Stack.Screen
+          name="SignIn"
+          component={later('SignInScreen')}
+          layout={({ route, children }) => (
+            <SignInLayout inviteCode={route.params?.inviteCode}>{children}</SignInLayout>
+          )}
+        />
         <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="Legal" component={later('LegalScreen')} />
         <Stack.Screen name="ProfileSetup" component={later('ProfileSetupScreen')} />

@@ -1,5 +1,5 @@
 import { emailSchema, inviteCodeSchema, signInCodeSchema } from '@dalmasil/contract';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../../helpers/errorText';
@@ -31,18 +31,13 @@ export function useSignIn({ route, navigation }: ScreenProps<'SignIn'>): SignIn 
   const { t } = useTranslation();
   const { account, preferences, profiles, snackbar } = useStores();
   const { run, busy, failure } = useAttempt();
-  const linkedCode = route.params?.inviteCode;
   const { control, handleSubmit, setError } = useForm({
-    defaultValues: { email: '', inviteCode: linkedCode ?? preferences.inviteCode },
+    defaultValues: { email: '', inviteCode: route.params?.inviteCode ?? preferences.inviteCode },
   });
   const [sentTo, setSentTo] = useState<string | null>(null);
   const [code, setCode] = useState('');
   const [codeError, setCodeError] = useState<string>();
   const [secondsToResend, waitToResend] = useCountdown();
-
-  useEffect(() => {
-    if (linkedCode) preferences.update({ inviteCode: linkedCode });
-  }, [linkedCode, preferences]);
 
   async function mailCode(email: string): Promise<void> {
     await account.requestCode(email);
